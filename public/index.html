@@ -1,0 +1,52 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+	<head>
+		<meta charset="utf-8" />
+		<meta name="viewport" content="width=device-width, initial-scale=1" />
+		<title>%WEB_TITLE%</title>
+		<style>
+			/* The ground has its colour before any script runs, so dark mode never flashes white. */
+			html {
+				color-scheme: light dark;
+				background: light-dark(#f2f2f7, #1e1e2e);
+			}
+			html,
+			body,
+			#root {
+				height: 100%;
+			}
+			body {
+				overflow: hidden;
+			}
+			#root {
+				display: flex;
+			}
+			/* Stands in for the iOS alert. */
+			dialog {
+				width: 260px;
+				padding: 20px;
+				border: 0;
+				border-radius: 16px;
+				font: 0.94rem Inter_400Regular;
+				text-align: center;
+				overflow-wrap: anywhere;
+			}
+			dialog h2 {
+				margin: 0;
+				font: 1.06rem Inter_600SemiBold;
+			}
+			dialog button {
+				width: 100%;
+				min-height: 44px;
+				margin-top: 8px;
+				border: 0;
+				border-radius: 12px;
+				background: #8883;
+				font: 1.06rem Inter_600SemiBold;
+			}
+		</style>
+	</head>
+	<body>
+		<div id="root"></div>
+	</body>
+</html>
