@@ -1,0 +1,21 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { Day } from "./time";
+
+export type TabRoutes = Record<"Today" | "Plan" | "Health" | "Fasting" | "Reminders", undefined>;
+
+/** Each module adds its own routes in its types.ts, so modules navigate to each other without an import. */
+export interface Routes {
+	Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+	Summary: { date?: Day };
+	Trends: undefined;
+	Settings: undefined;
+	DeleteAll: undefined;
+}
+
+export type StackRoutes = { [Name in keyof Routes]: Routes[Name] };
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<StackRoutes, Name>;
+
+/** A health form opens on a day, or on one of its entries to correct it. */
+export type EntryParams<Entry> = { date: Day; entry?: Entry };

@@ -1,0 +1,37 @@
+import type { Day, Time, Timestamp } from "@/types/time";
+import { isDay } from "./days";
+import { Problem } from "./problems";
+import { dayOf, instantOf, isTime, restamp, timeOf } from "./timestamps";
+
+/** A date and time being edited, with the timestamp that they started from. */
+export type Moment = { date: Day; time: Time; original: Timestamp };
+
+export function momentOf(stamp: Timestamp): Moment {
+	return { date: dayOf(stamp), time: timeOf(stamp), original: stamp };
+}
+
+export function readDay(text: string): Day | Problem {
+	return isDay(text) ? text : new Problem("invalidDate");
+}
+
+export function readTime(text: string): Time | Problem {
+	return isTime(text) ? text : new Problem("invalidTime");
+}
+
+export function readMoment({ date, time, original }: Moment): Timestamp | Problem {
+	if (!isDay(date)) return new Problem("invalidDate");
+	return isTime(time) ? restamp(original, date, time) : new Problem("invalidTime");
+}
+
+// After a flight west or a clock change, a saved entry can lie ahead of now. It must stay correctable, so the two
+// readers below refuse the future only where the user chose it.
+
+export function readPastMoment(moment: Moment, now: Timestamp): Timestamp | Problem {
+	const stamp = readMoment(moment);
+	if (stamp instanceof Problem || stamp === moment.original) return stamp;
+	return instantOf(stamp) > instantOf(now) ? new Problem("future") : stamp;
+}
+
+export function readPastDay(text: string, now: Timestamp, saved?: Day): Day | Problem {
+	return isDay(text) && text > dayOf(now) && text !== saved ? new Problem("future") : readDay(text);
+}
