@@ -1,0 +1,3 @@
+export { forgetPreferences, loadPreferences, remember, usePreferences } from "./preferences";
+export { loadSettings, saveSettings, useSettings } from "./store";
+export type { Settings } from "./types";
