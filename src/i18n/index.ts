@@ -1,0 +1,15 @@
+export {
+	nameNearDay,
+	showDay,
+	showDayHeading,
+	showDayRange,
+	showDuration,
+	showHours,
+	showMoment,
+	showNearDay,
+	showTime,
+	showWeekday,
+} from "./dates";
+export { forgetLocale } from "./deviceLocale";
+export { showAmount, showChange, showFigure, showNumber } from "./numbers";
+export { t, type MessageKey } from "./translate";

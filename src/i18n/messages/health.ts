@@ -1,0 +1,92 @@
+import { bilingual } from "../bilingual";
+
+export const sleep = bilingual(
+	{
+		title: "Sleep",
+		bedtime: "Bedtime",
+		wakeTime: "Wake time",
+		quality: "Quality (5 is best)",
+		qualityOf: "Quality %{quality} of 5",
+		date: "Day of waking",
+		replaceTitle: "Replace this night's sleep?",
+		replaceMessage: "This day already has %{duration} of sleep.",
+		replace: "Replace",
+	},
+	{
+		title: "Sono",
+		bedtime: "Hora de dormir",
+		wakeTime: "Hora de acordar",
+		quality: "Qualidade (5 é a melhor)",
+		qualityOf: "Qualidade %{quality} de 5",
+		date: "Dia em que acordou",
+		replaceTitle: "Substituir o sono desta noite?",
+		replaceMessage: "Este dia já tem %{duration} de sono.",
+		replace: "Substituir",
+	},
+);
+
+export const activity = bilingual(
+	{
+		title: "Activity",
+		type: "Type",
+		types: { walk: "Walk", run: "Run", cycling: "Cycling", gym: "Gym", other: "Other" },
+		minutes: "Minutes",
+		steps: "Steps",
+		stepCount: { one: "%{count} step", other: "%{count} steps" },
+	},
+	{
+		title: "Atividade",
+		type: "Tipo",
+		types: { walk: "Caminhada", run: "Corrida", cycling: "Ciclismo", gym: "Academia", other: "Outra" },
+		minutes: "Minutos",
+		steps: "Passos",
+		stepCount: { one: "%{count} passo", other: "%{count} passos" },
+	},
+);
+
+export const weight = bilingual(
+	{
+		title: "Weight",
+		field: "Weight (%{unit})",
+	},
+	{
+		title: "Peso",
+		field: "Peso (%{unit})",
+	},
+);
+
+export const water = bilingual(
+	{
+		title: "Water",
+		field: "Amount (%{unit})",
+		other: "Other",
+		added: "Added %{amount}",
+		goal: "Goal %{amount}",
+	},
+	{
+		title: "Água",
+		field: "Quantidade (%{unit})",
+		other: "Outro",
+		added: "Adicionado: %{amount}",
+		goal: "Meta %{amount}",
+	},
+);
+
+export const trends = bilingual(
+	{
+		title: "Trends",
+		metric: "Metric",
+		period: "Period",
+		days: "%{days} days",
+		empty: "Nothing logged in this period",
+		emptyHint: "Log an entry in Health, or step to an earlier period.",
+	},
+	{
+		title: "Tendências",
+		metric: "Métrica",
+		period: "Período",
+		days: "%{days} dias",
+		empty: "Nada registrado neste período",
+		emptyHint: "Faça um registro em Saúde ou volte a um período anterior.",
+	},
+);

@@ -1,0 +1,62 @@
+import { bilingual } from "../bilingual";
+
+export const settings = bilingual(
+	{
+		title: "Settings",
+		waterGoal: "Daily water goal (%{unit})",
+		sleepGoal: "Sleep goal (hours)",
+		activityGoal: "Activity goal (minutes)",
+		targetWeight: "Target weight (%{unit})",
+		weekStart: "Week starts on",
+		units: "Units",
+		metric: "Metric (kg, ml)",
+		imperial: "Imperial (lb, fl oz)",
+		onThisPhone: "On this phone",
+		notifications: "Notifications",
+		permission: { granted: "Allowed", denied: "Not allowed", undetermined: "Asked for at your first reminder or fast" },
+		openSystem: "Open system settings",
+		onlyOnPhone: "On an iPhone, this opens the system settings.",
+		language: "Language",
+		languageFollows: "English, following the device",
+		privacy: "Your data",
+		backupExcluded: "It stays on this phone and is left out of iCloud backup, so a lost phone means lost data.",
+		backupNotExcluded:
+			"The app sends nothing, but this copy of it couldn't leave your data out of backups, so a backup may hold it. Without one, a lost phone means lost data.",
+		deleteAll: "Delete all data",
+		deleteWarning:
+			"This deletes every task, event, goal, health entry, fast and reminder, resets your settings and cancels all notifications. It can't be undone.",
+		deleteWord: "DELETE",
+		typeWord: "Type %{word} to confirm",
+	},
+	{
+		title: "Ajustes",
+		waterGoal: "Meta diária de água (%{unit})",
+		sleepGoal: "Meta de sono (horas)",
+		activityGoal: "Meta de atividade (minutos)",
+		targetWeight: "Meta de peso (%{unit})",
+		weekStart: "A semana começa em",
+		units: "Unidades",
+		metric: "Métricas (kg, ml)",
+		imperial: "Imperiais (lb, fl oz)",
+		onThisPhone: "Neste celular",
+		notifications: "Notificações",
+		permission: {
+			granted: "Permitidas",
+			denied: "Não permitidas",
+			undetermined: "Pedidas no primeiro lembrete ou jejum",
+		},
+		openSystem: "Abrir ajustes do sistema",
+		onlyOnPhone: "Em um iPhone, isto abre os ajustes do sistema.",
+		language: "Idioma",
+		languageFollows: "Português, conforme o aparelho",
+		privacy: "Seus dados",
+		backupExcluded: "Ficam neste celular e fora do backup do iCloud, então perder o celular é perder os dados.",
+		backupNotExcluded:
+			"O app não envia nada, mas esta cópia dele não conseguiu deixar seus dados fora dos backups, então um backup pode contê-los. Sem backup, perder o celular é perder os dados.",
+		deleteAll: "Apagar todos os dados",
+		deleteWarning:
+			"Isto apaga todas as tarefas, eventos, metas, registros de saúde, jejuns e lembretes, redefine seus ajustes e cancela todas as notificações. Não é possível desfazer.",
+		deleteWord: "APAGAR",
+		typeWord: "Digite %{word} para confirmar",
+	},
+);

@@ -1,0 +1,19 @@
+import type { TextStyle } from "react-native";
+import { TEXT_KINDS, type TextKind } from "./fonts";
+import { styledSize, useTextScale } from "./textScale";
+
+export { AreaTheme, LOOKS, SystemTheme, themedSheet, useLook } from "./context";
+export { FONT, FONT_FILES, TEXT_KINDS, type TextKind } from "./fonts";
+export { METRIC_EMOJI, type PlainMetric } from "./metrics";
+export type { Area } from "./palette";
+export { FAINT_SHADOW, RADIUS, SPACE, TAB_BAR, TARGET } from "./scale";
+
+export function textStyle(kind: TextKind): Pick<TextStyle, "fontFamily" | "fontSize"> {
+	const { font, size, growth } = TEXT_KINDS[kind];
+	return { fontFamily: font, fontSize: styledSize(size, growth) };
+}
+
+/** True when text is so large that things side by side must stack. */
+export function useLargeText(): boolean {
+	return useTextScale() > 1.2;
+}
