@@ -1,0 +1,29 @@
+import { Text, type TextProps, type TextStyle } from "react-native";
+import { TEXT_KINDS, textStyle, themedSheet, type TextKind } from "@/theme";
+
+export type Tone = "text" | "muted" | "accent" | "danger" | "onStrong";
+
+type Props = TextProps & { kind?: TextKind; tone?: Tone; centered?: boolean };
+
+export default function AppText({ kind = "body", tone = "text", centered, style, ...rest }: Props) {
+	const sheet = useSheet();
+	return (
+		<Text
+			maxFontSizeMultiplier={TEXT_KINDS[kind].growth}
+			style={[sheet[kind], sheet[tone], centered && sheet.centered, style]}
+			{...rest}
+		/>
+	);
+}
+
+const kinds = Object.keys(TEXT_KINDS) as TextKind[];
+
+const useSheet = themedSheet((colors) => ({
+	...(Object.fromEntries(kinds.map((kind) => [kind, textStyle(kind)])) as Record<TextKind, TextStyle>),
+	text: { color: colors.text },
+	muted: { color: colors.muted },
+	accent: { color: colors.strong },
+	danger: { color: colors.danger },
+	onStrong: { color: colors.onStrong },
+	centered: { textAlign: "center" },
+}));

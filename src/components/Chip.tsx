@@ -1,0 +1,37 @@
+import { SPACE, themedSheet } from "@/theme";
+import AppText from "./AppText";
+import Dot from "./Dot";
+import Touchable, { type TouchableProps } from "./Touchable";
+
+type Props = TouchableProps & { label: string; isOn: boolean; dot?: string };
+
+export default function Chip({ label, isOn, dot, role = "radio", ...rest }: Props) {
+	const sheet = useSheet();
+	const state = role === "checkbox" ? { "aria-checked": isOn } : { chosen: isOn };
+	return (
+		<Touchable role={role} style={[sheet.chip, isOn && sheet.on]} {...state} {...rest}>
+			{dot && <Dot color={dot} size={8} />}
+			<AppText kind={isOn ? "control" : "small"} tone={isOn ? "accent" : "text"} style={sheet.label}>
+				{label}
+			</AppText>
+		</Touchable>
+	);
+}
+
+const useSheet = themedSheet((colors) => ({
+	chip: {
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "center",
+		gap: 6,
+		maxWidth: "100%",
+		paddingHorizontal: 10,
+		paddingVertical: SPACE.hair,
+		borderRadius: SPACE.normal,
+		borderWidth: 1.5,
+		borderColor: colors.card,
+		backgroundColor: colors.card,
+	},
+	on: { borderColor: colors.strong, backgroundColor: colors.tint },
+	label: { flexShrink: 1 },
+}));

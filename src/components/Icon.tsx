@@ -1,0 +1,13 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { useLook } from "@/theme";
+import type { Tone } from "./AppText";
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type Props = { name: IconName; size?: number; tone?: Tone; testID?: string };
+
+export default function Icon({ name, size = 22, tone = "accent", testID }: Props) {
+	const { colors } = useLook();
+	const color = colors[tone === "accent" ? "strong" : tone];
+	return <Ionicons aria-hidden name={name} size={size} color={color} testID={testID} />;
+}

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import type { Pages } from "@/hooks";
+import { SPACE } from "@/theme";
+import Stack from "./Stack";
+import { useContentStyle } from "./useContentStyle";
+
+type Props<Item> = Pages<Item> & {
+	draw: (item: Item) => ReactElement;
+	/** What stands above an item that starts a group. */
+	heading?: (item: Item, previous: Item | undefined) => ReactNode;
+	header?: ReactElement;
+	empty: ReactElement;
+};
+
+/** A screen's scrolling body for a long list: it draws what is in sight and loads more near the end. */
+export default function PagedList<Item extends { id: string }>(props: Props<Item>) {
+	const { items, loadMore, draw, heading, header, empty } = props;
+	const contentStyle = useContentStyle("none");
+	if (!items) return null;
+	return (
+		<FlatList
+			data={items}
+			renderItem={({ item, index }) => (
+				<Stack gap="rows" style={sheet.cell}>
+					{heading?.(item, items[index - 1])}
+					{draw(item)}
+				</Stack>
+			)}
+			onEndReached={loadMore}
+			ListHeaderComponent={header}
+			ListEmptyComponent={empty}
+			windowSize={5}
+			contentContainerStyle={contentStyle}
+			testID="list"
+		/>
+	);
+}
+
+// The space is inside each cell, where the list measures it.
+const sheet = StyleSheet.create({
+	cell: { paddingBottom: SPACE.rows },
+});

@@ -1,0 +1,44 @@
+import { View } from "react-native";
+import { RADIUS, themedSheet } from "@/theme";
+import AppText from "./AppText";
+import type { ChoiceProps } from "./ChipGroup";
+import Touchable from "./Touchable";
+
+export default function Segmented<Value extends string | number>(props: ChoiceProps<Value>) {
+	const { label, choices, value, onChange, testID } = props;
+	const sheet = useSheet();
+	return (
+		<View role="radiogroup" aria-label={label} style={sheet.track}>
+			{choices.map((choice) => {
+				const isOn = choice.value === value;
+				return (
+					<Touchable
+						key={choice.value}
+						role="radio"
+						chosen={isOn}
+						onPress={() => onChange(choice.value)}
+						style={[sheet.segment, isOn && sheet.thumb]}
+						testID={`${testID}-${choice.value}`}
+					>
+						<AppText kind="cell" tone={isOn ? "onStrong" : "muted"}>
+							{choice.label}
+						</AppText>
+					</Touchable>
+				);
+			})}
+		</View>
+	);
+}
+
+const useSheet = themedSheet((colors) => ({
+	track: { flexDirection: "row", borderRadius: RADIUS.control, backgroundColor: colors.card },
+	segment: {
+		flex: 1,
+		alignItems: "center",
+		justifyContent: "center",
+		borderRadius: RADIUS.control,
+		borderWidth: 3,
+		borderColor: colors.card,
+	},
+	thumb: { backgroundColor: colors.strong },
+}));

@@ -1,0 +1,25 @@
+/** Four equal steps from `min` to `max`. */
+export type Axis = { min: number; max: number };
+
+export const AXIS_STEPS = 4;
+
+/** The axis with the smallest round step that holds all the values. */
+export function axisAround(values: readonly number[], startsAtZero: boolean): Axis {
+	const low = startsAtZero ? 0 : Math.min(...values);
+	const high = Math.max(...values);
+	for (let power = 1; ; power *= 10) {
+		for (const step of [1, 2, 3, 5].map((digit) => digit * power)) {
+			const min = Math.floor(low / step) * step;
+			if (min + step * AXIS_STEPS >= high) return { min, max: min + step * AXIS_STEPS };
+		}
+	}
+}
+
+/** The logged day nearest to a tapped one and at most `reach` days off, or else the tapped day itself. */
+export function nearestLogged(values: readonly (number | undefined)[], tapped: number, reach: number): number {
+	for (let distance = 0; distance <= reach; distance++) {
+		const found = [tapped - distance, tapped + distance].find((index) => values[index] !== undefined);
+		if (found !== undefined) return found;
+	}
+	return tapped;
+}

@@ -1,0 +1,51 @@
+import { StackActions, useRoute } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import type { Query, Table } from "@/database";
+import { removeWithUndo, useRouter, type FormActions } from "@/hooks";
+import { t } from "@/i18n";
+import type { EntryParams } from "@/types/routes";
+import type { Day } from "@/types/time";
+import { isDay } from "@/utils/days";
+import Icon from "../Icon";
+import ListRow from "../ListRow";
+import DayEntries from "./DayEntries";
+import EditorFrame from "./EditorFrame";
+
+type Props<Entry> = {
+	form: FormActions;
+	table: Table<Entry>;
+	query: (date: Day) => Query<Entry[]>;
+	/** The date as it stands in the form. */
+	date: string;
+	describe: (entry: Entry) => { title: string; detail?: string };
+	children: ReactNode;
+};
+
+/** A plain health form: it deletes with an undo, and lists the day's entries, each of which opens in its place. */
+export default function EntryFrame<Entry extends { id: string; date: Day }>(props: Props<Entry>) {
+	const { form, table, query, date, describe, children } = props;
+	const router = useRouter();
+	const route = useRoute();
+	const opened = route.params as EntryParams<Entry>;
+	const { entry } = opened;
+
+	const drawRow = (listed: Entry) => (
+		<ListRow
+			{...describe(listed)}
+			trailing={<Icon name="chevron-forward" size={18} tone="muted" />}
+			onPress={() => router.dispatch(StackActions.replace(route.name, { date: listed.date, entry: listed }))}
+			testID="entry-row"
+		/>
+	);
+	return (
+		<EditorFrame
+			form={form}
+			onDelete={entry && (() => removeWithUndo(table, entry, t("common.entryDeleted")))}
+			footer={
+				<DayEntries title={t("form.logged")} date={isDay(date) ? date : opened.date} query={query} draw={drawRow} />
+			}
+		>
+			{children}
+		</EditorFrame>
+	);
+}

@@ -1,0 +1,11 @@
+export { askToConfirm } from "./askToConfirm";
+export { readClock, useClock, useToday, useZoneOffset } from "./clock";
+export { dismissAllToasts, dismissToast, showToast, useToasts } from "./toasts";
+export { useForm, type FieldProps, type FormActions } from "./useForm";
+export { usePages, type Pages } from "./usePages";
+export { usePickedDay } from "./usePickedDay";
+export { useQuery } from "./useQuery";
+export { useRouter } from "./useRouter";
+export { useSingleWrite } from "./useSingleWrite";
+export { addWithUndo, attempt, removeIfConfirmed, removeWithUndo } from "./writes";
+export { restartScreens, useScreenEpoch } from "./screenEpoch";
