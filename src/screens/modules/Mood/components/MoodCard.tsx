@@ -1,0 +1,34 @@
+import { AppText, Card, Emoji, Icon, Stack } from "@/components";
+import { useRouter } from "@/hooks";
+import { t } from "@/i18n";
+import type { Day } from "@/types/time";
+import { useMoodAverage } from "../useMoodAverage";
+import { nearestScore } from "../utils/average";
+import { FACES, moodWord, showMean } from "../wording";
+
+export default function MoodCard({ date }: { date: Day }) {
+	const router = useRouter();
+	const average = useMoodAverage(date);
+	const score = average && nearestScore(average.mean);
+	return (
+		<Card onPress={() => router.navigate("MoodEditor", { date })} testID="card-mood">
+			<Stack row gap="normal">
+				<Emoji symbol={score ? FACES[score] : "😶"} size={44} />
+				<Stack fill gap="none">
+					<AppText kind="control">{t("mood.title")}</AppText>
+					{average && score ? (
+						<Stack row wrap gap="none" testID="mood-average">
+							<AppText kind="figure" tone="accent">
+								{`${showMean(average.mean)} `}
+							</AppText>
+							<AppText kind="small">{`${moodWord(score)} · ${t("mood.entries", { count: average.count })}`}</AppText>
+						</Stack>
+					) : (
+						<AppText tone="muted">{average === null ? t("common.notLogged") : " "}</AppText>
+					)}
+				</Stack>
+				<Icon name="add-circle-outline" size={28} />
+			</Stack>
+		</Card>
+	);
+}

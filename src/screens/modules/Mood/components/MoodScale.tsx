@@ -1,0 +1,61 @@
+import { View } from "react-native";
+import { AppText, Emoji, Touchable } from "@/components";
+import { t } from "@/i18n";
+import { RADIUS, SPACE, themedSheet, useLargeText } from "@/theme";
+import type { MoodScore } from "../types";
+import { FACES, MOOD_SCORES, moodWord } from "../wording";
+
+type Props = {
+	/** The choice so far in a form. Without it each face is a button that acts at once. */
+	value?: MoodScore | null;
+	onPick: (score: MoodScore) => void;
+	testID: string;
+};
+
+export default function MoodScale({ value, onPick, testID }: Props) {
+	const sheet = useSheet();
+	const isChoice = value !== undefined;
+	// Today keeps its one row at any text size, so that it stays in sight; the form has room to stack.
+	const isStacked = useLargeText() && isChoice;
+	return (
+		<View
+			role={isChoice ? "radiogroup" : "group"}
+			aria-label={t("mood.title")}
+			style={isStacked ? sheet.list : sheet.row}
+		>
+			{MOOD_SCORES.map((score) => (
+				<Touchable
+					key={score}
+					role={isChoice ? "radio" : "button"}
+					chosen={isChoice ? score === value : undefined}
+					aria-label={t("mood.step", { word: moodWord(score), score })}
+					accessibilityHint={isChoice ? undefined : t("mood.quickHint")}
+					onPress={() => onPick(score)}
+					style={[sheet.tile, isStacked ? sheet.line : sheet.square, score === value && sheet.chosen]}
+					testID={`${testID}-${score}`}
+				>
+					<Emoji symbol={FACES[score]} size={30} />
+					<AppText kind={isStacked ? "body" : "face"} tone={score === value ? "accent" : "text"}>
+						{moodWord(score)}
+					</AppText>
+				</Touchable>
+			))}
+		</View>
+	);
+}
+
+const useSheet = themedSheet((colors) => ({
+	row: { flexDirection: "row", gap: SPACE.rows },
+	list: { gap: SPACE.rows },
+	tile: {
+		alignItems: "center",
+		paddingVertical: SPACE.tight,
+		borderRadius: RADIUS.control,
+		borderWidth: 1.5,
+		borderColor: colors.track,
+		backgroundColor: colors.card,
+	},
+	square: { flex: 1, gap: 2 },
+	line: { flexDirection: "row", gap: SPACE.snug, paddingHorizontal: SPACE.normal },
+	chosen: { borderColor: colors.strong, backgroundColor: colors.tint },
+}));

@@ -1,0 +1,51 @@
+import { StyleSheet } from "react-native";
+import { AppText, Card } from "@/components";
+import { newId } from "@/database";
+import { addWithUndo, attempt, useRouter, useToday } from "@/hooks";
+import { t } from "@/i18n";
+import { SPACE } from "@/theme";
+import { dayOf, stampNow } from "@/utils/timestamps";
+import { moodTable } from "../database";
+import type { MoodScore } from "../types";
+import { useMoodAverage } from "../useMoodAverage";
+import { moodWord } from "../wording";
+import AverageLine from "./AverageLine";
+import DraftLinks from "./DraftLinks";
+import MoodScale from "./MoodScale";
+
+/** Today's row of faces: one tap saves a mood. */
+export default function QuickMood() {
+	const router = useRouter();
+	const average = useMoodAverage(useToday());
+
+	function log(score: MoodScore): Promise<void> {
+		const at = stampNow();
+		const entry = { id: newId(), date: dayOf(at), at, score, note: null };
+		return addWithUndo(moodTable, entry, t("mood.saved", { word: moodWord(score) }), {
+			label: t("mood.addNote"),
+			run: () => router.navigate("MoodEditor", { date: entry.date, entry, startsInNote: true }),
+			testID: "add-note",
+		});
+	}
+
+	return (
+		<Card style={sheet.card}>
+			<AppText role="heading" kind="bar">
+				{t("mood.question")}
+			</AppText>
+			<MoodScale onPick={(score) => attempt(() => log(score))} testID="quick-mood" />
+			{average ? (
+				<AverageLine average={average} testID="today-mood-average" />
+			) : (
+				<AppText kind="small" tone="muted">
+					{average === null ? t("mood.quickPrompt") : " "}
+				</AppText>
+			)}
+			<DraftLinks />
+		</Card>
+	);
+}
+
+const sheet = StyleSheet.create({
+	card: { padding: SPACE.snug },
+});

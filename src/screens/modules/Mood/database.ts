@@ -1,0 +1,57 @@
+import { commit, dayQuery, defineQuery, defineTable, selectRows } from "@/database";
+import type { Day } from "@/types/time";
+import type { MoodDraft, MoodEntry, MoodScore } from "./types";
+
+export const moodTable = defineTable<MoodEntry>("moodEntries", {
+	id: "plain",
+	date: "plain",
+	at: "plain",
+	score: "plain",
+	note: "plain",
+});
+
+/** A draft's id is that of the entry it corrects, or this for a new entry. */
+const NEW_ENTRY = "new";
+
+const draftTable = defineTable<{ id: string; draft: MoodDraft }>("moodDrafts", { id: "plain", draft: "json" });
+
+export const moodsOn = dayQuery(moodTable, "at");
+
+export const scoresBetween = defineQuery([moodTable], async (first: Day, last: Day) => {
+	const sql =
+		"SELECT date, json_group_array(score) AS scores FROM moodEntries WHERE date BETWEEN ? AND ? GROUP BY date";
+	const rows = await selectRows<{ date: Day; scores: string }>(sql, first, last);
+	return new Map(rows.map(({ date, scores }) => [date, JSON.parse(scores) as MoodScore[]]));
+});
+
+/** Pages hold whole days, so that no day's average is taken from a part of it. */
+export const moodHistoryPage = defineQuery([moodTable], async (dayCount: number, offset: number) => {
+	const entries = await moodTable.select(
+		`WHERE date IN (SELECT DISTINCT date FROM moodEntries ORDER BY date DESC LIMIT ? OFFSET ?)
+		ORDER BY date DESC, at DESC, rowid DESC`,
+		dayCount,
+		offset,
+	);
+	const days = [...new Set(entries.map(({ date }) => date))];
+	return days.map((day) => entries.filter(({ date }) => date === day));
+});
+
+/** Every unsaved draft, with the entry that it corrects, if any. */
+export const unsavedMoods = defineQuery([draftTable], async () => {
+	const drafts = await draftTable.select("");
+	const entries = drafts.length > 0 ? await moodTable.select("WHERE id IN (SELECT id FROM moodDrafts)") : [];
+	return drafts.map(({ id, draft }) => ({ draft, entry: entries.find((entry) => entry.id === id) }));
+});
+
+export function keepMoodDraft(draft: MoodDraft | null, corrected?: MoodEntry): Promise<void> {
+	const id = corrected?.id ?? NEW_ENTRY;
+	return commit(draft ? draftTable.put({ id, draft }) : draftTable.remove(id));
+}
+
+export function saveMood(entry: MoodEntry, corrected?: MoodEntry): Promise<void> {
+	return commit(moodTable.put(entry), draftTable.remove(corrected?.id ?? NEW_ENTRY));
+}
+
+export function removeMood({ id }: MoodEntry): Promise<void> {
+	return commit(moodTable.remove(id), draftTable.remove(id));
+}

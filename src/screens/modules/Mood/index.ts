@@ -1,0 +1,10 @@
+export { default as DraftLinks } from "./components/DraftLinks";
+export { default as MoodCard } from "./components/MoodCard";
+export { default as MoodEntries } from "./components/MoodEntries";
+export { default as MoodTrend } from "./components/MoodTrend";
+export { default as QuickMood } from "./components/QuickMood";
+export { default as MoodEditor } from "./screens/MoodEditor";
+export { default as MoodHistory } from "./screens/MoodHistory";
+export { useMoodAverage } from "./useMoodAverage";
+export { nearestScore, type DailyAverage } from "./utils/average";
+export { describeAverage, FACES, showMean } from "./wording";

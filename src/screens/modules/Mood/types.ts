@@ -1,0 +1,17 @@
+import type { EntryParams } from "@/types/routes";
+import type { Day, Timestamp } from "@/types/time";
+import type { Moment } from "@/utils/readMoment";
+
+export type MoodScore = 1 | 2 | 3 | 4 | 5;
+
+export type MoodEntry = { id: string; date: Day; at: Timestamp; score: MoodScore; note: string | null };
+
+/** The form's contents. It is also stored while unsaved, so changing its shape takes a migration. */
+export type MoodDraft = { id: string; score: MoodScore | null; note: string; at: Moment };
+
+declare module "@/types/routes" {
+	interface Routes {
+		MoodEditor: EntryParams<MoodEntry> & { startsInNote?: boolean };
+		MoodHistory: undefined;
+	}
+}

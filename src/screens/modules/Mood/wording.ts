@@ -1,0 +1,16 @@
+import { showNumber, t } from "@/i18n";
+import { rounded, type Fraction } from "@/utils/fraction";
+import type { MoodScore } from "./types";
+import { nearestScore, type DailyAverage } from "./utils/average";
+
+export const MOOD_SCORES = [1, 2, 3, 4, 5] as const;
+
+export const FACES: Record<MoodScore, string> = { 1: "😞", 2: "🙁", 3: "😐", 4: "🙂", 5: "😄" };
+
+export const moodWord = (score: MoodScore): string => t(`mood.word.${score}`);
+
+export const showMean = (mean: Fraction): string => showNumber(rounded(mean, 1), 1);
+
+export function describeAverage({ mean, count }: DailyAverage): string {
+	return `${showMean(mean)} · ${moodWord(nearestScore(mean))} · ${t("mood.entries", { count })}`;
+}
