@@ -1,0 +1,64 @@
+import { ActionButton, AppText, Card, Emoji, ProgressBar, Stack } from "@/components";
+import { newId } from "@/database";
+import { addWithUndo, attempt, useQuery, useToday } from "@/hooks";
+import { showAmount, showFigure, t } from "@/i18n";
+import { useSettings } from "@/settings";
+import { METRIC_EMOJI } from "@/theme";
+import type { Day } from "@/types/time";
+import { percentOf } from "@/utils/percent";
+import { dayOf, openingStamp, stampNow } from "@/utils/timestamps";
+import { VOLUME } from "@/utils/units";
+import { waterTable, waterTotals } from "../database";
+
+const QUICK_ML = [250, 500];
+
+type Props = {
+	/** Without it, the day is whichever it is at the tap. */
+	date?: Day;
+	onOpen?: () => void;
+};
+
+/** The day's bar and the two quick buttons. */
+export default function Hydration({ date, onOpen }: Props) {
+	const { waterGoalMl, units } = useSettings();
+	const unit = VOLUME[units];
+	const today = useToday();
+	const day = date ?? today;
+	const totals = useQuery(waterTotals(day, day));
+	const total = totals?.[day] ?? 0;
+	const percent = percentOf(total, waterGoalMl);
+
+	function add(ml: number): Promise<void> {
+		const now = stampNow();
+		const at = openingStamp(date ?? dayOf(now), now);
+		const message = t("water.added", { amount: showAmount(ml, unit) });
+		return addWithUndo(waterTable, { id: newId(), date: dayOf(at), at, ml }, message);
+	}
+
+	return (
+		<Card>
+			<Stack row wrap>
+				<Emoji symbol={METRIC_EMOJI.water} size={18} />
+				<AppText kind="strong" style={{ flexGrow: 1 }}>
+					{t("water.title")}
+				</AppText>
+				<AppText kind="number" style={{ flexShrink: 1 }} testID="water-total">
+					{totals && `${showFigure(total, unit)}/${showAmount(waterGoalMl, unit)} (${percent}%)`}
+				</AppText>
+			</Stack>
+			<ProgressBar percent={percent} label={t("water.title")} />
+			<Stack row wrap>
+				{QUICK_ML.map((ml) => (
+					<ActionButton
+						key={ml}
+						grow
+						label={`+${showAmount(ml, unit)}`}
+						onPress={() => attempt(() => add(ml))}
+						testID={`water-add-${ml}`}
+					/>
+				))}
+				{onOpen && <ActionButton grow label={t("water.other")} onPress={onOpen} testID="open-water" />}
+			</Stack>
+		</Card>
+	);
+}
