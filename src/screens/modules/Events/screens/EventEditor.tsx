@@ -1,0 +1,41 @@
+import { ChoiceField, EditorFrame, MomentField, SwitchField, TextField } from "@/components";
+import { commit, newId } from "@/database";
+import { removeIfConfirmed, useForm } from "@/hooks";
+import { t } from "@/i18n";
+import type { ScreenProps } from "@/types/routes";
+import { daysBetween, isDay, shiftDay } from "@/utils/days";
+import type { Moment } from "@/utils/readMoment";
+import { NOTE_LIMIT, TITLE_LIMIT } from "@/utils/readText";
+import { eventTable } from "../database";
+import { EVENT_REPEATS, type CalendarEvent } from "../types";
+import { checkEvent, eventDraftOf, newEventDraft } from "../utils/draft";
+
+export default function EventEditor({ route: { params } }: ScreenProps<"EventEditor">) {
+	const { date, event } = params;
+	const form = useForm({
+		initial: (now) => (event ? eventDraftOf(event) : newEventDraft(newId(), date, now)),
+		check: checkEvent,
+		save: (checked: CalendarEvent) => commit(eventTable.put(checked)),
+	});
+	const { start, end, allDay } = form.draft;
+
+	// Moving the start to another day takes the end along.
+	function moveStart(moved: Moment): void {
+		const canFollow = [start, end, moved].every((moment) => isDay(moment.date));
+		const endDate = canFollow ? shiftDay(end.date, daysBetween(start.date, moved.date)) : end.date;
+		form.change({ start: moved, end: { ...end, date: endDate } });
+	}
+
+	const question = t(event?.repeat === "none" ? "events.deleteTitle" : "events.deleteRepeatTitle");
+	const repeats = EVENT_REPEATS.map((value) => ({ value, label: t(`events.repeats.${value}`) }));
+	return (
+		<EditorFrame form={form} onDelete={event && (() => removeIfConfirmed(question, eventTable.remove(event.id)))}>
+			<TextField {...form.field("title")} label={t("form.title")} limit={TITLE_LIMIT} autoFocus={!event} />
+			<SwitchField {...form.field("allDay")} label={t("events.allDay")} />
+			<MomentField {...form.field("start")} onChange={moveStart} label={t("form.start")} dateOnly={allDay} />
+			<MomentField {...form.field("end")} label={t("form.end")} dateOnly={allDay} />
+			<ChoiceField {...form.field("repeat")} label={t("form.repeat")} choices={repeats} />
+			<TextField {...form.field("notes")} label={t("form.notes")} limit={NOTE_LIMIT} optional multiline />
+		</EditorFrame>
+	);
+}

@@ -1,0 +1,66 @@
+import { ActionButton, AppText, Card, EditorFrame, Field, Stack, TextField } from "@/components";
+import { commit, newId } from "@/database";
+import { removeIfConfirmed, useForm } from "@/hooks";
+import { t } from "@/i18n";
+import { useSettings } from "@/settings";
+import type { ScreenProps } from "@/types/routes";
+import { shiftDay, weekMonday } from "@/utils/days";
+import { Problem } from "@/utils/problems";
+import { NAME_LIMIT, TITLE_LIMIT } from "@/utils/readText";
+import GoalProgress from "../components/GoalProgress";
+import WeekStepper from "../components/WeekStepper";
+import { goalTable } from "../database";
+import type { WeeklyGoal } from "../types";
+import { checkGoal, readTarget, type GoalDraft } from "../utils/draft";
+
+export default function GoalEditor({ route: { params } }: ScreenProps<"GoalEditor">) {
+	const { date, goal } = params;
+	const settings = useSettings();
+	const form = useForm<GoalDraft, WeeklyGoal>({
+		initial: () =>
+			goal
+				? { ...goal, target: String(goal.target), unit: goal.unit ?? "" }
+				: {
+						id: newId(),
+						title: "",
+						weekStart: weekMonday(date, settings.weekStart),
+						target: "",
+						progress: 0,
+						unit: "",
+					},
+		check: checkGoal,
+		save: (checked) => commit(goalTable.put(checked)),
+	});
+	const { progress, weekStart, unit } = form.draft;
+	const target = readTarget(form.draft.target);
+	const count = (step: number): void => form.change({ progress: Math.max(progress + step, 0) });
+
+	return (
+		<EditorFrame
+			form={form}
+			onDelete={goal && (() => removeIfConfirmed(t("goals.deleteTitle"), goalTable.remove(goal.id)))}
+		>
+			<TextField {...form.field("title")} label={t("form.title")} limit={TITLE_LIMIT} autoFocus={!goal} />
+			<TextField {...form.field("target")} label={t("goals.target")} inputMode="numeric" />
+			<TextField {...form.field("unit")} label={t("goals.unit")} limit={NAME_LIMIT} autoCapitalize="none" optional />
+			<Field name="progress" label={t("goals.progress")}>
+				<Card>
+					{target instanceof Problem ? (
+						<AppText kind="number" tone="accent">
+							{progress}
+						</AppText>
+					) : (
+						<GoalProgress progress={progress} target={target} unit={unit.trim()} />
+					)}
+					<Stack row>
+						<ActionButton grow label="−1" onPress={() => count(-1)} testID="goal-minus" />
+						<ActionButton grow label="+1" onPress={() => count(1)} testID="goal-plus" />
+					</Stack>
+				</Card>
+			</Field>
+			<Field name="weekStart" label={t("goals.week")}>
+				<WeekStepper monday={weekStart} onStep={(days) => form.change({ weekStart: shiftDay(weekStart, days) })} />
+			</Field>
+		</EditorFrame>
+	);
+}

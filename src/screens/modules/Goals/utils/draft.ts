@@ -1,0 +1,19 @@
+import { checkAll, type Checked, type Problem } from "@/utils/problems";
+import { readNumber } from "@/utils/readNumber";
+import { NAME_LIMIT, readOptionalText, readText, TITLE_LIMIT } from "@/utils/readText";
+import type { WeeklyGoal } from "../types";
+
+export type GoalDraft = Omit<WeeklyGoal, "target" | "unit"> & { target: string; unit: string };
+
+export function readTarget(typed: string): number | Problem {
+	return readNumber(typed, { min: 1, max: 100 });
+}
+
+export function checkGoal(draft: GoalDraft): Checked<WeeklyGoal> {
+	return checkAll({
+		...draft,
+		title: readText(draft.title, TITLE_LIMIT),
+		target: readTarget(draft.target),
+		unit: readOptionalText(draft.unit, NAME_LIMIT),
+	});
+}

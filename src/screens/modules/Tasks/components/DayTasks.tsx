@@ -1,0 +1,43 @@
+import { ActionButton, AppText, ProgressBar, Section } from "@/components";
+import { usePages, useQuery, type Pages } from "@/hooks";
+import { t } from "@/i18n";
+import type { Day } from "@/types/time";
+import { percentOf } from "@/utils/percent";
+import { duePage, overduePage, taskProgress } from "../database";
+import type { Task } from "../types";
+import TaskRow from "./TaskRow";
+
+const OVERDUE_A_PAGE = 5;
+const DUE_A_PAGE = 10;
+
+function rowsOf({ items, loadMore }: Pages<Task>, testID: string) {
+	const rows = items?.map((task) => <TaskRow key={task.id} task={task} />) ?? [];
+	if (!loadMore) return rows;
+	return [
+		...rows,
+		<ActionButton key="more" look="bare" label={t("common.showMore")} onPress={loadMore} testID={testID} />,
+	];
+}
+
+/** Today's tasks with their progress, under those left from earlier days. */
+export default function DayTasks({ today }: { today: Day }) {
+	const overdue = usePages((limit, offset) => overduePage(today, limit, offset), OVERDUE_A_PAGE);
+	const due = usePages((limit, offset) => duePage(today, limit, offset), DUE_A_PAGE);
+	const progress = useQuery(taskProgress(today));
+	return (
+		<>
+			<Section title={t("tasks.overdue")}>{rowsOf(overdue, "more-overdue")}</Section>
+			{progress && progress.due > 0 && (
+				<Section
+					title={t("tasks.title")}
+					aside={
+						<AppText kind="number" tone="accent" testID="task-progress">{`${progress.done}/${progress.due}`}</AppText>
+					}
+				>
+					<ProgressBar percent={percentOf(progress.done, progress.due)} label={t("tasks.progress", progress)} />
+					{rowsOf(due, "more-due")}
+				</Section>
+			)}
+		</>
+	);
+}

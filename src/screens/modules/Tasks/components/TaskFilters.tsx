@@ -1,0 +1,19 @@
+import { ChipGroup } from "@/components";
+import { useQuery, useToday } from "@/hooks";
+import { t } from "@/i18n";
+import { COUNT_LIMIT, taskCounts } from "../database";
+import { TASK_FILTERS, type TaskFilter } from "../types";
+
+type Props = { value: TaskFilter; onChange: (filter: TaskFilter) => void };
+
+export default function TaskFilters({ value, onChange }: Props) {
+	const counts = useQuery(taskCounts(useToday()));
+	const choices = TASK_FILTERS.map((filter) => {
+		const count = counts?.[filter] ?? 0;
+		const badge = count >= COUNT_LIMIT ? `${COUNT_LIMIT - 1}+` : count || "";
+		return { value: filter, label: `${t(`tasks.filters.${filter}`)} ${badge}`.trim() };
+	});
+	return (
+		<ChipGroup scrolls label={t("tasks.title")} choices={choices} value={value} onChange={onChange} testID="filter" />
+	);
+}
