@@ -1,0 +1,5 @@
+import { Linking } from "react-native";
+
+export function openSystemSettings(): void {
+	void Linking.openSettings();
+}

@@ -1,0 +1,59 @@
+import { defineQuery, defineTable, type Change } from "@/database";
+import type { Timestamp } from "@/types/time";
+import type { Fast, FastProtocol } from "./types";
+
+/** 16:8, as the format seeds it. */
+export const DEFAULT_PROTOCOL_ID = "00000000-0000-4000-8000-000000001608";
+
+export const protocolTable = defineTable<FastProtocol>("fastProtocols", {
+	id: "plain",
+	name: "plain",
+	fastHours: "plain",
+	builtIn: "flag",
+	hidden: "flag",
+});
+
+export const fastTable = defineTable<Fast>("fasts", {
+	id: "plain",
+	protocolId: "plain",
+	targetHours: "plain",
+	start: "plain",
+	end: "plain",
+	status: "plain",
+});
+
+/** Hidden ones too, since history names them. */
+export const allProtocols = defineQuery([protocolTable], () => protocolTable.select("ORDER BY rowid"));
+
+export const activeFast = defineQuery([fastTable], async () => {
+	const [fast] = await fastTable.select("WHERE status = 'active'");
+	return fast ?? null;
+});
+
+export const pastFastsPage = defineQuery([fastTable], (limit: number, offset: number) =>
+	fastTable.select("WHERE endRank IS NOT NULL ORDER BY endRank DESC LIMIT ? OFFSET ?", limit, offset),
+);
+
+/** The other fasts that one could overlap: the running one, and the first few to end after it starts. */
+export function neighboursOf(id: string, start: Timestamp): Promise<Fast[]> {
+	return fastTable.select(
+		`WHERE id <> ?1 AND rowid IN (
+			SELECT rowid FROM fasts WHERE status = 'active'
+			UNION ALL
+			SELECT * FROM (SELECT rowid FROM fasts WHERE endRank > julianday(?2) ORDER BY endRank LIMIT 50)
+		)`,
+		id,
+		start,
+	);
+}
+
+/** Hides a custom protocol, and deletes it too if no fast uses it. */
+export function retiringProtocol(id: string): Change[] {
+	return [
+		protocolTable.change("UPDATE fastProtocols SET hidden = 1 WHERE id = ?", id),
+		protocolTable.change(
+			"DELETE FROM fastProtocols WHERE id = ?1 AND NOT EXISTS (SELECT 1 FROM fasts WHERE protocolId = ?1)",
+			id,
+		),
+	];
+}

@@ -1,0 +1,7 @@
+export { default as FastCard } from "./components/FastCard";
+export { activeFast, fastTable } from "./database";
+export { planFastNotification } from "./notification";
+export { default as FastEditor } from "./screens/FastEditor";
+export { default as FastHistory } from "./screens/FastHistory";
+export { default as FastingTab } from "./screens/FastingTab";
+export { default as ProtocolEditor } from "./screens/ProtocolEditor";

@@ -1,0 +1,14 @@
+import { showHours, t } from "@/i18n";
+import type { RequestGroup } from "@/notifications";
+import type { Instant } from "@/types/time";
+import { activeFast } from "./database";
+import { plannedEnd } from "./utils/timer";
+
+/** What the running fast calls for: one notification at its target, if that still lies ahead. */
+export async function planFastNotification(now: Instant): Promise<RequestGroup[]> {
+	const fast = await activeFast().load();
+	if (!fast || plannedEnd(fast) <= now) return [];
+	const body = t("fasting.reachedBody", { target: showHours(fast.targetHours) });
+	const trigger = { type: "date", at: plannedEnd(fast) } as const;
+	return [{ owner: fast.id, requests: [{ id: `fast:${fast.id}`, title: t("fasting.reached"), body, trigger }] }];
+}

@@ -1,0 +1,63 @@
+import { EditorFrame, Icon, ListRow, Section, TextField } from "@/components";
+import { commit, newId } from "@/database";
+import { removeIfConfirmed, useForm } from "@/hooks";
+import { showHours, showNumber, t } from "@/i18n";
+import { remember } from "@/settings";
+import type { ScreenProps } from "@/types/routes";
+import { checkAll } from "@/utils/problems";
+import { readNumber } from "@/utils/readNumber";
+import { NAME_LIMIT, readText } from "@/utils/readText";
+import { protocolTable, retiringProtocol } from "../database";
+import type { FastProtocol } from "../types";
+import { useProtocols } from "../useProtocols";
+
+export default function ProtocolEditor({ navigation, route: { params } }: ScreenProps<"ProtocolEditor">) {
+	const { protocol } = params;
+	const { offered } = useProtocols();
+	const form = useForm({
+		initial: () => ({
+			id: protocol?.id ?? newId(),
+			name: protocol?.name ?? "",
+			fastHours: protocol ? showNumber(protocol.fastHours) : "",
+		}),
+		check: ({ id, name, fastHours }) =>
+			checkAll({
+				id,
+				name: readText(name, NAME_LIMIT),
+				fastHours: readNumber(fastHours, { min: 1, max: 72, decimals: 1 }),
+				builtIn: false,
+				hidden: false,
+			}),
+		async save(checked: FastProtocol) {
+			await commit(protocolTable.put(checked));
+			if (!protocol) remember("protocolId", checked.id);
+		},
+	});
+
+	const list = (
+		<Section title={t("fasting.protocols")}>
+			{offered.map((listed) => (
+				<ListRow
+					key={listed.id}
+					title={listed.name}
+					detail={t(listed.builtIn ? "fasting.builtInOf" : "fasting.customOf", { hours: showHours(listed.fastHours) })}
+					trailing={!listed.builtIn && <Icon name="chevron-forward" size={18} tone="muted" />}
+					onPress={listed.builtIn ? undefined : () => navigation.replace("ProtocolEditor", { protocol: listed })}
+					testID="protocol-row"
+				/>
+			))}
+		</Section>
+	);
+	return (
+		<EditorFrame
+			form={form}
+			onDelete={
+				protocol && (() => removeIfConfirmed(t("fasting.deleteProtocolTitle"), ...retiringProtocol(protocol.id)))
+			}
+			footer={list}
+		>
+			<TextField {...form.field("name")} label={t("fasting.protocolName")} limit={NAME_LIMIT} />
+			<TextField {...form.field("fastHours")} label={t("fasting.hours")} inputMode="decimal" />
+		</EditorFrame>
+	);
+}

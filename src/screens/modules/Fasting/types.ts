@@ -1,0 +1,21 @@
+import type { Timestamp } from "@/types/time";
+
+/** A custom protocol that past fasts use is hidden in place of being deleted. */
+export type FastProtocol = { id: string; name: string; fastHours: number; builtIn: boolean; hidden: boolean };
+
+export type Fast = {
+	id: string;
+	protocolId: string;
+	targetHours: number;
+	start: Timestamp;
+	end: Timestamp | null;
+	status: "active" | "completed" | "ended_early";
+};
+
+declare module "@/types/routes" {
+	interface Routes {
+		FastHistory: undefined;
+		FastEditor: { fast: Fast };
+		ProtocolEditor: { protocol?: FastProtocol };
+	}
+}

@@ -1,0 +1,26 @@
+import type { Instant, Timestamp } from "@/types/time";
+import { percentOf } from "@/utils/percent";
+import { HOUR, instantOf, twoDigits } from "@/utils/timestamps";
+import type { Fast } from "../types";
+
+type Span = Pick<Fast, "start" | "targetHours">;
+
+const targetMs = ({ targetHours }: Span): number => Math.round(targetHours * HOUR);
+
+export const plannedEnd = (fast: Span): Instant => instantOf(fast.start) + targetMs(fast);
+
+/** Milliseconds since the start; 0 if the clock was set back before it. */
+export const elapsedAt = (fast: Span, now: Instant): number => Math.max(now - instantOf(fast.start), 0);
+
+export const percentAt = (fast: Span, now: Instant): number => percentOf(elapsedAt(fast, now), targetMs(fast));
+
+/** Hours, minutes and seconds, running on past 24 hours. */
+export function timerText(milliseconds: number): string {
+	const seconds = Math.floor(milliseconds / 1000);
+	return [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, seconds % 60].map(twoDigits).join(":");
+}
+
+export function endedAt(fast: Fast, now: Timestamp): Fast {
+	const end = instantOf(now) < instantOf(fast.start) ? fast.start : now;
+	return { ...fast, end, status: instantOf(end) >= plannedEnd(fast) ? "completed" : "ended_early" };
+}

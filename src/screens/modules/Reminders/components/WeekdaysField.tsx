@@ -1,0 +1,29 @@
+import { Chip, Field, Stack } from "@/components";
+import type { FieldProps } from "@/hooks";
+import { showWeekday, t } from "@/i18n";
+import { useSettings } from "@/settings";
+
+const ORDER = { mon: [1, 2, 3, 4, 5, 6, 7], sun: [7, 1, 2, 3, 4, 5, 6] };
+
+export default function WeekdaysField({ name, value, onChange, problem }: FieldProps<number[]>) {
+	const { weekStart } = useSettings();
+	const toggle = (weekday: number): void =>
+		onChange(value.includes(weekday) ? value.filter((other) => other !== weekday) : [...value, weekday]);
+	return (
+		<Field name={name} label={t("reminders.days")} problem={problem}>
+			<Stack row wrap>
+				{ORDER[weekStart].map((weekday) => (
+					<Chip
+						key={weekday}
+						role="checkbox"
+						label={showWeekday(weekday, "weekday")}
+						aria-label={showWeekday(weekday, "weekdayFull")}
+						isOn={value.includes(weekday)}
+						onPress={() => toggle(weekday)}
+						testID={`field-weekdays-${weekday}`}
+					/>
+				))}
+			</Stack>
+		</Field>
+	);
+}
