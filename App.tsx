@@ -1,0 +1,18 @@
+import { StatusBar } from "expo-status-bar";
+import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
+import AppStack from "@/navigation/AppStack";
+import StartupGate from "@/startup/StartupGate";
+import { SystemTheme } from "@/theme";
+
+export default function App() {
+	return (
+		<SafeAreaProvider initialMetrics={initialWindowMetrics}>
+			<SystemTheme>
+				<StatusBar style="auto" />
+				<StartupGate>
+					<AppStack />
+				</StartupGate>
+			</SystemTheme>
+		</SafeAreaProvider>
+	);
+}

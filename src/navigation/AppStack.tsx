@@ -1,0 +1,55 @@
+import { PortalProvider } from "@gorhom/portal";
+import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Toasts } from "@/components";
+import { useScreenEpoch } from "@/hooks";
+import { t } from "@/i18n";
+import { AreaTheme, FONT, LOOKS, useLook } from "@/theme";
+import type { StackRoutes } from "@/types/routes";
+import { BACK_CONTROL } from "./backControl";
+import MainTabs from "./MainTabs";
+import { PUSHED_SCREENS, type PushedName } from "./pushedScreens";
+
+const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
+
+export default function AppStack() {
+	const { scheme, colors } = useLook();
+	const theme: Theme = {
+		...DefaultTheme,
+		dark: scheme === "dark",
+		colors: { ...DefaultTheme.colors, background: colors.ground, card: colors.ground, text: colors.text },
+	};
+
+	function drawScreen<Name extends PushedName>(name: Name) {
+		const { title, area, screen } = PUSHED_SCREENS[name];
+		return (
+			<Screen
+				key={name}
+				name={name}
+				getComponent={screen}
+				layout={({ children }) => <AreaTheme area={area}>{children}</AreaTheme>}
+				options={{ title: t(title), headerTintColor: LOOKS[scheme][area].colors.strong }}
+			/>
+		);
+	}
+
+	return (
+		<NavigationContainer key={useScreenEpoch()} theme={theme} documentTitle={{ enabled: false }}>
+			<PortalProvider>
+				<Navigator
+					screenOptions={{
+						headerTitleAlign: "center",
+						headerTitleStyle: { fontFamily: FONT.semibold, fontWeight: "normal", fontSize: 17, color: colors.text },
+						headerShadowVisible: false,
+						headerBackTitle: t("common.back"),
+						...BACK_CONTROL,
+					}}
+				>
+					<Screen name="Tabs" component={MainTabs} options={{ headerShown: false }} />
+					{(Object.keys(PUSHED_SCREENS) as PushedName[]).map(drawScreen)}
+				</Navigator>
+			</PortalProvider>
+			<Toasts />
+		</NavigationContainer>
+	);
+}

@@ -1,0 +1,38 @@
+import { showAmount, showDuration, t } from "@/i18n";
+import { showMean } from "@/screens/modules/Mood";
+import type { Settings } from "@/settings";
+import { MASS, VOLUME } from "@/utils/units";
+import type { Note } from "./utils/notes";
+
+export const NOTE_EMOJI: Record<Note["kind"], string> = {
+	"low-sleep": "🌙",
+	hydration: "💧",
+	active: "🌟",
+	weight: "⚖️",
+};
+
+export function noteText(note: Note, isToday: boolean): string {
+	if (note.kind === "weight") return t(note.kg > note.averageKg ? "summary.weightUp" : "summary.weightDown");
+	return t(`summary.notes.${note.kind}.${isToday ? "today" : "past"}`);
+}
+
+/** The figures that raised a note, beside its rule. */
+export function noteReason(note: Note, { units, waterGoalMl }: Settings): string {
+	switch (note.kind) {
+		case "low-sleep":
+			return t("summary.notes.low-sleep.reason", { sleep: showDuration(note.sleepMin), mood: showMean(note.mood) });
+		case "hydration":
+			return t("summary.notes.hydration.reason", {
+				water: showAmount(note.waterMl, VOLUME[units]),
+				goal: showAmount(waterGoalMl, VOLUME[units]),
+			});
+		case "active":
+			return t("summary.notes.active.reason", { activity: showDuration(note.activityMin), mood: showMean(note.mood) });
+		case "weight":
+			return t("summary.weightReason", {
+				weight: showAmount(note.kg, MASS[units]),
+				average: showAmount(note.averageKg, MASS[units]),
+				limit: showAmount(1, MASS[units]),
+			});
+	}
+}

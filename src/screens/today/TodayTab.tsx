@@ -1,0 +1,40 @@
+import { IconButton, Page, TabFrame } from "@/components";
+import { useRouter, useToday } from "@/hooks";
+import { showDayHeading, t } from "@/i18n";
+import { QuickMood } from "@/screens/modules/Mood";
+import { Hydration } from "@/screens/modules/Water";
+import SummaryCard from "@/screens/summary/SummaryCard";
+import { AreaTheme } from "@/theme";
+import AddButton from "./AddButton";
+import DayPlan from "./DayPlan";
+
+export default function TodayTab() {
+	const router = useRouter();
+	const today = useToday();
+	const actions = (
+		<>
+			<IconButton
+				icon="settings-outline"
+				label={t("settings.title")}
+				onPress={() => router.navigate("Settings")}
+				testID="open-settings"
+			/>
+			<AddButton />
+		</>
+	);
+	// Mood comes first, so that it is in sight however busy the day.
+	return (
+		<TabFrame title={t("tabs.Today")} subtitle={showDayHeading(today, "full")} actions={actions}>
+			<Page>
+				<AreaTheme area="health">
+					<QuickMood />
+				</AreaTheme>
+				<DayPlan today={today} />
+				<AreaTheme area="health">
+					<Hydration onOpen={() => router.navigate("WaterEditor", { date: today })} />
+					<SummaryCard date={today} testID="summary-card" />
+				</AreaTheme>
+			</Page>
+		</TabFrame>
+	);
+}

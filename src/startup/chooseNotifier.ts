@@ -1,0 +1,1 @@
+export { createDeviceNotifier as chooseNotifier } from "@/notifications/deviceNotifier";
