@@ -1,0 +1,61 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect } from "@playwright/test";
+import { test } from "../support/browserUser";
+import { tour, tourRecords } from "../support/tour";
+
+/** Text that runs off the screen or out of its box, or breaks inside a word. A row that scrolls sideways may pass the edge. */
+function findClippedText() {
+	const scrollsSideways = (node) =>
+		node && (getComputedStyle(node).overflowX === "auto" || scrollsSideways(node.parentElement));
+	const breaksAWord = ({ firstChild: text }) =>
+		[...(text.data ?? "").matchAll(/\p{L}+/gu)].some(({ 0: word, index }) => {
+			const range = new Range();
+			range.setStart(text, index);
+			range.setEnd(text, index + word.length);
+			return range.getClientRects().length > 1;
+		});
+	return [...document.querySelectorAll("[dir=auto]")]
+		.filter((node) => node.checkVisibility() && node.textContent && !scrollsSideways(node.parentElement))
+		.filter((node) => {
+			const { left, right } = node.getBoundingClientRect();
+			return left < -1 || right > innerWidth + 1 || node.scrollWidth > node.clientWidth + 1 || breaksAWord(node);
+		})
+		.map((node) => node.textContent);
+}
+
+const LOOKS = [
+	{ name: "light-en", colorScheme: "light", locale: "en-US", width: 390, audits: true },
+	{ name: "dark-pt", colorScheme: "dark", locale: "pt-BR", width: 430, audits: true },
+	{ name: "large-pt", colorScheme: "light", locale: "pt-BR", width: 375, textScale: 3.5 },
+	{ name: "large-en", colorScheme: "dark", locale: "en-US", width: 375, textScale: 3.5 },
+];
+
+for (const { name, colorScheme, locale, width, textScale, audits } of LOOKS) {
+	test.describe(name, () => {
+		test.use({ colorScheme, locale, viewport: { width, height: width === 375 ? 667 : 844 }, reducedMotion: "reduce" });
+
+		test(
+			audits ? "axe finds no serious fault on any screen" : "the largest text is clipped on no screen",
+			async ({ launch }) => {
+				test.slow();
+				const user = await launch({ records: tourRecords(), textScale, deniesNotifications: !audits });
+				const { page } = user;
+				await tour(user, async (stop) => {
+					await page.waitForTimeout(250);
+					if (process.env.SCREENSHOTS)
+						await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}/${stop}.png` });
+					expect.soft(await page.evaluate(findClippedText), stop).toEqual([]);
+					if (!audits || stop === "quick-mood") return;
+					const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+					const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
+					expect
+						.soft(
+							serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+							stop,
+						)
+						.toEqual([]);
+				});
+			},
+		);
+	});
+}

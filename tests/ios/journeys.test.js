@@ -1,0 +1,6 @@
+import { JOURNEYS } from "../journeys";
+import { launch } from "../support/iosUser";
+
+describe.each(Object.entries(JOURNEYS))("%s", (_, journeys) => {
+	for (const { name, options, run } of journeys) test(name, async () => run(await launch(options)));
+});

@@ -1,0 +1,100 @@
+import { journey, saveWith, tapAll } from "../support/journey";
+import { CATEGORIES, reminder, TODAY } from "../support/rows";
+
+const MINUTE = 60_000;
+
+export const reminders = [
+	journey("acceptance 9: a daily reminder arrives on time with its category and title", {}, async (user) => {
+		await tapAll(user, "add", "add-reminder", "field-repeat-daily");
+		await user.tapText("Medicine");
+		await saveWith(user, { title: "Take %{title}", time: "14:02" });
+		await user.seesAll("next-reminder", ["Take %{title}2:02 PM · Medicine"]);
+		await user.wait(MINUTE);
+		await user.isNotNotified();
+		await user.wait(MINUTE);
+		await user.isNotified("Medicine: Take %{title}");
+	}),
+
+	journey(
+		"acceptance 10: with permission denied it is saved, with the warning and the banner",
+		{ deniesNotifications: true },
+		async (user) => {
+			await user.tap("tab-reminders");
+			await user.sees("empty");
+			await user.misses("permission-banner");
+			await user.tap("new-reminder");
+			await saveWith(user, { title: "Stretch" });
+			await user.seesAll("reminder-row", [/Stretch.*notifications are off/]);
+			await user.sees("reminder-warning");
+			await user.sees("permission-banner", "Open system settings");
+			await tapAll(user, "tab-today", "open-settings");
+			await user.sees("permission-status", "Not allowed");
+		},
+	),
+
+	journey('a "once" in the past is refused; one that has fired stays as past, without a warning', {}, async (user) => {
+		await tapAll(user, "tab-reminders", "new-reminder", "field-repeat-once");
+		await saveWith(user, { title: "Oven", date: TODAY, time: "13:59" });
+		await user.sees("problem-time", "in the past");
+		await saveWith(user, { time: "14:05" });
+		await user.sees("reminder-row");
+		await user.wait(6 * MINUTE);
+		await user.isNotified("Medicine: Oven");
+		await user.seesAll("reminder-row", ["2:05 PM · Today · Past"]);
+		await user.returnAt("2027-01-07T09:00:00-03:00");
+		await user.seesAll("reminder-row", ["Yesterday · Medicine · Past"]);
+		await user.misses("reminder-warning");
+	}),
+
+	journey(
+		"chosen days need a day, and a category's name is unique whatever its case",
+		{ locale: "pt-BR" },
+		async (user) => {
+			await user.tap("tab-reminders");
+			for (const categoryName of ["Água", " ÁGUA ", "remédio"]) {
+				await tapAll(user, "new-reminder", "field-repeat-custom", "field-categoryId-new");
+				await saveWith(user, { title: "Beber", categoryName });
+				await user.sees("problem-weekdays", "pelo menos um dia");
+				await tapAll(user, "field-weekdays-7", "field-weekdays-1", "save");
+			}
+			await user.sees("reminder-row", "Seg., Dom.");
+			await user.sees("list", /^Remédio[^Á]*Beber[^Á]*Água[^Á]*Beber[^Á]*Beber[^Á]*$/);
+		},
+	),
+
+	journey(
+		"a disabled reminder does not ring",
+		{ records: { reminders: [reminder("Pill", "14:05")] } },
+		async (user) => {
+			await user.tap("next-reminder");
+			await user.toggle("field-enabled");
+			await user.tap("save");
+			await user.sees("empty", "Nothing planned today");
+			await user.wait(10 * MINUTE);
+			await user.isNotNotified();
+			await user.tap("tab-reminders");
+			await user.seesAll("reminder-row", ["Daily · Off"]);
+		},
+	),
+
+	journey(
+		"Today has the next three different reminders, with the day when it is not today",
+		{
+			records: {
+				reminders: [
+					reminder("Morning", "08:00"),
+					reminder("Off", "15:00", { enabled: 0 }),
+					reminder("Saturday", "09:00", { repeat: "custom", weekdays: "[6]", categoryId: CATEGORIES[2] }),
+					reminder("Evening", "21:00"),
+					reminder("February", "09:00", { repeat: "once", date: "2027-02-01" }),
+				],
+			},
+		},
+		(user) =>
+			user.seesAll("next-reminder", [
+				"Evening9:00 PM",
+				"MorningTomorrow, 8:00 AM",
+				"SaturdaySat, Jan 9, 9:00 AM · Work",
+			]),
+	),
+];

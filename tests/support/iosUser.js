@@ -1,0 +1,194 @@
+import fs from "node:fs";
+import path from "node:path";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Alert, AppState, Dimensions } from "react-native";
+import { dismissAllToasts } from "@/hooks";
+import { useScheduleStatus } from "@/notifications";
+import { createMemoryNotifier } from "@/notifications/memoryNotifier";
+import App from "../../App";
+import { scratchFolder, writeDatabase } from "./databaseFile";
+import { device, setLocale, setZone } from "./device";
+import { sqlite } from "./nodeSqlite";
+import { START, tidy } from "./start";
+
+const scratch = scratchFolder();
+afterAll(() => fs.rmSync(scratch, { recursive: true }));
+
+const appStateListeners = new Set();
+AppState.addEventListener = (_, listener) => {
+	appStateListeners.add(listener);
+	return { remove: () => appStateListeners.delete(listener) };
+};
+
+let alertButtons;
+Alert.alert = (_title, _message, buttons) => (alertButtons = buttons);
+
+/** Does something, then lets writes, reloads and short timers run their course. */
+export async function settle(action = () => {}, milliseconds = 40) {
+	await act(async () => void action());
+	await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+	await act(() => jest.advanceTimersByTimeAsync(40));
+}
+
+export const textOf = (node) => (typeof node === "string" ? node : node.children.map(textOf).join(""));
+
+// The navigators hide the screens that are not in front. The app hides only leaves from VoiceOver.
+const isBehind = (node) =>
+	node.props["aria-hidden"] &&
+	node.queryAll(({ props }) => props.role === "heading" || props.testID === "list").length +
+		(node.type === "RNSScreen") >
+		0;
+const isInSight = (node) => !node || (!isBehind(node) && isInSight(node.parent));
+
+export const all = (id) =>
+	screen.container
+		.queryAll(({ props }) => (id instanceof RegExp ? id.test(props.testID) : props.testID === id))
+		.filter(isInSight);
+
+export function one(id, which = 0) {
+	const found = typeof which === "number" ? all(id)[which] : all(id).find((node) => tidy(textOf(node)).includes(which));
+	if (!found) throw new Error(`No "${id}" (${which}) is in sight`);
+	return found;
+}
+
+const matcher = (text) => (typeof text === "string" ? expect.stringContaining(text) : expect.stringMatching(text));
+const isPicker = (node) => node.type === "RNDateTimePicker";
+
+/** What a native picker shows: its instant in the device's zone, worked out apart from the app's own code. */
+const wallOf = (instant) =>
+	new Date(instant).toLocaleString("sv-SE", { timeZone: device.zone }).slice(0, 16).split(" ");
+
+async function press(node) {
+	// fireEvent resolves only when the handler does, which may be waiting for an answer.
+	const pressed = fireEvent.press(node);
+	await Promise.race([pressed, new Promise(jest.requireActual("node:timers").setImmediate)]);
+	await settle();
+}
+
+async function pick(id, value) {
+	if (!isPicker(one(id))) await press(one(id));
+	const { date, mode, onChange } = one(id).props;
+	const target = Date.parse(mode === "date" ? `${value}T${wallOf(date)[1]}Z` : `${wallOf(date)[0]}T${value}Z`);
+	const moved = (instant) => instant + target - Date.parse(`${wallOf(instant).join("T")}Z`);
+	await settle(() => onChange({ nativeEvent: { timestamp: moved(moved(date)) } }));
+}
+
+async function open() {
+	dismissAllToasts();
+	useScheduleStatus.setState(useScheduleStatus.getInitialState());
+	await render(<App />);
+	await settle();
+}
+
+const foreground = () => settle(() => appStateListeners.forEach((listener) => listener("active")));
+
+/** The same steps as the browser's user, on the app as iOS draws it. */
+const user = {
+	tap: (id, which) => press(one(id, which)),
+	tapText: (text) => press(screen.getByText(text)),
+	async type(id, text) {
+		if (one(id).type !== "TextInput") return pick(id, text);
+		await fireEvent.changeText(one(id), text);
+		await settle();
+	},
+	toggle: (id) => settle(() => one(id).props.onChange({ nativeEvent: { value: !one(id).props.value } })),
+	async back() {
+		const top = screen.container
+			.queryAll(({ type }) => type === "RNSScreen")
+			.filter(isInSight)
+			.pop();
+		const { onDismissed, onNativeDismissCancelled, preventNativeDismiss } = top.props;
+		await settle(() =>
+			(preventNativeDismiss ? onNativeDismissCancelled : onDismissed)({ nativeEvent: { dismissCount: 1 } }),
+		);
+	},
+	async answer(choice) {
+		const button = alertButtons.find(({ style }) => (style === "cancel") === (choice === "cancel"));
+		alertButtons = undefined;
+		await settle(button.onPress);
+	},
+	sees: async (id, text = "") => expect(tidy(textOf(one(id)))).toEqual(matcher(text)),
+	seesAll: async (id, texts) => expect(all(id).map(textOf).map(tidy)).toEqual(texts.map(matcher)),
+	misses: async (id) => expect(all(id).length).toBe(0),
+	async holds(id, value) {
+		const { props } = one(id);
+		expect(isPicker(one(id)) ? wallOf(props.date)[props.mode === "date" ? 0 : 1] : (props.value ?? "")).toBe(value);
+	},
+	hears: async (id, label) => expect(one(id).props.accessibilityLabel).toEqual(matcher(label)),
+	isNotified: async (body) => expect(device.notifier.delivered.map((request) => request.body)).toEqual([body]),
+	isNotNotified: async () => expect(device.notifier.delivered).toEqual([]),
+	// No gesture runs here, so this takes VoiceOver's way to the same action.
+	async swipeAway(id, which) {
+		const [row] = one(id, which).queryAll(({ props }) => props.accessibilityActions);
+		expect(row.props.accessibilityActions.map(({ name }) => name)).toEqual(["delete"]);
+		await settle(() => row.props.onAccessibilityAction({ nativeEvent: { actionName: "delete" } }));
+	},
+	async scrollsTo(id, text) {
+		const layoutMeasurement = { width: 390, height: 700 };
+		const isThere = () => all(id).some((node) => textOf(node).includes(text));
+		await settle(() => one("list").props.onLayout({ nativeEvent: { layout: layoutMeasurement } }));
+		for (let y = 0; y < 40 && !isThere(); y++) {
+			const { onContentSizeChange, onScroll } = one("list").props;
+			const contentSize = { width: 390, height: 800 + y };
+			await settle(() => onContentSizeChange(390, contentSize.height));
+			await settle(
+				() =>
+					onScroll({
+						timeStamp: y * 100,
+						nativeEvent: { contentOffset: { x: 0, y: 100 + y }, contentSize, layoutMeasurement },
+					}),
+				100,
+			);
+		}
+		expect(isThere()).toBe(true);
+	},
+	async wait(milliseconds) {
+		await settle(undefined, milliseconds);
+		device.notifier.advance(0);
+	},
+	async returnAt(time) {
+		jest.setSystemTime(new Date(time));
+		await foreground();
+	},
+	async travel(zone) {
+		device.zone = zone;
+		await foreground();
+	},
+	async restart() {
+		await screen.unmount();
+		await open();
+	},
+	foreground,
+};
+
+let launchCount = 0;
+
+/** Starts the real app on a database file of its own. `prepareFile` may make that file in place of `records`. */
+export async function launch(options) {
+	const {
+		now,
+		zone,
+		locale,
+		records,
+		prepareFile,
+		deniesNotifications,
+		textScale = 1,
+		backup = null,
+	} = { ...START, ...options };
+	jest.setSystemTime(new Date(now));
+	setZone(zone);
+	setLocale(locale);
+	Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: textScale } });
+	Object.assign(device, {
+		backup,
+		notifier: createMemoryNotifier({ answer: deniesNotifications ? "denied" : "granted" }),
+	});
+	Object.assign(sqlite, { file: path.join(scratch, `${++launchCount}.db`), beforeStatement: undefined });
+	if (records) writeDatabase(sqlite.file, records);
+	prepareFile?.(sqlite.file);
+	alertButtons = undefined;
+	await AsyncStorage.clear();
+	await open();
+	return user;
+}

@@ -1,0 +1,11 @@
+import * as fc from "fast-check";
+
+fc.configureGlobal({ seed: 20270106, numRuns: 200 });
+
+export { fc };
+
+export const holdsFor = (...parts) => fc.assert(fc.property(...parts));
+
+/** The value of a clean check, or each problem's code under its field. */
+export const outcome = (checked) =>
+	checked.value ?? Object.fromEntries(Object.entries(checked.problems).map(([field, { code }]) => [field, code]));
