@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text, type TextProps, type TextStyle } from "react-native";
 import { TEXT_KINDS, textStyle, themedSheet, type TextKind } from "@/theme";
 
@@ -5,7 +6,7 @@ export type Tone = "text" | "muted" | "accent" | "danger" | "onStrong";
 
 type Props = TextProps & { kind?: TextKind; tone?: Tone; centered?: boolean };
 
-export default function AppText({ kind = "body", tone = "text", centered, style, ...rest }: Props) {
+function AppText({ kind = "body", tone = "text", centered, style, ...rest }: Props) {
 	const sheet = useSheet();
 	return (
 		<Text
@@ -15,6 +16,8 @@ export default function AppText({ kind = "body", tone = "text", centered, style,
 		/>
 	);
 }
+
+export default memo(AppText);
 
 const kinds = Object.keys(TEXT_KINDS) as TextKind[];
 

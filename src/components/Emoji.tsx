@@ -1,12 +1,15 @@
+import { memo } from "react";
 import { Text } from "react-native";
 
 type Props = { symbol: string; size?: number };
 
 /** A picture beside words that say the same, so VoiceOver skips it and the text size leaves it alone. */
-export default function Emoji({ symbol, size = 24 }: Props) {
+function Emoji({ symbol, size = 24 }: Props) {
 	return (
 		<Text aria-hidden allowFontScaling={false} style={{ fontSize: size }}>
 			{symbol}
 		</Text>
 	);
 }
+
+export default memo(Emoji);

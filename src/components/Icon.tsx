@@ -1,3 +1,4 @@
+import { memo } from "react";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { useLook } from "@/theme";
 import type { Tone } from "./AppText";
@@ -6,8 +7,10 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 
 type Props = { name: IconName; size?: number; tone?: Tone; testID?: string };
 
-export default function Icon({ name, size = 22, tone = "accent", testID }: Props) {
+function Icon({ name, size = 22, tone = "accent", testID }: Props) {
 	const { colors } = useLook();
 	const color = colors[tone === "accent" ? "strong" : tone];
 	return <Ionicons aria-hidden name={name} size={size} color={color} testID={testID} />;
 }
+
+export default memo(Icon);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 import { useLook } from "@/theme";
@@ -7,7 +8,7 @@ const HEIGHT = 8;
 /** `percent` may pass 100; the bar stops there. */
 type Props = { percent: number; label: string };
 
-export default function ProgressBar({ percent, label }: Props) {
+function ProgressBar({ percent, label }: Props) {
 	const { colors } = useLook();
 	const shown = Math.min(percent, 100);
 	return (
@@ -19,3 +20,5 @@ export default function ProgressBar({ percent, label }: Props) {
 		</View>
 	);
 }
+
+export default memo(ProgressBar);

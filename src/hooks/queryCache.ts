@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { shallow } from "zustand/shallow";
 import { onCommit, type Query } from "@/database";
 import { createQueue } from "@/utils/queue";
 
@@ -11,9 +12,21 @@ const followed = new Map<string, { query: Query<unknown>; readers: number }>();
 const inOrder = createQueue();
 let isSettling = false;
 
+/** Keeps the objects that a reload did not change, so that only what changed draws again. */
+function reusing(before: unknown, after: unknown): unknown {
+	if (!Array.isArray(before) || !Array.isArray(after)) return shallow(before, after) ? before : after;
+	const known = new Map(before.map((item: { id?: string }) => [item.id, item]));
+	const items = after.map((item: { id?: string }) => reusing(known.get(item.id), item));
+	return shallow(before, items) ? before : items;
+}
+
 async function outcomeOf(query: Query<unknown>): Promise<[string, Outcome]> {
 	try {
-		return [query.key, { value: await query.load() }];
+		const loaded = await query.load();
+		const before = useOutcomes.getState()[query.key];
+		if (!before || "error" in before) return [query.key, { value: loaded }];
+		const value = reusing(before.value, loaded);
+		return [query.key, value === before.value ? before : { value }];
 	} catch (error) {
 		return [query.key, { error }];
 	}

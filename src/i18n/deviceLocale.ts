@@ -36,3 +36,8 @@ export function deviceLocale(): DeviceLocale {
 export function forgetLocale(): void {
 	current = undefined;
 }
+
+/** Differs whenever the device's language or formats do. */
+export function localeSignature(): string {
+	return JSON.stringify(deviceLocale());
+}

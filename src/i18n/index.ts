@@ -10,6 +10,6 @@ export {
 	showTime,
 	showWeekday,
 } from "./dates";
-export { forgetLocale } from "./deviceLocale";
+export { forgetLocale, localeSignature } from "./deviceLocale";
 export { showAmount, showChange, showFigure, showNumber } from "./numbers";
 export { t, type MessageKey } from "./translate";

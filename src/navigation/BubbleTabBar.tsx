@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { View } from "react-native";
-import { t } from "@/i18n";
 import { AreaTheme, TAB_BAR, themedSheet } from "@/theme";
 import TabButton from "./TabButton";
 import { TABS } from "./tabs";
@@ -11,13 +10,7 @@ export default function BubbleTabBar({ state, navigation, insets }: BottomTabBar
 		<View role="tablist" style={[sheet.bar, { paddingBottom: insets.bottom }]}>
 			{TABS.map(({ name, icon, area }, index) => (
 				<AreaTheme key={name} area={area}>
-					<TabButton
-						label={t(`tabs.${name}`)}
-						icon={icon}
-						isActive={state.index === index}
-						onPress={() => navigation.navigate(name)}
-						testID={`tab-${name.toLowerCase()}`}
-					/>
+					<TabButton name={name} icon={icon} isActive={state.index === index} onOpen={navigation.navigate} />
 				</AreaTheme>
 			))}
 		</View>

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
+import { useClock } from "@/hooks";
+import { localeSignature } from "@/i18n";
 import { remember, usePreferences } from "@/settings";
 import { AreaTheme } from "@/theme";
 import type { TabRoutes } from "@/types/routes";
@@ -16,8 +18,11 @@ const rememberedTab = (): keyof TabRoutes =>
 	TABS.find(({ name }) => name === usePreferences.getState().tab)?.name ?? "Today";
 
 export default function MainTabs() {
+	// The formats are read again with the clock, on each foreground. If they changed, the tabs are drawn anew.
+	const formats = useClock(localeSignature);
 	return (
 		<Navigator
+			key={formats}
 			initialRouteName={rememberedTab()}
 			backBehavior="none"
 			screenOptions={{ headerShown: false }}

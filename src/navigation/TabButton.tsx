@@ -1,14 +1,17 @@
-import { useEffect, useState } from "react";
+import { memo, useEffect, useState } from "react";
 import { AccessibilityInfo, Animated, Platform, View } from "react-native";
 import { AppText, Icon, Touchable, type IconName } from "@/components";
+import { t } from "@/i18n";
 import { FAINT_SHADOW, TAB_BAR, themedSheet } from "@/theme";
+import type { TabRoutes } from "@/types/routes";
 
 const BUBBLE = 54;
 const SPRING = { damping: 16, stiffness: 160, mass: 0.8, useNativeDriver: Platform.OS !== "web" };
 
-type Props = { label: string; icon: IconName; isActive: boolean; onPress: () => void; testID: string };
+type Props = { name: keyof TabRoutes; icon: IconName; isActive: boolean; onOpen: (name: keyof TabRoutes) => void };
 
-export default function TabButton({ label, icon, isActive, onPress, testID }: Props) {
+function TabButton({ name, icon, isActive, onOpen }: Props) {
+	const label = t(`tabs.${name}`);
 	const sheet = useSheet();
 	const [raised] = useState(() => new Animated.Value(Number(isActive)));
 
@@ -21,7 +24,14 @@ export default function TabButton({ label, icon, isActive, onPress, testID }: Pr
 
 	const translateY = raised.interpolate({ inputRange: [0, 1], outputRange: [0, 7 - TAB_BAR.rise] });
 	return (
-		<Touchable role="tab" chosen={isActive} aria-label={label} onPress={onPress} style={sheet.tab} testID={testID}>
+		<Touchable
+			role="tab"
+			chosen={isActive}
+			aria-label={label}
+			onPress={() => onOpen(name)}
+			style={sheet.tab}
+			testID={`tab-${name.toLowerCase()}`}
+		>
 			<Animated.View style={[sheet.lifted, { transform: [{ translateY }] }]}>
 				<Animated.View style={[sheet.bubble, { opacity: raised, transform: [{ scale: raised }] }]} />
 				<View>
@@ -34,6 +44,8 @@ export default function TabButton({ label, icon, isActive, onPress, testID }: Pr
 		</Touchable>
 	);
 }
+
+export default memo(TabButton);
 
 const useSheet = themedSheet((colors) => ({
 	tab: { flex: 1, height: TAB_BAR.height, alignItems: "center", justifyContent: "flex-end", paddingBottom: 4 },

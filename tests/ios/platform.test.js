@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Animated, Keyboard, Linking, StyleSheet } from "react-native";
 import * as timer from "@/screens/modules/Fasting/utils/timer";
+import { device } from "../support/device";
 import { all, launch, one } from "../support/iosUser";
 import { saveWith, tapAll } from "../support/journey";
 import { sqlite } from "../support/nodeSqlite";
@@ -107,4 +108,12 @@ test("a tick redraws only the timer, and only while it is on screen", async () =
 	timerText.mockClear();
 	await user.wait(5000);
 	expect([timerText.mock.calls.length, all("fast-elapsed").length]).toEqual([0, 0]);
+});
+
+test("a change to the 24-hour clock shows on return to the app", async () => {
+	const user = await launch();
+	await tapAll(user, "quick-mood-4", "tab-health");
+	device.uses24hourClock = true;
+	await user.foreground();
+	await user.seesAll("mood-row", ["Good · 14:00"]);
 });

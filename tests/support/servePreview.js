@@ -5,5 +5,7 @@ const files = sirv("dist/web", { etag: true });
 
 // /blank shares the app's origin without running it, so a test can reach the app's stored files.
 http
-	.createServer((request, response) => (request.url === "/blank" ? response.end() : files(request, response)))
+	.createServer((request, response) =>
+		request.url === "/blank" ? response.setHeader("Content-Type", "text/html").end() : files(request, response),
+	)
 	.listen(Number(process.argv[2]), "127.0.0.1");

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { DayEntries } from "@/components";
 import { t } from "@/i18n";
 import type { Day } from "@/types/time";
@@ -6,7 +7,7 @@ import MoodRow from "./MoodRow";
 
 type Props = { date: Day; opensBy?: "navigate" | "replace" };
 
-export default function MoodEntries({ date, opensBy }: Props) {
+function MoodEntries({ date, opensBy }: Props) {
 	return (
 		<DayEntries
 			title={t("mood.title")}
@@ -16,3 +17,5 @@ export default function MoodEntries({ date, opensBy }: Props) {
 		/>
 	);
 }
+
+export default memo(MoodEntries);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { AppText, Emoji, ListRow } from "@/components";
 import { useRouter } from "@/hooks";
 import { showTime } from "@/i18n";
@@ -8,7 +9,7 @@ import { FACES, moodWord } from "../wording";
 /** `opensBy` is "replace" inside the form, so that forms do not pile up. */
 type Props = { entry: MoodEntry; opensBy?: "navigate" | "replace" };
 
-export default function MoodRow({ entry, opensBy = "navigate" }: Props) {
+function MoodRow({ entry, opensBy = "navigate" }: Props) {
 	const router = useRouter();
 	const params = { date: entry.date, entry };
 	return (
@@ -28,3 +29,5 @@ export default function MoodRow({ entry, opensBy = "navigate" }: Props) {
 		</ListRow>
 	);
 }
+
+export default memo(MoodRow);

@@ -1,25 +1,14 @@
-import {
-	AppText,
-	DayStepper,
-	Emoji,
-	EmptyNotice,
-	Stack,
-	StatCards,
-	TrendChart,
-	useSelectedDay,
-	type Period,
-} from "@/components";
+import { DayStepper, Emoji, EmptyNotice, StatCards, TrendChart, useSelectedDay, type Period } from "@/components";
 import { useQuery } from "@/hooks";
 import { showChange, t } from "@/i18n";
 import type { Day } from "@/types/time";
 import { daysFrom, shiftDay } from "@/utils/days";
 import { rounded } from "@/utils/fraction";
-import { moodsOn, scoresBetween } from "../database";
+import { scoresBetween } from "../database";
 import type { MoodScore } from "../types";
 import { dailyAverage, periodStats, type DailyAverage } from "../utils/average";
 import { describeAverage, FACES, showMean } from "../wording";
-import AverageLine from "./AverageLine";
-import MoodRow from "./MoodRow";
+import SelectedDay from "./SelectedDay";
 
 const MOOD_AXIS = { min: 1, max: 5 };
 
@@ -31,13 +20,11 @@ export default function MoodTrend({ period }: { period: Period }) {
 	const averages = days.map(averageOn);
 	const values = averages.map((average) => (average ? rounded(average.mean, 3) : undefined));
 	const [selected, select] = useSelectedDay(period, values);
-	const entries = useQuery(moodsOn(selected));
 
 	if (!scores) return null;
 	const { mean, daysLogged, change } = periodStats(averages, daysFrom(firstBefore, days.length).map(averageOn));
 	if (!mean) return <EmptyNotice emoji="📈" title={t("mood.trendEmpty")} hint={t("mood.trendEmptyHint")} />;
 
-	const selectedAverage = averageOn(selected);
 	return (
 		<>
 			<StatCards
@@ -61,20 +48,7 @@ export default function MoodTrend({ period }: { period: Period }) {
 				onSelect={select}
 			/>
 			<DayStepper day={selected} onChange={select} first={first} last={last} />
-			<Stack gap="rows">
-				<Stack row style={{ justifyContent: "center" }}>
-					{selectedAverage ? (
-						<AverageLine average={selectedAverage} testID="trend-value" />
-					) : (
-						<AppText kind="small" tone="muted" testID="trend-value">
-							{t("common.notLogged")}
-						</AppText>
-					)}
-				</Stack>
-				{entries?.map((entry) => (
-					<MoodRow key={entry.id} entry={entry} />
-				))}
-			</Stack>
+			<SelectedDay date={selected} average={averageOn(selected)} />
 		</>
 	);
 }

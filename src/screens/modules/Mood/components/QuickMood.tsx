@@ -13,10 +13,19 @@ import AverageLine from "./AverageLine";
 import DraftLinks from "./DraftLinks";
 import MoodScale from "./MoodScale";
 
+function TodayAverage() {
+	const average = useMoodAverage(useToday());
+	if (average) return <AverageLine average={average} testID="today-mood-average" />;
+	return (
+		<AppText kind="small" tone="muted">
+			{average === null ? t("mood.quickPrompt") : " "}
+		</AppText>
+	);
+}
+
 /** Today's row of faces: one tap saves a mood. */
 export default function QuickMood() {
 	const router = useRouter();
-	const average = useMoodAverage(useToday());
 
 	function log(score: MoodScore): Promise<void> {
 		const at = stampNow();
@@ -34,13 +43,7 @@ export default function QuickMood() {
 				{t("mood.question")}
 			</AppText>
 			<MoodScale onPick={(score) => attempt(() => log(score))} testID="quick-mood" />
-			{average ? (
-				<AverageLine average={average} testID="today-mood-average" />
-			) : (
-				<AppText kind="small" tone="muted">
-					{average === null ? t("mood.quickPrompt") : " "}
-				</AppText>
-			)}
+			<TodayAverage />
 			<DraftLinks />
 		</Card>
 	);

@@ -1,6 +1,5 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { shallow } from "zustand/shallow";
 import { AppText, Dot, Icon, Stack, Touchable } from "@/components";
 import { attempt, useRouter, useToday } from "@/hooks";
 import { showNearDay, showTime, t } from "@/i18n";
@@ -58,8 +57,7 @@ function TaskRow({ task, onDelete }: Props) {
 	);
 }
 
-// A reloaded page brings new objects for all its tasks, but only the one that changed draws again.
-export default memo(TaskRow, (before, after) => shallow(before.task, after.task));
+export default memo(TaskRow);
 
 const useSheet = themedSheet((colors) => ({
 	row: { flexDirection: "row", borderRadius: RADIUS.control, backgroundColor: colors.card },

@@ -1,0 +1,36 @@
+import { StyleSheet } from "react-native";
+import { AppText, Stack } from "@/components";
+import { useQuery } from "@/hooks";
+import { t } from "@/i18n";
+import type { Day } from "@/types/time";
+import { moodsOn } from "../database";
+import type { DailyAverage } from "../utils/average";
+import AverageLine from "./AverageLine";
+import MoodRow from "./MoodRow";
+
+type Props = { date: Day; average: DailyAverage | null };
+
+/** The chart's selected day: its average, and its entries with their notes. */
+export default function SelectedDay({ date, average }: Props) {
+	const entries = useQuery(moodsOn(date));
+	return (
+		<Stack gap="rows">
+			<Stack row style={sheet.centered}>
+				{average ? (
+					<AverageLine average={average} testID="trend-value" />
+				) : (
+					<AppText kind="small" tone="muted" testID="trend-value">
+						{t("common.notLogged")}
+					</AppText>
+				)}
+			</Stack>
+			{entries?.map((entry) => (
+				<MoodRow key={entry.id} entry={entry} />
+			))}
+		</Stack>
+	);
+}
+
+const sheet = StyleSheet.create({
+	centered: { justifyContent: "center" },
+});
