@@ -63,6 +63,14 @@ export const mood = [
 		await user.sees("today-mood-average", "5.0 · Great · 1 entry");
 	}),
 
+	journey("Add note opens its own entry, also over another mood form", {}, async (user) => {
+		await tapAll(user, "quick-mood-2", "tab-health", "card-mood", "field-score-5", "add-note");
+		await saveWith(user, { note: "For the quick one" });
+		await user.seesAll("mood-row", [/Bad.*For the quick one/]);
+		await user.tap("save");
+		await user.sees("mood-average", "3.5");
+	}),
+
 	journey("no score is preselected, and the form keeps its note when it is refused", {}, async (user) => {
 		await tapAll(user, "tab-health", "card-mood");
 		await user.holds("field-date", TODAY);

@@ -106,7 +106,7 @@ test(`killed ${KILLS} times in migrations and writes, the database reopens whole
 
 			expect(column("SELECT id FROM moodEntries WHERE length(note) = 1900")).toEqual(expect.arrayContaining(saved));
 			// A mood and its draft, or a weight and the one it replaces, change together or not at all.
-			expect(column("SELECT id FROM moodEntries WHERE id IN (SELECT draft ->> 'id' FROM moodDrafts)")).toEqual([]);
+			expect(column("SELECT id FROM moodEntries WHERE id IN (SELECT id FROM moodDrafts)")).toEqual([]);
 			const last = Number(lines.findLast((line) => line.startsWith("weightEntries")).split("-")[1]);
 			expect([[`${run}-${last}`], [`${run}-${last + 1}`]]).toContainEqual(column("SELECT id FROM weightEntries"));
 		});

@@ -16,7 +16,7 @@ async function writeUntilKilled() {
 	report("writing");
 	for (let count = 0; count < 20_000; count++) {
 		const id = `${run}-${count}`;
-		await keepMoodDraft({ id });
+		await keepMoodDraft(id, { id });
 		await saveMood({ id, ...mood(TODAY, 3, id.padEnd(1900, ".")) });
 		report(`moodEntries ${id}`);
 		await commit(...replacingDay(weightTable, { id, date: TODAY, kg: 70 }));

@@ -10,9 +10,7 @@ export const moodTable = defineTable<MoodEntry>("moodEntries", {
 	note: "plain",
 });
 
-/** A draft's id is that of the entry it corrects, or this for a new entry. */
-const NEW_ENTRY = "new";
-
+/** A draft has the id of the entry that it corrects or will become. */
 const draftTable = defineTable<{ id: string; draft: MoodDraft }>("moodDrafts", { id: "plain", draft: "json" });
 
 export const moodsOn = dayQuery(moodTable, "at");
@@ -43,13 +41,12 @@ export const unsavedMoods = defineQuery([draftTable], async () => {
 	return drafts.map(({ id, draft }) => ({ draft, entry: entries.find((entry) => entry.id === id) }));
 });
 
-export function keepMoodDraft(draft: MoodDraft | null, corrected?: MoodEntry): Promise<void> {
-	const id = corrected?.id ?? NEW_ENTRY;
+export function keepMoodDraft(id: string, draft: MoodDraft | null): Promise<void> {
 	return commit(draft ? draftTable.put({ id, draft }) : draftTable.remove(id));
 }
 
-export function saveMood(entry: MoodEntry, corrected?: MoodEntry): Promise<void> {
-	return commit(moodTable.put(entry), draftTable.remove(corrected?.id ?? NEW_ENTRY));
+export function saveMood(entry: MoodEntry): Promise<void> {
+	return commit(moodTable.put(entry), draftTable.remove(entry.id));
 }
 
 export function removeMood({ id }: MoodEntry): Promise<void> {

@@ -18,14 +18,15 @@ type Props = Routes["MoodEditor"] & { restored: MoodDraft | undefined };
 
 export default function MoodForm({ date, entry, startsInNote, restored }: Props) {
 	const [isRestored, setIsRestored] = useState(restored !== undefined);
+	const [id] = useState(() => entry?.id ?? restored?.id ?? newId());
 	const form = useForm<MoodDraft, MoodEntry>({
 		initial: (now) =>
-			entry ? moodDraftOf(entry) : { id: newId(), score: null, note: "", at: momentOf(openingStamp(date, now)) },
+			entry ? moodDraftOf(entry) : { id, score: null, note: "", at: momentOf(openingStamp(date, now)) },
 		restored,
 		check: checkMood,
-		save: (checked) => saveMood(checked, entry),
+		save: saveMood,
 		// If a draft cannot be kept the form still holds the text, and Save reports the failure.
-		onUnsaved: (draft) => void keepMoodDraft(draft, entry).catch(() => undefined),
+		onUnsaved: (draft) => void keepMoodDraft(id, draft).catch(() => undefined),
 	});
 	const score = form.field("score");
 	const pickedDate = form.draft.at.date;

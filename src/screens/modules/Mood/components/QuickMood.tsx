@@ -32,7 +32,8 @@ export default function QuickMood() {
 		const entry = { id: newId(), date: dayOf(at), at, score, note: null };
 		return addWithUndo(moodTable, entry, t("mood.saved", { word: moodWord(score) }), {
 			label: t("mood.addNote"),
-			run: () => router.navigate("MoodEditor", { date: entry.date, entry, startsInNote: true }),
+			// The toast outlasts this screen, and must not reuse a form that is open by then.
+			run: () => router.push("MoodEditor", { date: entry.date, entry, startsInNote: true }),
 			testID: "add-note",
 		});
 	}
