@@ -58,7 +58,9 @@ export function showWeekday(isoWeekday: number, style: "weekday" | "weekdayFull"
 
 export function showTime(time: Time): string {
 	const { timeTag, hourCycle } = deviceLocale();
-	return showWall(`2024-01-01T${time}`, "time", timeTag, { timeStyle: "short", hourCycle });
+	// Hermes ignores the hour cycle beside a `timeStyle`, so the parts are named.
+	const hour = hourCycle === "h12" ? "numeric" : "2-digit";
+	return showWall(`2024-01-01T${time}`, "time", timeTag, { hour, minute: "2-digit", hourCycle });
 }
 
 export function showMoment(stamp: Timestamp, today: Day): string {
