@@ -188,6 +188,15 @@ export const plan = [
 		await user.seesAll("event-row", ["Call8:00 AM"]);
 	}),
 
+	journey("an event's end follows its start to another day, until the end is set", {}, async (user) => {
+		await tapAll(user, "tab-plan", "plan-calendar", "new-in-plan");
+		await user.type("field-start-date", "2027-01-10");
+		await user.holds("field-end-date", "2027-01-10");
+		await user.type("field-end-date", "2027-01-15");
+		await user.type("field-start-date", "2027-01-12");
+		await user.holds("field-end-date", "2027-01-15");
+	}),
+
 	journey("the selected tab is remembered", {}, async (user) => {
 		await user.tap("tab-plan");
 		await user.restart();

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { ChoiceField, EditorFrame, MomentField, SwitchField, TextField } from "@/components";
 import { commit, newId } from "@/database";
 import { removeIfConfirmed, useForm } from "@/hooks";
@@ -19,11 +20,18 @@ export default function EventEditor({ route: { params } }: ScreenProps<"EventEdi
 	});
 	const { start, end, allDay } = form.draft;
 
-	// Moving the start to another day takes the end along.
+	const isEndSet = useRef(false);
+
+	// Moving the start to another day takes the end along, until the user has set the end.
 	function moveStart(moved: Moment): void {
-		const canFollow = [start, end, moved].every((moment) => isDay(moment.date));
+		const canFollow = !isEndSet.current && [start, end, moved].every((moment) => isDay(moment.date));
 		const endDate = canFollow ? shiftDay(end.date, daysBetween(start.date, moved.date)) : end.date;
 		form.change({ start: moved, end: { ...end, date: endDate } });
+	}
+
+	function setEnd(chosen: Moment): void {
+		isEndSet.current = true;
+		form.change({ end: chosen });
 	}
 
 	const question = t(event?.repeat === "none" ? "events.deleteTitle" : "events.deleteRepeatTitle");
@@ -33,7 +41,7 @@ export default function EventEditor({ route: { params } }: ScreenProps<"EventEdi
 			<TextField {...form.field("title")} label={t("form.title")} limit={TITLE_LIMIT} autoFocus={!event} />
 			<SwitchField {...form.field("allDay")} label={t("events.allDay")} />
 			<MomentField {...form.field("start")} onChange={moveStart} label={t("form.start")} dateOnly={allDay} />
-			<MomentField {...form.field("end")} label={t("form.end")} dateOnly={allDay} />
+			<MomentField {...form.field("end")} onChange={setEnd} label={t("form.end")} dateOnly={allDay} />
 			<ChoiceField {...form.field("repeat")} label={t("form.repeat")} choices={repeats} />
 			<TextField {...form.field("notes")} label={t("form.notes")} limit={NOTE_LIMIT} optional multiline />
 		</EditorFrame>
