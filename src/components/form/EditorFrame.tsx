@@ -1,4 +1,4 @@
-import { createContext, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from "react";
+import { createContext, useDeferredValue, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, type ScrollViewInstance } from "react-native";
 import { useRouter, type FormActions } from "@/hooks";
 import { t } from "@/i18n";
@@ -24,6 +24,9 @@ export default function EditorFrame({ form, onDelete, children, footer }: Props)
 	const router = useRouter();
 	const scroller = useRef<ScrollViewInstance>(null);
 	const [tops] = useState(() => new Map<string, number>());
+
+	// What stands under the form waits for the next frame, so that the fields show sooner.
+	const isFooterDue = useDeferredValue(true, false);
 
 	// The header is set once and finds the latest contents here, so typing does not redraw the navigator.
 	const latest = useRef(form);
@@ -65,7 +68,7 @@ export default function EditorFrame({ form, onDelete, children, footer }: Props)
 					testID="delete"
 				/>
 			)}
-			{footer}
+			{isFooterDue && footer}
 		</ScrollView>
 	);
 }

@@ -19,6 +19,7 @@ export default function SwitchField({ name, label, value, onChange }: Props) {
 				value={value}
 				onValueChange={onChange}
 				trackColor={{ true: colors.bright, false: colors.hairline }}
+				style={sheet.control}
 				testID={`field-${name}`}
 			/>
 		</Stack>
@@ -28,4 +29,5 @@ export default function SwitchField({ name, label, value, onChange }: Props) {
 const useSheet = themedSheet((colors) => ({
 	row: { minHeight: 52, paddingHorizontal: SPACE.normal, borderRadius: RADIUS.control, backgroundColor: colors.card },
 	label: { flex: 1 },
+	control: { alignSelf: "center" },
 }));

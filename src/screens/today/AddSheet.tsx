@@ -1,7 +1,11 @@
-import BottomSheet, { BottomSheetScrollView, type BottomSheetBackdropProps } from "@gorhom/bottom-sheet";
+import BottomSheet, {
+	BottomSheetBackdrop,
+	BottomSheetScrollView,
+	type BottomSheetBackdropProps,
+} from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
 import { useState } from "react";
-import { Pressable, StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText, Emoji, IconButton, ListRow, Stack } from "@/components";
@@ -10,6 +14,20 @@ import { t } from "@/i18n";
 import { METRICS } from "@/screens/health/metrics";
 import { FACES } from "@/screens/modules/Mood";
 import { METRIC_EMOJI, RADIUS, SPACE, themedSheet } from "@/theme";
+
+// The library's backdrop, handle and background carry English labels. VoiceOver has the Close button in their place.
+function Backdrop(props: BottomSheetBackdropProps) {
+	return (
+		<BottomSheetBackdrop
+			{...props}
+			appearsOnIndex={0}
+			disappearsOnIndex={-1}
+			accessible={false}
+			accessibilityRole={null}
+			accessibilityLabel={null}
+		/>
+	);
+}
 
 /** The "+" chooser. It is mounted only while it is open. */
 export default function AddSheet({ onClose }: { onClose: () => void }) {
@@ -48,11 +66,6 @@ export default function AddSheet({ onClose }: { onClose: () => void }) {
 		run: leaveTo(() => router.navigate(route, { date })),
 	}));
 
-	// The library's own backdrop, handle and background carry English labels.
-	const drawBackdrop = ({ style }: BottomSheetBackdropProps) => (
-		<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[style, sheet.backdrop]} />
-	);
-
 	return (
 		<Portal>
 			<GestureHandlerRootView
@@ -69,7 +82,7 @@ export default function AddSheet({ onClose }: { onClose: () => void }) {
 					enablePanDownToClose
 					maxDynamicContentSize={height - insets.top}
 					onClose={onClose}
-					backdropComponent={drawBackdrop}
+					backdropComponent={Backdrop}
 					backgroundComponent={null}
 					handleComponent={null}
 					style={sheet.sheet}
@@ -94,7 +107,6 @@ export default function AddSheet({ onClose }: { onClose: () => void }) {
 }
 
 const useSheet = themedSheet((colors) => ({
-	backdrop: { backgroundColor: "rgba(0, 0, 0, 0.45)" },
 	sheet: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card, backgroundColor: colors.ground },
 	contents: { padding: SPACE.normal },
 	title: { flex: 1 },
