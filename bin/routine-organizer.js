@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 // The one launcher behind the npm scripts and the installed command. It must itself run on an old Node.
 const { spawnSync } = require("node:child_process");
+const fs = require("node:fs");
 const path = require("node:path");
 const { ensureDependencies, ensureNode, ensureWorkspace } = require("./setup");
 
@@ -20,23 +21,30 @@ function exportTo(platform) {
 }
 
 /**
- * Expo resolves --output-dir against the project, but the caller means their own folder.
+ * Takes --output-dir out of a build's arguments. Expo empties the folder that it is given, so the build goes to dist/
+ * and is copied from there.
+ * @param {string} name
  * @param {string[]} args
  */
-function withAbsoluteOutput(args) {
+function splitOutput(name, args) {
+	if (!name.startsWith("build:")) return { extra: args };
+	const built = path.join("dist", name.slice("build:".length));
 	const split = args.flatMap((arg) => /^(--output-dir)=(.*)$/.exec(arg)?.slice(1) ?? arg);
-	return split.map((arg, index) => (split[index - 1] === "--output-dir" ? path.resolve(arg) : arg));
+	const at = split.indexOf("--output-dir");
+	const [, wanted = built] = at < 0 ? [] : split.splice(at, 2);
+	return { extra: split, output: { built, wanted: path.resolve(wanted) } };
 }
 
 /** @param {string[]} args */
 function main(args) {
-	const [name = "start", ...extra] = args[0]?.startsWith("-") && args[0] !== "--help" ? ["start", ...args] : args;
+	const [name = "start", ...given] = args[0]?.startsWith("-") && args[0] !== "--help" ? ["start", ...args] : args;
 	const steps = COMMANDS[name];
 	if (!steps) {
 		console.error(`Usage: routine-organizer [${Object.keys(COMMANDS).join(" | ")}] [options]`);
 		return name === "--help" ? 0 : 2;
 	}
 
+	const { extra, output } = splitOutput(name, given);
 	const nodeFolder = ensureNode();
 	const cwd = ensureWorkspace(path.dirname(__dirname));
 	const PATH = [path.join(cwd, "node_modules", ".bin"), nodeFolder, process.env.PATH].join(path.delimiter);
@@ -44,10 +52,15 @@ function main(args) {
 	ensureDependencies(cwd, env);
 
 	for (const step of steps) {
-		const [program = "", ...options] = step === steps.at(-1) ? [...step, ...withAbsoluteOutput(extra)] : step;
+		const [program = "", ...options] = step === steps.at(-1) ? [...step, ...extra] : step;
 		const { status, error } = spawnSync(program, options, { cwd, env, stdio: "inherit" });
 		if (error) throw error;
 		if (status !== 0) return status ?? 1;
+	}
+
+	if (output && output.wanted !== path.join(cwd, output.built)) {
+		fs.cpSync(path.join(cwd, output.built), output.wanted, { recursive: true });
+		console.log(`Copied to ${output.wanted}`);
 	}
 	return 0;
 }
