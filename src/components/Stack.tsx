@@ -2,22 +2,34 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 import { SPACE } from "@/theme";
 
 type Props = ViewProps & {
-	/** Side by side and centred, in place of one under the other. */
+	/** Side by side, in place of one under the other. */
 	row?: boolean;
 	wrap?: boolean;
+	centered?: boolean;
 	/** Takes the space that its neighbours leave. */
 	fill?: boolean;
 	gap?: keyof typeof SPACE;
 };
 
-export default function Stack({ row, wrap, fill, gap = "tight", style, ...rest }: Props) {
+export default function Stack({ row, wrap, centered, fill, gap = "tight", style, ...rest }: Props) {
 	return (
-		<View style={[{ gap: SPACE[gap] }, row && sheet.row, wrap && sheet.wrap, fill && sheet.fill, style]} {...rest} />
+		<View
+			style={[
+				{ gap: SPACE[gap] },
+				row && sheet.row,
+				wrap && sheet.wrap,
+				centered && sheet.centered,
+				fill && sheet.fill,
+				style,
+			]}
+			{...rest}
+		/>
 	);
 }
 
 const sheet = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center" },
 	wrap: { flexWrap: "wrap" },
+	centered: { justifyContent: "center" },
 	fill: { flex: 1 },
 });

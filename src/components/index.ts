@@ -35,6 +35,7 @@ export { default as StatCards } from "./StatCards";
 export { default as Stepper } from "./Stepper";
 export { default as SwipeToDelete } from "./SwipeToDelete";
 export { default as TabFrame } from "./TabFrame";
+export { default as TitledProgress } from "./TitledProgress";
 export { default as Toasts } from "./Toasts";
 export { default as Touchable } from "./Touchable";
 export { default as EntryFrame } from "./form/EntryFrame";

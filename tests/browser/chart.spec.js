@@ -21,6 +21,11 @@ test("each point sits on its face's line and over its day, and the month fits th
 		await user.sees("stat-days", `5/${range}`);
 		const points = page.getByTestId("trend-line").locator("circle");
 		await expect(points).toHaveCount(5);
+		const line = await middleOf(
+			page.getByTestId("trend-line").locator("path:not([stroke=transparent]):not([stroke=none])").last(),
+		);
+		const middlePoint = await middleOf(points.nth(2));
+		expect(Math.hypot(line.x - middlePoint.x, line.y - middlePoint.y)).toBeLessThan(1);
 		for (const [index, day] of days.entries()) {
 			const point = await middleOf(points.nth(index));
 			expect(point.y).toBeCloseTo((await middleOf(page.getByTestId("trend-rule").nth(index))).y, -0.3);

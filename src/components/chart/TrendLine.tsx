@@ -1,16 +1,14 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts/dist/LineChart";
+import Svg, { Circle } from "react-native-svg";
 import { useLook } from "@/theme";
 import type { Axis } from "./axis";
 
 export const PLOT_HEIGHT = 176;
 
-/** The library cuts off a point that lies on its lower edge, so it is given this much more height than the axis. */
-const FOOTROOM = 8;
-
-/** How far below its own top the library puts the top of its scale. */
-const HEADROOM = -1;
+/** Room above and below the axis, where a mark on its end would be cut off. The library leaves the same above itself. */
+const ROOM = 10;
 
 type Props = { values: (number | undefined)[]; axis: Axis; columnWidth: number; joinsGaps: boolean };
 
@@ -18,18 +16,18 @@ type Props = { values: (number | undefined)[]; axis: Axis; columnWidth: number; 
 function TrendLine({ values, axis, columnWidth, joinsGaps }: Props) {
 	const { colors } = useLook();
 	const width = columnWidth * values.length;
-	const heightOf = (value: number): number => FOOTROOM + (PLOT_HEIGHT * (value - axis.min)) / (axis.max - axis.min);
+	const heightOf = (value: number): number => ROOM + (PLOT_HEIGHT * (value - axis.min)) / (axis.max - axis.min);
 	return (
 		<View aria-hidden style={[sheet.frame, { width }]} testID="trend-line">
 			<LineChart
 				data={values.map((value) => ({ value: value === undefined ? undefined : heightOf(value) }))}
 				interpolateMissingValues={joinsGaps}
 				extrapolateMissingValues={false}
-				maxValue={PLOT_HEIGHT + FOOTROOM}
+				maxValue={PLOT_HEIGHT + ROOM}
 				noOfSectionsBelowXAxis={0}
 				mostNegativeValue={0}
 				width={width}
-				height={PLOT_HEIGHT + FOOTROOM}
+				height={PLOT_HEIGHT + ROOM}
 				yAxisExtraHeight={0}
 				animationDuration={0}
 				spacing={columnWidth}
@@ -43,9 +41,25 @@ function TrendLine({ values, axis, columnWidth, joinsGaps }: Props) {
 				xAxisThickness={0}
 				color={colors.bright}
 				thickness={2.5}
-				dataPointsColor={colors.strong}
-				dataPointsRadius={values.length > 7 ? 3.5 : 5}
+				// Its own points each take a press handler, which costs time and is an error in a browser.
+				hideDataPoints
 			/>
+			<View style={sheet.points}>
+				<Svg width={width} height={PLOT_HEIGHT + 2 * ROOM}>
+					{values.map(
+						(value, day) =>
+							value !== undefined && (
+								<Circle
+									key={day}
+									cx={(day + 0.5) * columnWidth}
+									cy={PLOT_HEIGHT + 2 * ROOM - heightOf(value)}
+									r={values.length > 7 ? 3.5 : 5}
+									fill={colors.strong}
+								/>
+							),
+					)}
+				</Svg>
+			</View>
 		</View>
 	);
 }
@@ -53,5 +67,7 @@ function TrendLine({ values, axis, columnWidth, joinsGaps }: Props) {
 export default memo(TrendLine, (before, after) => JSON.stringify(before) === JSON.stringify(after));
 
 const sheet = StyleSheet.create({
-	frame: { position: "absolute", top: -HEADROOM, pointerEvents: "none" },
+	// The library draws its line 1 pt above its own frame.
+	frame: { position: "absolute", top: 1, pointerEvents: "none" },
+	points: { position: "absolute", top: -ROOM - 1 },
 });

@@ -21,7 +21,7 @@ export default function DayPlan({ today }: { today: Day }) {
 		<>
 			{isEmpty && (
 				<EmptyNotice emoji="🌤️" title={t("today.empty")} hint={t("today.emptyHint")}>
-					<Stack row wrap style={{ justifyContent: "center" }}>
+					<Stack row wrap centered>
 						<ActionButton
 							label={t("tasks.add")}
 							onPress={() => router.navigate("TaskEditor", { dueDate: today })}

@@ -1,4 +1,4 @@
-import { AppText, Card, Emoji, ProgressBar, Stack } from "@/components";
+import { Card, TitledProgress } from "@/components";
 import { useRouter } from "@/hooks";
 import { t } from "@/i18n";
 import type { Fast } from "../types";
@@ -12,14 +12,13 @@ export default function FastCard({ fast }: { fast: Fast }) {
 	const percent = percentAt(fast, now);
 	return (
 		<Card onPress={() => router.navigate("Tabs", { screen: "Fasting" })} testID="fast-card">
-			<Stack row wrap>
-				<Emoji symbol="⏳" size={18} />
-				<AppText kind="strong" style={{ flexGrow: 1 }}>
-					{t("fasting.title")}
-				</AppText>
-				<AppText kind="number" tone="accent">{`${timerText(elapsedAt(fast, now))} (${percent}%)`}</AppText>
-			</Stack>
-			<ProgressBar percent={percent} label={t("fasting.title")} />
+			<TitledProgress
+				emoji="⏳"
+				title={t("fasting.title")}
+				figure={`${timerText(elapsedAt(fast, now))} (${percent}%)`}
+				percent={percent}
+				testID="fast-progress"
+			/>
 		</Card>
 	);
 }

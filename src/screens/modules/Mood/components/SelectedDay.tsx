@@ -1,4 +1,3 @@
-import { StyleSheet } from "react-native";
 import { AppText, Stack } from "@/components";
 import { useQuery } from "@/hooks";
 import { t } from "@/i18n";
@@ -15,7 +14,7 @@ export default function SelectedDay({ date, average }: Props) {
 	const entries = useQuery(moodsOn(date));
 	return (
 		<Stack gap="rows">
-			<Stack row style={sheet.centered}>
+			<Stack row centered>
 				{average ? (
 					<AverageLine average={average} testID="trend-value" />
 				) : (
@@ -30,7 +29,3 @@ export default function SelectedDay({ date, average }: Props) {
 		</Stack>
 	);
 }
-
-const sheet = StyleSheet.create({
-	centered: { justifyContent: "center" },
-});

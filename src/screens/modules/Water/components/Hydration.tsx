@@ -1,4 +1,4 @@
-import { ActionButton, AppText, Card, Emoji, ProgressBar, Stack } from "@/components";
+import { ActionButton, Card, Stack, TitledProgress } from "@/components";
 import { newId } from "@/database";
 import { addWithUndo, attempt, useQuery, useToday } from "@/hooks";
 import { showAmount, showFigure, t } from "@/i18n";
@@ -37,16 +37,13 @@ export default function Hydration({ date, onOpen }: Props) {
 
 	return (
 		<Card>
-			<Stack row wrap>
-				<Emoji symbol={METRIC_EMOJI.water} size={18} />
-				<AppText kind="strong" style={{ flexGrow: 1 }}>
-					{t("water.title")}
-				</AppText>
-				<AppText kind="number" style={{ flexShrink: 1 }} testID="water-total">
-					{totals && `${showFigure(total, unit)}/${showAmount(waterGoalMl, unit)} (${percent}%)`}
-				</AppText>
-			</Stack>
-			<ProgressBar percent={percent} label={t("water.title")} />
+			<TitledProgress
+				emoji={METRIC_EMOJI.water}
+				title={t("water.title")}
+				figure={totals ? `${showFigure(total, unit)}/${showAmount(waterGoalMl, unit)} (${percent}%)` : ""}
+				percent={percent}
+				testID="water-total"
+			/>
 			<Stack row wrap>
 				{QUICK_ML.map((ml) => (
 					<ActionButton
