@@ -37,8 +37,9 @@ export function showDayHeading(day: Day, style: DayStyle, today?: Day): string {
 	return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Only the last day shows a year, which keeps the range on one line. */
 export function showDayRange(first: Day, last: Day, today: Day): string {
-	return `${showDay(first, "short", today)} – ${showDay(last, "short", today)}`;
+	return `${showDay(first, "short")} – ${showDay(last, "short", today)}`;
 }
 
 /** "Today", "Yesterday" or "Tomorrow", where one of them fits. */

@@ -12,7 +12,7 @@ export const summary = [
 		await saveWith(user, { minutes: "30" });
 		await tapAll(user, "tab-today", "summary-card");
 		await user.sees("summary-score", /^100$/);
-		await user.sees("note-active", "Activity of 30 min is 30 min or more, and mood of 5.0 is 4 or more.");
+		await user.sees("note-active", "Activity was 30 min (30 min or more) and mood 5.0 (4 or more).");
 	}),
 
 	...PLACES.map(({ name, start, words, lowNote }) =>

@@ -24,7 +24,7 @@ export const summary = bilingual(
 			"low-sleep": {
 				today: "Low sleep and low mood today.",
 				past: "Low sleep and low mood.",
-				reason: "Sleep of %{sleep} is under 6 h, and mood of %{mood} is 2 or less.",
+				reason: "Sleep was %{sleep} (under 6 h) and mood %{mood} (2 or less).",
 			},
 			hydration: {
 				today: "You're under half of your water goal. There's still time for a glass.",
@@ -34,7 +34,7 @@ export const summary = bilingual(
 			active: {
 				today: "Active and in good spirits today.",
 				past: "Active and in good spirits.",
-				reason: "Activity of %{activity} is 30 min or more, and mood of %{mood} is 4 or more.",
+				reason: "Activity was %{activity} (30 min or more) and mood %{mood} (4 or more).",
 			},
 		},
 		weightUp: "Your weight is above its 7-day average.",
@@ -61,7 +61,7 @@ export const summary = bilingual(
 			"low-sleep": {
 				today: "Pouco sono e humor baixo hoje.",
 				past: "Pouco sono e humor baixo.",
-				reason: "Sono de %{sleep}, abaixo de 6 h, e humor %{mood}, 2 ou menos.",
+				reason: "Sono de %{sleep} (menos de 6 h) e humor %{mood} (2 ou menos).",
 			},
 			hydration: {
 				today: "Você está abaixo da metade da meta de água. Ainda dá tempo de um copo.",
@@ -71,7 +71,7 @@ export const summary = bilingual(
 			active: {
 				today: "Movimento e bom humor hoje.",
 				past: "Movimento e bom humor.",
-				reason: "Atividade de %{activity}, 30 min ou mais, e humor %{mood}, 4 ou mais.",
+				reason: "Atividade de %{activity} (30 min ou mais) e humor %{mood} (4 ou mais).",
 			},
 		},
 		weightUp: "Seu peso está acima da média de 7 dias.",
