@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import type { Pages } from "@/hooks";
 import { SPACE } from "@/theme";
+import ShowMore from "./ShowMore";
 import Stack from "./Stack";
 import { useContentStyle } from "./useContentStyle";
 
@@ -11,11 +12,13 @@ type Props<Item> = Pages<Item> & {
 	heading?: (item: Item, previous: Item | undefined) => ReactNode;
 	header?: ReactElement;
 	empty: ReactElement;
+	/** Loads more by a button, for a list whose tail is rarely wanted. */
+	asksForMore?: boolean;
 };
 
 /** A screen's scrolling body for a long list: it draws what is in sight and loads more near the end. */
 export default function PagedList<Item extends { id: string }>(props: Props<Item>) {
-	const { items, loadMore, draw, heading, header, empty } = props;
+	const { items, loadMore, draw, heading, header, empty, asksForMore } = props;
 	const contentStyle = useContentStyle("none");
 	if (!items) return null;
 	return (
@@ -27,7 +30,8 @@ export default function PagedList<Item extends { id: string }>(props: Props<Item
 					{draw(item)}
 				</Stack>
 			)}
-			onEndReached={loadMore}
+			onEndReached={asksForMore ? undefined : loadMore}
+			ListFooterComponent={asksForMore && loadMore ? <ShowMore onPress={loadMore} testID="more" /> : undefined}
 			ListHeaderComponent={header}
 			ListEmptyComponent={empty}
 			windowSize={5}

@@ -30,6 +30,7 @@ export { default as ProgressRing } from "./ProgressRing";
 export { default as Section } from "./Section";
 export { default as SectionTitle } from "./SectionTitle";
 export { default as Segmented } from "./Segmented";
+export { default as ShowMore } from "./ShowMore";
 export { default as Stack } from "./Stack";
 export { default as StatCards } from "./StatCards";
 export { default as Stepper } from "./Stepper";

@@ -1,5 +1,5 @@
 import { journey, saveWith, tapAll } from "../support/journey";
-import { CATEGORIES, reminder, TODAY } from "../support/rows";
+import { CATEGORIES, dayFrom, reminder, TODAY } from "../support/rows";
 
 const MINUTE = 60_000;
 

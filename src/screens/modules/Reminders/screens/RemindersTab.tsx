@@ -10,6 +10,7 @@ import { allCategories, currentReminders, pastRemindersPage } from "../database"
 import type { Reminder } from "../types";
 import { nextDue } from "../utils/firings";
 
+const PAST_AT_FIRST = 3;
 const PAST_A_PAGE = 20;
 
 function showRepeat({ repeat, date, weekdays }: Reminder, today: Day): string {
@@ -25,7 +26,7 @@ export default function RemindersTab() {
 	const today = dayOf(now);
 	const categories = useQuery(allCategories());
 	const current = useQuery(currentReminders(today));
-	const past = usePages((limit, offset) => pastRemindersPage(today, limit, offset), PAST_A_PAGE);
+	const past = usePages((limit, offset) => pastRemindersPage(today, limit, offset), PAST_A_PAGE, PAST_AT_FIRST);
 	const { permission, troubles } = useScheduleStatus();
 
 	// Earlier days' reminders pile up with the years, so they follow the categories as a group that loads in pages.
@@ -80,6 +81,7 @@ export default function RemindersTab() {
 			<PagedList
 				items={grouped && past.items && [...grouped, ...past.items]}
 				loadMore={past.loadMore}
+				asksForMore
 				header={banner}
 				heading={heading}
 				draw={drawReminder}

@@ -1,4 +1,4 @@
-import { ActionButton, AppText, ProgressBar, Section } from "@/components";
+import { AppText, ProgressBar, Section, ShowMore } from "@/components";
 import { usePages, useQuery, type Pages } from "@/hooks";
 import { t } from "@/i18n";
 import type { Day } from "@/types/time";
@@ -13,10 +13,7 @@ const DUE_A_PAGE = 10;
 function rowsOf({ items, loadMore }: Pages<Task>, testID: string) {
 	const rows = items?.map((task) => <TaskRow key={task.id} task={task} />) ?? [];
 	if (!loadMore) return rows;
-	return [
-		...rows,
-		<ActionButton key="more" look="bare" label={t("common.showMore")} onPress={loadMore} testID={testID} />,
-	];
+	return [...rows, <ShowMore key="more" onPress={loadMore} testID={testID} />];
 }
 
 /** Today's tasks with their progress, under those left from earlier days. */
