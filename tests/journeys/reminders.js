@@ -97,4 +97,22 @@ export const reminders = [
 				"SaturdaySat, Jan 9, 9:00 AM · Work",
 			]),
 	),
+
+	journey(
+		"earlier days' reminders show three at first, and the rest on request",
+		{
+			records: {
+				reminders: [1, 2, 3, 4, 5].map((ago) =>
+					reminder(`Ago ${ago}`, "09:00", { repeat: "once", date: dayFrom(TODAY, -ago) }),
+				),
+			},
+		},
+		async (user) => {
+			await user.tap("tab-reminders");
+			await user.seesAll("reminder-row", ["Ago 1", "Ago 2", "Ago 3"]);
+			await user.tap("more");
+			await user.seesAll("reminder-row", ["Ago 1", "Ago 2", "Ago 3", "Ago 4", "Ago 5"]);
+			await user.misses("more");
+		},
+	),
 ];
