@@ -3,11 +3,11 @@ import { usePages, useQuery, type Pages } from "@/hooks";
 import { t } from "@/i18n";
 import type { Day } from "@/types/time";
 import { percentOf } from "@/utils/percent";
-import { duePage, overduePage, taskProgress } from "../database";
+import { duePage, taskProgress } from "../database";
 import type { Task } from "../types";
+import { useOverdue } from "../useOverdue";
 import TaskRow from "./TaskRow";
 
-const OVERDUE_A_PAGE = 5;
 const DUE_A_PAGE = 10;
 
 function rowsOf({ items, loadMore }: Pages<Task>, testID: string) {
@@ -18,7 +18,7 @@ function rowsOf({ items, loadMore }: Pages<Task>, testID: string) {
 
 /** Today's tasks with their progress, under those left from earlier days. */
 export default function DayTasks({ today }: { today: Day }) {
-	const overdue = usePages((limit, offset) => overduePage(today, limit, offset), OVERDUE_A_PAGE);
+	const overdue = useOverdue(today);
 	const due = usePages((limit, offset) => duePage(today, limit, offset), DUE_A_PAGE);
 	const progress = useQuery(taskProgress(today));
 	return (
