@@ -1,6 +1,6 @@
 import { AppText, Emoji, ListRow, ProgressBar, Section } from "@/components";
 import { showAmount, showDuration, showHours, t } from "@/i18n";
-import { describeAverage, FACES, nearestScore } from "@/screens/modules/Mood";
+import { describeAverage, faceOf } from "@/screens/modules/Mood";
 import { useSettings } from "@/settings";
 import { METRIC_EMOJI } from "@/theme";
 import { rounded } from "@/utils/fraction";
@@ -44,12 +44,7 @@ export default function MetricLines({ summary: { facts, mood, shares } }: { summ
 
 	return (
 		<Section title={t("summary.metrics")}>
-			{drawPart(
-				"mood",
-				mood ? FACES[nearestScore(mood.mean)] : "😶",
-				mood ? describeAverage(mood) : t("common.notLogged"),
-				moodWorking ?? undefined,
-			)}
+			{drawPart("mood", faceOf(mood), mood ? describeAverage(mood) : t("common.notLogged"), moodWorking ?? undefined)}
 			{drawPart("sleep", METRIC_EMOJI.sleep, against(facts.sleepMin, showDuration, showHours(sleepGoalH)))}
 			{drawPart("water", METRIC_EMOJI.water, against(facts.waterMl, showWater, showWater(waterGoalMl)))}
 			{drawPart(

@@ -1,14 +1,15 @@
 import { showAmount, showDuration, t } from "@/i18n";
 import { showMean } from "@/screens/modules/Mood";
 import type { Settings } from "@/settings";
+import { METRIC_EMOJI } from "@/theme";
 import { MASS, VOLUME } from "@/utils/units";
 import type { Note } from "./utils/notes";
 
 export const NOTE_EMOJI: Record<Note["kind"], string> = {
 	"low-sleep": "🌙",
-	hydration: "💧",
+	hydration: METRIC_EMOJI.water,
 	active: "🌟",
-	weight: "⚖️",
+	weight: METRIC_EMOJI.weight,
 };
 
 export function noteText(note: Note, isToday: boolean): string {

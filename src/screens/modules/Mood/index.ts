@@ -6,5 +6,5 @@ export { default as QuickMood } from "./components/QuickMood";
 export { default as MoodEditor } from "./screens/MoodEditor";
 export { default as MoodHistory } from "./screens/MoodHistory";
 export { useMoodAverage } from "./useMoodAverage";
-export { nearestScore, type DailyAverage } from "./utils/average";
-export { describeAverage, FACES, showMean } from "./wording";
+export type { DailyAverage } from "./utils/average";
+export { describeAverage, faceOf, FACES, showMean } from "./wording";

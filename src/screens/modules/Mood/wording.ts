@@ -7,6 +7,11 @@ export const MOOD_SCORES = [1, 2, 3, 4, 5] as const;
 
 export const FACES: Record<MoodScore, string> = { 1: "😞", 2: "🙁", 3: "😐", 4: "🙂", 5: "😄" };
 
+/** The face of a day's average, or a blank one for a day without entries. */
+export function faceOf(average: DailyAverage | null | undefined): string {
+	return average ? FACES[nearestScore(average.mean)] : "😶";
+}
+
 export const moodWord = (score: MoodScore): string => t(`mood.word.${score}`);
 
 export const showMean = (mean: Fraction): string => showNumber(rounded(mean, 1), 1);

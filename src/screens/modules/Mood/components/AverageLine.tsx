@@ -1,14 +1,14 @@
 import { StyleSheet } from "react-native";
 import { AppText, Emoji, Stack } from "@/components";
-import { nearestScore, type DailyAverage } from "../utils/average";
-import { describeAverage, FACES } from "../wording";
+import type { DailyAverage } from "../utils/average";
+import { describeAverage, faceOf } from "../wording";
 
 type Props = { average: DailyAverage; testID: string };
 
 export default function AverageLine({ average, testID }: Props) {
 	return (
 		<Stack row gap="rows" style={sheet.shrinks} testID={testID}>
-			<Emoji symbol={FACES[nearestScore(average.mean)]} size={17} />
+			<Emoji symbol={faceOf(average)} size={17} />
 			<AppText kind="control" tone="accent" style={sheet.shrinks}>
 				{describeAverage(average)}
 			</AppText>

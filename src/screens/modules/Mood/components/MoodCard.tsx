@@ -4,24 +4,23 @@ import { t } from "@/i18n";
 import type { Day } from "@/types/time";
 import { useMoodAverage } from "../useMoodAverage";
 import { nearestScore } from "../utils/average";
-import { FACES, moodWord, showMean } from "../wording";
+import { faceOf, moodWord, showMean } from "../wording";
 
 export default function MoodCard({ date }: { date: Day }) {
 	const router = useRouter();
 	const average = useMoodAverage(date);
-	const score = average && nearestScore(average.mean);
 	return (
 		<Card onPress={() => router.navigate("MoodEditor", { date })} testID="card-mood">
 			<Stack row gap="normal">
-				<Emoji symbol={score ? FACES[score] : "😶"} size={44} />
+				<Emoji symbol={faceOf(average)} size={44} />
 				<Stack fill gap="none">
 					<AppText kind="control">{t("mood.title")}</AppText>
-					{average && score ? (
+					{average ? (
 						<Stack row wrap gap="none" testID="mood-average">
 							<AppText kind="figure" tone="accent">
 								{`${showMean(average.mean)} `}
 							</AppText>
-							<AppText kind="small">{`${moodWord(score)} · ${t("mood.entries", { count: average.count })}`}</AppText>
+							<AppText kind="small">{`${moodWord(nearestScore(average.mean))} · ${t("mood.entries", { count: average.count })}`}</AppText>
 						</Stack>
 					) : (
 						<AppText tone="muted">{average === null ? t("common.notLogged") : " "}</AppText>
