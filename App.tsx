@@ -1,5 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
+import { useLaunchCount } from "@/hooks";
 import AppStack from "@/navigation/AppStack";
 import StartupGate from "@/startup/StartupGate";
 import { SystemTheme } from "@/theme";
@@ -9,7 +10,7 @@ export default function App() {
 		<SafeAreaProvider initialMetrics={initialWindowMetrics}>
 			<SystemTheme>
 				<StatusBar style="auto" />
-				<StartupGate>
+				<StartupGate key={useLaunchCount()}>
 					<AppStack />
 				</StartupGate>
 			</SystemTheme>

@@ -5,7 +5,17 @@ const globals = require("globals");
 /** Imports run down this list and never up. */
 const LAYERS = [
 	["startup", "navigation"],
-	["screens/today", "screens/plan", "screens/health", "screens/summary", "screens/settings"],
+	[
+		"screens/today",
+		"screens/plan",
+		"screens/health",
+		"screens/summary",
+		"screens/settings",
+		"screens/trends",
+		"screens/week",
+		"screens/moodJournal",
+		"screens/backup",
+	],
 	["screens/modules"],
 	["components"],
 	["hooks"],
@@ -52,6 +62,18 @@ const HERMES_LACKS = {
 const HERMES_LACKS_METHODS = ["toSorted", "formatToParts", "formatRange"];
 const LOCAL_GETTERS = ["getHours", "getMinutes", "getDate", "getDay", "getTimezoneOffset"];
 
+const prop = (name) => `JSXAttribute[name.name=/^(${name})$/]`;
+const IOS_IGNORES = {
+	[prop("aria-modal")]: "Use accessibilityViewIsModal.",
+	[prop("aria-live|accessibilityLiveRegion")]: "Call speak().",
+	[prop("aria-labelledby|accessibilityLabelledBy|importantForAccessibility")]: "Use aria-label or aria-hidden.",
+	[`${prop("role|accessibilityRole")}[value.value=/^tab(list)?$/]`]: 'There it takes a "button" in a "tabbar".',
+	[`JSXOpeningElement[name.name="Switch"] > ${prop("aria-label")}`]: "Use accessibilityLabel.",
+	[`JSXOpeningElement[name.name="DateTimePicker"] > ${prop("aria-label|accessibilityLabel")}`]:
+		"Label a view around it.",
+	'MemberExpression[property.name="announceForAccessibility"]': "It is cut off by the next: call speak().",
+};
+
 const IMPORTS = {
 	sqlite: { group: ["expo-sqlite"], message: "Only database/connection.ts opens the database." },
 	notifications: { group: ["expo-notifications"], message: "Only notifications/deviceNotifier.ts uses it." },
@@ -76,7 +98,11 @@ module.exports = defineConfig([
 	{ files: ["**/*.js"], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 	{
 		files: ["**/*.{ts,tsx}"],
+		languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
 		rules: {
+			"@typescript-eslint/no-floating-promises": "error",
+			"@typescript-eslint/no-misused-promises": "error",
+			"no-console": "error",
 			"@typescript-eslint/no-explicit-any": "error",
 			"import/no-cycle": ["error", { ignoreExternal: true }],
 			"import/no-restricted-paths": ["error", { zones }],
@@ -94,9 +120,14 @@ module.exports = defineConfig([
 			"no-restricted-syntax": [
 				"error",
 				{ selector: `Identifier[name=/^(${PUSH_CALLS.join("|")})$/]`, message: NO_NETWORK },
+				...Object.entries(IOS_IGNORES).map(([selector, instead]) => ({
+					selector,
+					message: `iOS ignores this. ${instead}`,
+				})),
 			],
 		},
 	},
+	{ files: ["src/utils/faults.ts"], rules: { "no-console": "off" } },
 	{ files: ["src/database/connection.ts"], rules: banImports({ except: IMPORTS.sqlite }) },
 	{ files: ["src/notifications/deviceNotifier.ts"], rules: banImports({ except: IMPORTS.notifications }) },
 	{
@@ -106,6 +137,7 @@ module.exports = defineConfig([
 				{
 					regex: "^(react|expo|@/(database|hooks|components|settings|i18n|theme)|\\.\\./database)",
 					message: "Pure rules import no React, Expo or SQL.",
+					allowTypeImports: true,
 				},
 			],
 		}),

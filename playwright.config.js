@@ -18,8 +18,6 @@ module.exports = defineConfig({
 	testMatch: "*.spec.js",
 	fullyParallel: true,
 	forbidOnly: true,
-	// Undo lasts five real seconds, which a stalled machine can miss. A retry is reported as flaky.
-	retries: process.env.CI ? 1 : 0,
 	reporter: "list",
 	expect: { timeout: 10_000 },
 	webServer: { command: `node tests/support/servePreview.js ${PORT}`, port: PORT },

@@ -21,6 +21,10 @@
 			#root {
 				display: flex;
 			}
+			/* A note grows with its text, as on iOS. */
+			textarea {
+				field-sizing: content;
+			}
 			/* Stands in for the iOS alert. */
 			dialog {
 				width: 260px;
@@ -43,6 +47,14 @@
 				border-radius: 12px;
 				background: #8883;
 				font: 1.06rem Inter_600SemiBold;
+				animation: arrive 400ms;
+			}
+			/* Like the alert, it takes no tap while it appears, so the second of a double tap cannot answer it. */
+			@keyframes arrive {
+				from,
+				to {
+					pointer-events: none;
+				}
 			}
 		</style>
 	</head>

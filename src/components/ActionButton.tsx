@@ -3,7 +3,7 @@ import AppText from "./AppText";
 import Icon, { type IconName } from "./Icon";
 import Touchable, { type TouchableProps } from "./Touchable";
 
-const TONES = { filled: "onStrong", tinted: "accent", danger: "danger", bare: "accent" } as const;
+const TONES = { filled: "onFill", tinted: "text", danger: "danger", bare: "accent" } as const;
 
 type Props = TouchableProps & {
 	label: string;
@@ -19,9 +19,9 @@ export default function ActionButton({ label, icon, look = "tinted", grow, inHea
 	const sheet = useSheet();
 	return (
 		<Touchable style={[sheet.button, sheet[look], grow && sheet.grow]} {...rest}>
-			{icon && <Icon name={icon} size={18} tone={TONES[look]} />}
+			{icon && <Icon name={icon} size={18} tone={look === "tinted" ? "accent" : TONES[look]} />}
 			<AppText
-				kind={inHeader ? "cell" : look === "filled" ? "strong" : "control"}
+				kind={inHeader ? "gridLabel" : look === "filled" ? "cardHeading" : "buttonLabel"}
 				tone={TONES[look]}
 				centered
 				style={sheet.label}
@@ -45,7 +45,7 @@ const useSheet = themedSheet((colors) => ({
 	},
 	label: { flexShrink: 1 },
 	grow: { flexGrow: 1 },
-	filled: { backgroundColor: colors.strong, minHeight: 52 },
+	filled: { backgroundColor: colors.fill, minHeight: 52 },
 	tinted: { backgroundColor: colors.tint },
 	danger: { backgroundColor: colors.card },
 	bare: { paddingHorizontal: SPACE.tight },

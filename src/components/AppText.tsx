@@ -2,7 +2,7 @@ import { memo } from "react";
 import { Text, type TextProps, type TextStyle } from "react-native";
 import { TEXT_KINDS, textStyle, themedSheet, type TextKind } from "@/theme";
 
-export type Tone = "text" | "muted" | "accent" | "danger" | "onStrong";
+export type Tone = "text" | "muted" | "accent" | "danger" | "onFill";
 
 type Props = TextProps & { kind?: TextKind; tone?: Tone; centered?: boolean };
 
@@ -27,6 +27,6 @@ const useSheet = themedSheet((colors) => ({
 	muted: { color: colors.muted },
 	accent: { color: colors.strong },
 	danger: { color: colors.danger },
-	onStrong: { color: colors.onStrong },
+	onFill: { color: colors.onFill },
 	centered: { textAlign: "center" },
 }));

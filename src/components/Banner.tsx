@@ -4,7 +4,7 @@ import AppText from "./AppText";
 import Icon, { type IconName } from "./Icon";
 import Stack from "./Stack";
 
-type Props = { icon: IconName; message: string; action: string; onAction: () => void; testID: string };
+type Props = { icon: IconName; message: string; action: string; onAction: () => unknown; testID: string };
 
 export default function Banner({ icon, message, action, onAction, testID }: Props) {
 	const sheet = useSheet();
@@ -12,7 +12,7 @@ export default function Banner({ icon, message, action, onAction, testID }: Prop
 		<Stack gap="hair" style={sheet.banner} testID={testID}>
 			<Stack row>
 				<Icon name={icon} />
-				<AppText kind="small" style={sheet.message}>
+				<AppText kind="secondary" style={sheet.message}>
 					{message}
 				</AppText>
 			</Stack>

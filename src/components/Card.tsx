@@ -5,7 +5,7 @@ import Touchable from "./Touchable";
 
 type Props = {
 	children: ReactNode;
-	onPress?: () => void;
+	onPress?: () => unknown;
 	style?: StyleProp<ViewStyle>;
 	testID?: string;
 	/** VoiceOver reads all of it in one go. */

@@ -11,7 +11,7 @@ export default function Chip({ label, isOn, dot, role = "radio", ...rest }: Prop
 	return (
 		<Touchable role={role} style={[sheet.chip, isOn && sheet.on]} {...state} {...rest}>
 			{dot && <Dot color={dot} size={8} />}
-			<AppText kind={isOn ? "control" : "small"} tone={isOn ? "accent" : "text"} style={sheet.label}>
+			<AppText kind={isOn ? "buttonLabel" : "secondary"} style={sheet.label}>
 				{label}
 			</AppText>
 		</Touchable>
@@ -32,6 +32,6 @@ const useSheet = themedSheet((colors) => ({
 		borderColor: colors.card,
 		backgroundColor: colors.card,
 	},
-	on: { borderColor: colors.strong, backgroundColor: colors.tint },
+	on: { borderColor: colors.bright, backgroundColor: colors.tint },
 	label: { flexShrink: 1 },
 }));

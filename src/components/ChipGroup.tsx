@@ -9,7 +9,7 @@ export type ChoiceProps<Value> = {
 	label: string;
 	choices: readonly Choice<Value>[];
 	value: Value | null;
-	onChange: (value: Value) => void;
+	onChange: (value: Value) => unknown;
 	/** Each choice's test id is this and its value. */
 	testID: string;
 };

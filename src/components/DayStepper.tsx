@@ -4,15 +4,16 @@ import type { Day } from "@/types/time";
 import { shiftDay } from "@/utils/days";
 import Stepper from "./Stepper";
 
-type Props = { day: Day; onChange: (day: Day) => void; first?: Day; last: Day };
+/** `shown` is the day whose figures still stand below, while those of `day` load. Steps count from `day`. */
+type Props = { day: Day; shown?: Day; onChange: (day: Day) => void; first?: Day; last: Day };
 
-export default function DayStepper({ day, onChange, first, last }: Props) {
+export default function DayStepper({ day, shown = day, onChange, first, last }: Props) {
 	const today = useToday();
 	return (
 		<Stepper
 			unit="day"
-			title={showDayHeading(day, "full", today)}
-			caption={nameNearDay(day, today)}
+			title={showDayHeading(shown, "full", today)}
+			caption={nameNearDay(shown, today)}
 			onStep={(step) => onChange(shiftDay(day, step))}
 			isFirst={day === first}
 			isLast={day >= last}

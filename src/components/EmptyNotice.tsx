@@ -11,10 +11,10 @@ export default function EmptyNotice({ emoji, title, hint, children }: Props) {
 	return (
 		<Stack style={sheet.notice} testID="empty">
 			<Emoji symbol={emoji} size={44} />
-			<AppText kind="strong" centered>
+			<AppText kind="cardHeading" centered>
 				{title}
 			</AppText>
-			<AppText kind="small" tone="muted" centered>
+			<AppText kind="secondary" tone="muted" centered>
 				{hint}
 			</AppText>
 			{children}

@@ -8,14 +8,14 @@ export default function IconButton({ icon, label, look = "card", ...rest }: Prop
 	const sheet = useSheet();
 	return (
 		<Touchable aria-label={label} style={[sheet.round, sheet[look]]} {...rest}>
-			<Icon name={icon} size={look === "filled" ? 28 : 22} tone={look === "filled" ? "onStrong" : "accent"} />
+			<Icon name={icon} size={look === "filled" ? 28 : 22} tone={look === "filled" ? "onFill" : "accent"} />
 		</Touchable>
 	);
 }
 
 const useSheet = themedSheet((colors) => ({
 	round: { width: TARGET, height: TARGET, borderRadius: TARGET / 2, alignItems: "center", justifyContent: "center" },
-	filled: { backgroundColor: colors.strong },
+	filled: { backgroundColor: colors.fill },
 	card: { backgroundColor: colors.card },
 	bare: {},
 }));

@@ -22,7 +22,7 @@ export default function ListRow({ title, detail, leading, trailing, children, ..
 			<Stack fill gap="hair">
 				<AppText>{title}</AppText>
 				{detail !== undefined && (
-					<AppText kind="detail" tone="muted">
+					<AppText kind="metaLine" tone="muted">
 						{detail}
 					</AppText>
 				)}

@@ -21,13 +21,13 @@ export default function MetricCard({ metric, value, detail, onPress }: Props) {
 		<Card onPress={onPress} style={[sheet.card, isStacked && sheet.whole]} testID={`card-${metric}`}>
 			<Stack row>
 				<Emoji symbol={METRIC_EMOJI[metric]} size={18} />
-				<AppText kind="control">{t(`${metric}.title`)}</AppText>
+				<AppText kind="buttonLabel">{t(`${metric}.title`)}</AppText>
 			</Stack>
-			<AppText kind={value ? "amount" : "body"} tone={value ? "accent" : "muted"}>
+			<AppText kind={value ? "cardHeading" : "body"} tone={value ? "accent" : "muted"}>
 				{value === null ? t("common.notLogged") : (value ?? " ")}
 			</AppText>
 			{detail !== undefined && (
-				<AppText kind="detail" tone="muted">
+				<AppText kind="metaLine" tone="muted">
 					{detail}
 				</AppText>
 			)}

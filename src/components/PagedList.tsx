@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from "react";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import type { Pages } from "@/hooks";
 import { SPACE } from "@/theme";
 import ShowMore from "./ShowMore";
 import Stack from "./Stack";
 import { useContentStyle } from "./useContentStyle";
+import { useTopOnTabPress } from "./useTopOnTabPress";
 
 type Props<Item> = Pages<Item> & {
 	draw: (item: Item) => ReactElement;
@@ -20,10 +21,15 @@ type Props<Item> = Pages<Item> & {
 export default function PagedList<Item extends { id: string }>(props: Props<Item>) {
 	const { items, loadMore, draw, heading, header, empty, asksForMore } = props;
 	const contentStyle = useContentStyle("none");
+	const list = useRef<FlatList<Item>>(null);
+	useTopOnTabPress(() => list.current?.scrollToOffset({ offset: 0 }));
 	if (!items) return null;
 	return (
 		<FlatList
+			ref={list}
 			data={items}
+			keyboardShouldPersistTaps="handled"
+			keyboardDismissMode="on-drag"
 			renderItem={({ item, index }) => (
 				<Stack gap="rows" style={sheet.cell}>
 					{heading?.(item, items[index - 1])}

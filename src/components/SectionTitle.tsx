@@ -10,7 +10,7 @@ export default function SectionTitle({ title, leading, aside }: Props) {
 	return (
 		<Stack row wrap style={sheet.line}>
 			{leading}
-			<AppText role="heading" kind="strong" style={sheet.title}>
+			<AppText role="heading" kind="cardHeading" style={sheet.title}>
 				{title}
 			</AppText>
 			{aside}

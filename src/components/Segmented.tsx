@@ -20,7 +20,7 @@ export default function Segmented<Value extends string | number>(props: ChoicePr
 						style={[sheet.segment, isOn && sheet.thumb]}
 						testID={`${testID}-${choice.value}`}
 					>
-						<AppText kind="cell" tone={isOn ? "onStrong" : "muted"}>
+						<AppText kind="gridLabel" tone={isOn ? "onFill" : "muted"}>
 							{choice.label}
 						</AppText>
 					</Touchable>
@@ -40,5 +40,5 @@ const useSheet = themedSheet((colors) => ({
 		borderWidth: 3,
 		borderColor: colors.card,
 	},
-	thumb: { backgroundColor: colors.strong },
+	thumb: { backgroundColor: colors.fill },
 }));

@@ -12,10 +12,10 @@ export default function StatCards({ stats }: Props) {
 		<Stack style={!isStacked && sheet.columns}>
 			{stats.map(({ value, label, testID }) => (
 				<Card key={testID} accessible style={isStacked ? sheet.line : sheet.column} testID={testID}>
-					<AppText kind="stat" tone="accent" centered>
+					<AppText kind={/\p{L}/u.test(value) ? "statValue" : "statFigure"} tone="accent" centered>
 						{value}
 					</AppText>
-					<AppText kind="tile" tone="muted" centered={!isStacked} style={sheet.label}>
+					<AppText kind="statCaption" tone="muted" centered={!isStacked} style={sheet.label}>
 						{label}
 					</AppText>
 				</Card>

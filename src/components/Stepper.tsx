@@ -17,6 +17,7 @@ export default function Stepper({ unit, title, caption, onStep, isFirst, isLast 
 	return (
 		<Stack row>
 			<IconButton
+				repeats
 				icon="chevron-back"
 				label={t(`stepper.${unit}.previous`)}
 				onPress={() => onStep(-1)}
@@ -24,16 +25,17 @@ export default function Stepper({ unit, title, caption, onStep, isFirst, isLast 
 				testID={`${unit}-previous`}
 			/>
 			<Stack fill gap="none" accessible testID={`${unit}-title`}>
-				<AppText kind="bar" centered>
+				<AppText kind="barTitle" centered>
 					{title}
 				</AppText>
 				{caption !== undefined && (
-					<AppText kind="face" tone="accent" centered>
+					<AppText kind="tileLabel" tone="accent" centered>
 						{caption}
 					</AppText>
 				)}
 			</Stack>
 			<IconButton
+				repeats
 				icon="chevron-forward"
 				label={t(`stepper.${unit}.next`)}
 				onPress={() => onStep(1)}

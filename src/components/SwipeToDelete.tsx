@@ -19,10 +19,10 @@ export default function SwipeToDelete({ onDelete, children }: Props) {
 		<ReanimatedSwipeable
 			ref={swipeable}
 			rightThreshold={80}
-			onSwipeableWillOpen={deleteOrSlideBack}
+			onSwipeableWillOpen={() => void deleteOrSlideBack()}
 			renderRightActions={() => (
 				<View style={sheet.behind}>
-					<Icon name="trash-outline" tone="onStrong" />
+					<Icon name="trash-outline" tone="card" />
 				</View>
 			)}
 		>

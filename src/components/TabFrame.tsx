@@ -21,11 +21,11 @@ export default function TabFrame({ title, subtitle, actions, controls, children 
 			<Stack style={sheet.header}>
 				<Stack row>
 					<Stack fill gap="none">
-						<AppText role="heading" kind="display">
+						<AppText role="heading" kind="screenTitle">
 							{title}
 						</AppText>
 						{subtitle !== undefined && (
-							<AppText kind="cell" tone="muted" testID="subtitle">
+							<AppText kind="gridLabel" tone="muted" testID="subtitle">
 								{subtitle}
 							</AppText>
 						)}

@@ -12,10 +12,10 @@ export default function TitledProgress({ emoji, title, figure, percent, testID }
 		<>
 			<Stack row wrap>
 				<Emoji symbol={emoji} size={18} />
-				<AppText kind="strong" style={sheet.title}>
+				<AppText kind="cardHeading" style={sheet.title}>
 					{title}
 				</AppText>
-				<AppText kind="number" tone="accent" style={sheet.figure} testID={testID}>
+				<AppText kind="buttonLabel" tone="accent" style={sheet.figure} testID={testID}>
 					{figure}
 				</AppText>
 			</Stack>

@@ -1,44 +1,52 @@
-import { View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { dismissToast, useToasts } from "@/hooks";
-import { RADIUS, SPACE, TAB_BAR, themedSheet } from "@/theme";
-import AppText from "./AppText";
-import Stack from "./Stack";
-import Touchable from "./Touchable";
+import { reloadFailed, useHasFailedRead } from "@/database";
+import { runToastAction, useLastTap, useToasts } from "@/hooks";
+import { t } from "@/i18n";
+import { SPACE, TAB_BAR, TARGET } from "@/theme";
+import ToastBar from "./ToastBar";
+
+/** Older toasts keep their Undo, and come into sight as the newer ones are used. */
+const IN_SIGHT = 2;
+const SHELF_HEIGHT = 130;
 
 export default function Toasts() {
-	const sheet = useSheet();
 	const { toasts } = useToasts();
-	const bottom = useSafeAreaInsets().bottom + TAB_BAR.height + TAB_BAR.rise + SPACE.hair;
+	const hasFailedRead = useHasFailedRead();
+	const { height } = useWindowDimensions();
+	const resting = useSafeAreaInsets().bottom + TAB_BAR.height + TAB_BAR.rise + SPACE.hair;
+	// Undo must not slide under a finger that is tapping +1 again and again.
+	const bottom = useLastTap(({ tap }) =>
+		tap?.repeats && height - tap.y < resting + SHELF_HEIGHT ? height - tap.y + TARGET : resting,
+	);
+
 	return (
-		<View aria-live="polite" style={[sheet.shelf, { bottom }]}>
-			{toasts.map((toast) => (
-				<Stack key={toast.key} row wrap gap="none" style={sheet.toast} testID="toast">
-					<AppText kind="small" style={sheet.message}>
-						{toast.message}
-					</AppText>
-					{toast.actions?.map(({ label, run, testID }) => (
-						<Touchable key={testID} onPress={() => dismissToast(toast) && run()} style={sheet.action} testID={testID}>
-							<AppText kind="control" style={sheet.inverse}>
-								{label}
-							</AppText>
-						</Touchable>
-					))}
-				</Stack>
+		<View role="status" style={[sheet.shelf, { bottom }]}>
+			{hasFailedRead && (
+				<ToastBar
+					message={t("failure.unread")}
+					actions={[{ label: t("failure.retry"), run: reloadFailed, testID: "retry" }]}
+					testID="read-failure"
+				/>
+			)}
+			{toasts.slice(-IN_SIGHT).map(({ key, message, actions = [] }) => (
+				<ToastBar
+					key={key}
+					message={message}
+					actions={actions.map((action) => ({ ...action, run: () => runToastAction(key, action) }))}
+					testID="toast"
+				/>
 			))}
 		</View>
 	);
 }
 
-const useSheet = themedSheet((colors) => ({
-	shelf: { position: "absolute", left: SPACE.normal, right: SPACE.normal, gap: SPACE.rows, pointerEvents: "box-none" },
-	toast: {
-		justifyContent: "flex-end",
-		paddingHorizontal: SPACE.tight,
-		borderRadius: RADIUS.control,
-		backgroundColor: colors.text,
+const sheet = StyleSheet.create({
+	shelf: {
+		position: "absolute",
+		left: SPACE.normal,
+		right: SPACE.normal,
+		gap: SPACE.rows,
+		pointerEvents: "box-none",
 	},
-	message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.tight, paddingVertical: 14, color: colors.ground },
-	action: { justifyContent: "center", paddingHorizontal: SPACE.tight },
-	inverse: { color: colors.ground, textDecorationLine: "underline" },
-}));
+});

@@ -1,7 +1,22 @@
-import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { useRef } from "react";
+import {
+	Platform,
+	Pressable,
+	StyleSheet,
+	type GestureResponderEvent,
+	type PressableProps,
+	type StyleProp,
+	type ViewStyle,
+} from "react-native";
+import { DOUBLE_TAP_MS, noteTap } from "@/hooks";
 import { TARGET } from "@/theme";
+import { reportFault } from "@/utils/faults";
 
-export type TouchableProps = Omit<PressableProps, "style"> & {
+export type TouchableProps = Omit<PressableProps, "style" | "onPress"> & {
+	/** While a promise that it returns is pending, further taps do nothing. */
+	onPress?: () => unknown;
+	/** Every tap counts, however quick: for +1, the water buttons and arrows. */
+	repeats?: boolean;
 	style?: StyleProp<ViewStyle>;
 	/** Whether it is the chosen one of a set. */
 	chosen?: boolean;
@@ -13,11 +28,30 @@ function chosenState(role: PressableProps["role"], chosen: boolean): object {
 	return role === "radio" ? { "aria-checked": chosen } : { "aria-pressed": chosen };
 }
 
-export default function Touchable({ role = "button", chosen, disabled, style, ...rest }: TouchableProps) {
+/** All that can be tapped. A double tap acts once: here on the button itself, and by `TapShield` on its successor. */
+export default function Touchable(props: TouchableProps) {
+	const { role = "button", chosen, disabled, style, onPress, repeats = false, ...rest } = props;
+	const last = useRef({ at: -Infinity, isPending: false });
+
+	function press({ nativeEvent: { pageX: x, pageY: y }, timeStamp }: GestureResponderEvent): void {
+		// VoiceOver and a keyboard press without touching a spot.
+		const isTouch = x > 0 || y > 0;
+		const isEcho = isTouch && Math.abs(timeStamp - last.current.at) < DOUBLE_TAP_MS;
+		if (!repeats && (isEcho || last.current.isPending)) return;
+		if (isTouch) noteTap({ x, y, repeats });
+
+		const tap = { at: timeStamp, isPending: true };
+		last.current = tap;
+		void (async () => onPress?.())()
+			.catch(reportFault)
+			.finally(() => (tap.isPending = false));
+	}
+
 	return (
 		<Pressable
 			role={role}
 			disabled={disabled}
+			onPress={press}
 			style={({ pressed }) => [sheet.target, style, pressed && sheet.pressed, disabled && sheet.disabled]}
 			{...(chosen !== undefined && chosenState(role, chosen))}
 			{...rest}

@@ -1,5 +1,6 @@
 import { requireOptionalNativeModule } from "expo";
 import { create } from "zustand";
+import { reportFault } from "@/utils/faults";
 import { DATABASE_FOLDER } from "./connection";
 
 type BackupExclusion = { excludeFolder: (path: string) => Promise<boolean> };
@@ -10,6 +11,6 @@ export const useBackupExcluded = create<boolean>(() => false);
 /** The native module is in modules/backup-exclusion. Expo Go and the browser lack it, and Settings then says so. */
 export async function excludeFromBackup(): Promise<void> {
 	const native = requireOptionalNativeModule<BackupExclusion>("BackupExclusion");
-	const isExcluded = await native?.excludeFolder(DATABASE_FOLDER).catch(() => false);
-	useBackupExcluded.setState(isExcluded ?? false);
+	const isExcluded = await native?.excludeFolder(DATABASE_FOLDER).catch(reportFault);
+	useBackupExcluded.setState(isExcluded === true);
 }

@@ -1,10 +1,16 @@
-import { withConnection, type SqlValue } from "./connection";
-import { rebuildSchema } from "./schema";
+import { reportFault } from "@/utils/faults";
+import { createQueue } from "@/utils/queue";
+import { withConnection } from "./connection";
+import { inTransaction, type SqlValue } from "./handle";
 
 /** One statement of a write, with the table that it changes. */
 export type Change = { table: string; sql: string; params: SqlValue[] };
 
-type Listener = (hasChanged: (table: string) => boolean) => Promise<void> | void;
+type Changes = Change | readonly Change[];
+
+export type HasChanged = (table: string) => boolean;
+
+type Listener = (hasChanged: HasChanged) => Promise<void> | void;
 
 const listeners = new Set<Listener>();
 
@@ -13,34 +19,33 @@ export function onCommit(listener: Listener): () => void {
 	return () => listeners.delete(listener);
 }
 
-// The write is on disk by now, so a listener's failure must not be reported as the write's.
-async function announce(hasChanged: (table: string) => boolean): Promise<void> {
-	await Promise.allSettled([...listeners].map((listener) => listener(hasChanged)));
+/** The write is on disk by now, so a listener's failure is never the write's. */
+export async function announce(hasChanged: HasChanged): Promise<void> {
+	await Promise.all([...listeners].map((listener) => (async () => listener(hasChanged))().catch(reportFault)));
 }
 
-/** Writes all the changes or none, and resolves once they are on disk and their readers have reloaded. */
-export async function commit(...changes: Change[]): Promise<void> {
-	await withConnection(({ rows, transaction }) => {
+/** Runs a job with no other write between its start and its end. */
+export const betweenWrites = createQueue();
+
+function write(changes: readonly Change[]): Promise<void> {
+	return withConnection((connection) => {
 		const runAll = async (): Promise<void> => {
-			for (const { sql, params } of changes) await rows(sql, params);
+			for (const { sql, params } of changes) await connection.rows(sql, params);
 		};
-		return changes.length === 1 ? runAll() : transaction(runAll);
+		return changes.length > 1 ? inTransaction(connection, runAll) : runAll();
 	});
-	await announce((table) => changes.some((change) => change.table === table));
 }
 
-const wipeListeners = new Set<() => Promise<void>>();
-
-/** For traces outside the database. It is told after the listeners of `onCommit`. */
-export function onWipe(listener: () => Promise<void>): () => void {
-	wipeListeners.add(listener);
-	return () => wipeListeners.delete(listener);
-}
-
-export async function wipeDatabase(): Promise<void> {
-	await withConnection(rebuildSchema);
-	await announce(() => true);
-	await Promise.allSettled([...wipeListeners].map((listener) => listener()));
-	// Deleted text stays in the write-ahead log until that is emptied.
-	await withConnection(({ exec }) => exec("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);"));
+/**
+ * Writes all the changes or none, and resolves once they are on disk and their readers have reloaded.
+ * Changes that depend on what is stored are given as a function: no other write comes between its reads and them.
+ * A `quiet` write tells no listener.
+ */
+export async function commit(planned: Changes | (() => Promise<Changes>), { quiet = false } = {}): Promise<void> {
+	const written = await betweenWrites(async () => {
+		const changes = [typeof planned === "function" ? await planned() : planned].flat();
+		if (changes.length > 0) await write(changes);
+		return changes;
+	});
+	if (!quiet && written.length > 0) await announce((table) => written.some((change) => change.table === table));
 }

@@ -5,26 +5,43 @@ import { selectRows, type Table } from "./table";
 
 type Dated = { id: string; date: Day };
 
-export type DailyTotals = Partial<Record<Day, number>>;
+export type ByDay<Value> = Partial<Record<Day, Value>>;
+
+/** A SELECT of one `day` and one JSON `value` for each day from ?1 to ?2 that has any. `gives` is only its type. */
+export type DailySource<Value> = { table: { name: string }; sql: string; gives?: Value };
+
+/** What several sources hold for a range of days, with the dates that it was read for. */
+export type DailyLog<Sources> = { first: Day; last: Day } & {
+	[Name in keyof Sources]: Sources[Name] extends DailySource<infer Value> ? ByDay<Value> : never;
+};
 
 /** A day's entries, by `order` and then as they were written. */
 export function dayQuery<Entry extends Dated>(table: Table<Entry>, order = "date"): (date: Day) => Query<Entry[]> {
 	return defineQuery([table], (date: Day) => table.select(`WHERE date = ? ORDER BY ${order}, rowid`, date));
 }
 
-/** One field added up for each day of a range that has entries. */
-export function totalsQuery<Entry extends Dated>(
-	table: Table<Entry>,
-	field: keyof Entry & string,
-): (first: Day, last: Day) => Query<DailyTotals> {
-	return defineQuery([table], async (first: Day, last: Day) => {
-		const sql = `SELECT date, sum(${field}) AS total FROM ${table.name} WHERE date BETWEEN ? AND ? GROUP BY date`;
-		const rows = await selectRows<{ date: Day; total: number }>(sql, first, last);
-		return Object.fromEntries(rows.map(({ date, total }) => [date, total]));
+/** One aggregate of each day's rows. */
+export function perDay<Value>(table: { name: string }, aggregate: string, day = "date"): DailySource<Value> {
+	const sql = `SELECT ${day} AS day, ${aggregate} AS value FROM ${table.name} WHERE ${day} BETWEEN ?1 AND ?2 GROUP BY ${day}`;
+	return { table, sql };
+}
+
+/** Reads all the sources in one statement, so that their figures always belong together. */
+export function dailyLogQuery<Sources extends Record<string, DailySource<unknown>>>(
+	sources: Sources,
+): (first: Day, last: Day) => Query<DailyLog<Sources>> {
+	const parts = Object.entries(sources).map(
+		([name, { sql }]) => `'${name}', json((SELECT json_group_object(day, json(value)) FROM (${sql})))`,
+	);
+	const tables = Object.values(sources).map(({ table }) => table);
+	return defineQuery(tables, async (first: Day, last: Day) => {
+		const [row] = await selectRows<{ log: string }>(`SELECT json_object(${parts}) AS log`, first, last);
+		return { ...JSON.parse(row?.log ?? "{}"), first, last } as DailyLog<Sources>;
 	});
 }
 
 /** For a table with one entry a day: the changes that make this entry that one. */
-export function replacingDay<Entry extends Dated>(table: Table<Entry>, entry: Entry): Change[] {
-	return [table.change(`DELETE FROM ${table.name} WHERE date = ? AND id <> ?`, entry.date, entry.id), table.put(entry)];
+export function replacingDay<Entry extends Dated>(table: Table<Entry>, entry: Entry, from?: Entry): Change[] {
+	const clearDay = table.change(`DELETE FROM ${table.name} WHERE date = ? AND id <> ?`, entry.date, entry.id);
+	return [clearDay, table.put(entry, from)];
 }

@@ -1,7 +1,8 @@
 export { randomUUID as newId } from "expo-crypto";
-export { commit, onCommit, onWipe, wipeDatabase, type Change } from "./changes";
-export { openDatabase } from "./connection";
-export { dayQuery, replacingDay, totalsQuery, type DailyTotals } from "./dailyLog";
+export { announce, betweenWrites, commit, onCommit, type Change } from "./changes";
+export { eraseDatabase, openDatabase, useDamage } from "./connection";
+export { dailyLogQuery, dayQuery, perDay, replacingDay, type DailyLog, type DailySource } from "./dailyLog";
 export { storageFailureOf } from "./failures";
+export { follow, pin, reloadChanged, reloadFailed, useHasFailedRead, useOutcomes } from "./liveQueries";
 export { defineQuery, type Query } from "./query";
 export { defineTable, selectRows, type Table } from "./table";

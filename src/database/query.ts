@@ -1,4 +1,4 @@
-import type { SqlValue } from "./connection";
+import type { SqlValue } from "./handle";
 
 /** A read that screens can follow: it runs again whenever one of its tables changes. */
 export type Query<Result> = { key: string; tables: readonly string[]; load: () => Promise<Result> };
@@ -11,5 +11,5 @@ export function defineQuery<Args extends SqlValue[], Result>(
 ): (...args: Args) => Query<Result> {
 	const number = ++queryCount;
 	const names = tables.map(({ name }) => name);
-	return (...args) => ({ key: `${number}:${args}`, tables: names, load: () => load(...args) });
+	return (...args) => ({ key: `${number}:${JSON.stringify(args)}`, tables: names, load: () => load(...args) });
 }

@@ -1,5 +1,7 @@
 import type { Change } from "./changes";
-import { withConnection, type SqlValue } from "./connection";
+import { withConnection } from "./connection";
+import type { SqlValue } from "./handle";
+import { defineQuery, type Query } from "./query";
 
 /** How a field is stored: as it is, as 0 or 1, or as JSON text. */
 type Storage<Value> = Value extends boolean ? "flag" : Value extends object ? "json" : "plain";
@@ -10,8 +12,13 @@ export type Table<Item> = {
 	name: string;
 	/** The records that `clauses` pick: all of a SELECT that follows its FROM. */
 	select: (clauses: string, ...params: SqlValue[]) => Promise<Item[]>;
-	/** Inserts the record, or replaces the one with its id. */
-	put: (item: Item) => Change;
+	/** Null when there is no such record. */
+	byId: (id: string) => Query<Item | null>;
+	/**
+	 * Inserts the record, or updates the one with its id. Given the copy that it was edited `from`, it updates only the
+	 * fields that differ from that copy, so it never puts back a value that something else has changed since.
+	 */
+	put: (item: Item, from?: Item) => Change;
 	remove: (id: string) => Change;
 	change: (sql: string, ...params: SqlValue[]) => Change;
 };
@@ -30,8 +37,7 @@ export function defineTable<Item extends { id: string }>(name: string, columns: 
 	const storages = Object.entries<string>(columns);
 	const encoded = storages.filter(([, storage]) => storage !== "plain");
 	const fields = Object.keys(columns);
-	const updates = fields.filter((field) => field !== "id").map((field) => `${field} = excluded.${field}`);
-	const upsert = `INSERT INTO ${name} (${fields}) VALUES (${fields.map(() => "?")}) ON CONFLICT (id) DO UPDATE SET ${updates}`;
+	const insert = `INSERT INTO ${name} (${fields}) VALUES (${fields.map(() => "?")}) ON CONFLICT (id) DO`;
 
 	const change = (sql: string, ...params: SqlValue[]): Change => ({ table: name, sql, params });
 
@@ -42,12 +48,28 @@ export function defineTable<Item extends { id: string }>(name: string, columns: 
 		return row as Item;
 	}
 
+	const toRow = (item: Item): SqlValue[] =>
+		storages.map(([field, storage]) => toColumn(item[field as keyof Item], storage));
+
+	async function select(clauses: string, ...params: SqlValue[]): Promise<Item[]> {
+		const rows = await selectRows<Record<string, unknown>>(`SELECT ${fields} FROM ${name} ${clauses}`, ...params);
+		return rows.map(toItem);
+	}
+
+	function put(item: Item, from?: Item): Change {
+		const [row, before] = [toRow(item), from && toRow(from)];
+		const updates = fields
+			.filter((field, index) => field !== "id" && row[index] !== before?.[index])
+			.map((field) => `${field} = excluded.${field}`);
+		return change(`${insert} ${updates.length > 0 ? `UPDATE SET ${updates}` : "NOTHING"}`, ...row);
+	}
+
 	return {
 		name,
 		change,
-		select: async (clauses, ...params) =>
-			(await selectRows<Record<string, unknown>>(`SELECT ${fields} FROM ${name} ${clauses}`, ...params)).map(toItem),
-		put: (item) => change(upsert, ...storages.map(([field, storage]) => toColumn(item[field as keyof Item], storage))),
+		select,
+		put,
+		byId: defineQuery([{ name }], async (id: string) => (await select("WHERE id = ?", id))[0] ?? null),
 		remove: (id) => change(`DELETE FROM ${name} WHERE id = ?`, id),
 	};
 }

@@ -1,12 +1,9 @@
-import { Alert } from "react-native";
-import { t } from "@/i18n";
-import type { Question } from "@/types/question";
+import { ask } from "./ask";
 
-export function askToConfirm({ title, message, action }: Question): Promise<boolean> {
-	return new Promise((resolve) => {
-		Alert.alert(title, message, [
-			{ text: t("common.cancel"), style: "cancel", onPress: () => resolve(false) },
-			{ text: action, style: "destructive", onPress: () => resolve(true) },
-		]);
-	});
+/** `action` labels the button that goes ahead. */
+type Confirmation = { title: string; message: string; action: string };
+
+/** Asked before something that cannot be taken back. */
+export async function askToConfirm({ action, ...wording }: Confirmation): Promise<boolean> {
+	return (await ask({ ...wording, answers: [{ id: "confirm", label: action, isDestructive: true }] })) !== null;
 }

@@ -1,28 +1,58 @@
-import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
+import { speak } from "./speak";
 
 const TOAST_MS = 5000;
 
 export type ToastAction = { label: string; testID: string; run: () => unknown };
 
-/** A toast replaces the one with its key, and stands beside those with others. */
-export type Toast = { key: string; message: string; actions?: ToastAction[] };
+export type Toast = {
+	message: string;
+	actions?: ToastAction[];
+	/** A record's id, or a kind of message. A later toast about the same takes its place, as does editing the record. */
+	about?: string;
+};
 
-export const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
+/** Oldest first. `key` tells a toast from an equal one. */
+export const useToasts = create<{ toasts: (Toast & { key: number })[] }>(() => ({ toasts: [] }));
+
+const timers = new Map<number, ReturnType<typeof setTimeout>>();
+let toastCount = 0;
 
 /** Returns whether the toast was still showing. */
-export function dismissToast(toast: Toast): boolean {
-	const { toasts } = useToasts.getState();
-	useToasts.setState({ toasts: toasts.filter((shown) => shown !== toast) });
-	return toasts.includes(toast);
+export function dismissToast(key: number): boolean {
+	clearTimeout(timers.get(key));
+	useToasts.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.key !== key) }));
+	return timers.delete(key);
+}
+
+function startTimer(key: number): void {
+	clearTimeout(timers.get(key));
+	timers.set(
+		key,
+		setTimeout(() => dismissToast(key), TOAST_MS),
+	);
+}
+
+export function toastAbout(about: string | undefined): number | undefined {
+	return useToasts.getState().toasts.find((toast) => about !== undefined && toast.about === about)?.key;
 }
 
 export function dismissAllToasts(): void {
-	useToasts.setState({ toasts: [] });
+	[...timers.keys()].forEach(dismissToast);
 }
 
 export function showToast(toast: Toast): void {
-	useToasts.setState(({ toasts }) => ({ toasts: [...toasts.filter(({ key }) => key !== toast.key), toast] }));
-	AccessibilityInfo.announceForAccessibility(toast.message);
-	setTimeout(() => dismissToast(toast), TOAST_MS);
+	const outdated = toastAbout(toast.about);
+	if (outdated) dismissToast(outdated);
+	const key = ++toastCount;
+	useToasts.setState(({ toasts }) => ({ toasts: [...toasts, { ...toast, key }] }));
+	startTimer(key);
+	speak(toast.message);
+}
+
+/** The other toasts get their time anew, so that a run of deletions can be undone one by one. */
+export function runToastAction(key: number, { run }: ToastAction): unknown {
+	if (!dismissToast(key)) return;
+	[...timers.keys()].forEach(startTimer);
+	return run();
 }

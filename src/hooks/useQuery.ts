@@ -1,9 +1,8 @@
 import { useEffectEvent, useLayoutEffect, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
-import type { Query } from "@/database";
-import { follow, useOutcomes } from "./queryCache";
+import { follow, useOutcomes, type Query } from "@/database";
 
-/** Each query's current result, or undefined until it has loaded. A failed read goes to the error boundary. */
+/** Each query's own current result, or undefined until it has loaded. A failed read raises the app's notice. */
 export function useQueries<Result>(queries: Query<Result>[]): (Result | undefined)[] {
 	const keys = queries.map(({ key }) => key).join("\n");
 	const followAll = useEffectEvent(() => queries.map(follow));
@@ -12,17 +11,24 @@ export function useQueries<Result>(queries: Query<Result>[]): (Result | undefine
 		return () => stops.forEach((stop) => stop());
 	}, [keys]);
 
-	const outcomes = useOutcomes(useShallow((all) => queries.map(({ key }) => all[key])));
-	return outcomes.map((outcome) => {
-		if (outcome && "error" in outcome) throw outcome.error;
-		return outcome?.value as Result | undefined;
-	});
+	return useOutcomes(useShallow((all) => queries.map(({ key }) => all[key]?.value as Result | undefined)));
 }
 
-/** One query's result. When the query changes, the last result stays until the next is in, so nothing flickers. */
+/** One query's result. It is never that of other arguments: until its own has loaded, it is undefined. */
 export function useQuery<Result>(query: Query<Result>): Result | undefined {
-	const [result] = useQueries([query]);
-	const [last, setLast] = useState(result);
-	if (result !== undefined && result !== last) setLast(result);
-	return result === undefined ? last : result;
+	return useQueries([query])[0];
+}
+
+/**
+ * For stepping from one subject to the next without a blank frame: the last subject whose result has loaded, with that
+ * result. The heading is drawn from the subject given back, so the two always belong together.
+ */
+export function useLoaded<Subject extends string | number, Result>(
+	wanted: Subject,
+	queryOf: (subject: Subject) => Query<Result>,
+): [Subject, Result | undefined] {
+	const [shown, setShown] = useState(wanted);
+	const [next, held] = useQueries([queryOf(wanted), queryOf(shown)]);
+	if (next !== undefined && shown !== wanted) setShown(wanted);
+	return next === undefined && held !== undefined ? [shown, held] : [wanted, next];
 }

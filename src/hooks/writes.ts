@@ -1,49 +1,54 @@
 import { commit, type Change, type Table } from "@/database";
 import { t } from "@/i18n";
+import { reportFault } from "@/utils/faults";
 import { askToConfirm } from "./askToConfirm";
-import { showToast, type ToastAction } from "./toasts";
+import { showToast, type Toast } from "./toasts";
 
 /** Every write that the user asks for goes through here: a failure shows the toast and gives false. */
 export async function attempt(write: () => Promise<unknown>): Promise<boolean> {
 	try {
 		return (await write()) !== false;
-	} catch {
-		showToast({ key: "failure", message: t("common.saveFailed") });
+	} catch (error) {
+		reportFault(error);
+		showToast({ about: "failure", message: t("common.saveFailed") });
 		return false;
 	}
 }
 
-function offerUndo(key: string, message: string, write: () => Promise<void>, actions: ToastAction[] = []): void {
+/** Shows a toast with Undo before its other actions. */
+export function offerUndo(toast: Toast, undo: () => Promise<void>): void {
 	// An Undo that fails is offered again, since it may be the only way back to a deleted record.
-	const run = async (): Promise<unknown> => (await attempt(write)) || showToast({ ...toast });
-	const toast = { key, message, actions: [{ label: t("common.undo"), testID: "undo", run }, ...actions] };
-	showToast(toast);
+	const run = async (): Promise<unknown> => (await attempt(undo)) || offerUndo(toast, undo);
+	showToast({ ...toast, actions: [{ label: t("common.undo"), testID: "undo", run }, ...(toast.actions ?? [])] });
 }
 
 /** Saves a record from a single tap, then offers to take it back. */
 export async function addWithUndo<Item extends { id: string }>(
 	table: Table<Item>,
 	item: Item,
-	message: string,
-	...actions: ToastAction[]
+	toast: Toast,
 ): Promise<void> {
 	await commit(table.put(item));
-	offerUndo("added", message, () => commit(table.remove(item.id)), actions);
+	offerUndo({ about: item.id, ...toast }, () => commit(table.remove(item.id)));
 }
 
-/** Deletes a record at once, then offers to restore the very same one. */
+/** Deletes a record at once, then offers to restore it as it was stored at that moment. */
 export async function removeWithUndo<Item extends { id: string }>(
 	table: Table<Item>,
-	item: Item,
+	id: string,
 	message: string,
-	remove: () => Promise<void> = () => commit(table.remove(item.id)),
+	restore: (item: Item) => Promise<void> = (item) => commit(table.put(item)),
 ): Promise<void> {
-	await remove();
-	offerUndo(item.id, message, () => commit(table.put(item)));
+	const removed: Item[] = [];
+	await commit(async () => {
+		removed.push(...(await table.select("WHERE id = ?", id)));
+		return table.remove(id);
+	});
+	for (const item of removed) offerUndo({ about: id, message }, () => restore(item));
 }
 
 /** Deletes for good, after asking. Resolves to false if the user calls it off. */
-export async function removeIfConfirmed(title: string, ...changes: Change[]): Promise<void | false> {
+export async function removeIfConfirmed(title: string, changes: Change | Change[]): Promise<void | false> {
 	const isConfirmed = await askToConfirm({ title, message: t("common.noWayBack"), action: t("common.delete") });
-	return isConfirmed && commit(...changes);
+	return isConfirmed && commit(changes);
 }

@@ -57,6 +57,11 @@ export function showWeekday(isoWeekday: number, style: "weekday" | "weekdayFull"
 	return showDayHeading(shiftDay(aSunday, isoWeekday), style);
 }
 
+/** Three letters, for a narrow column. Portugal's own short weekdays are whole words. */
+export function showWeekdayBriefly(isoWeekday: number): string {
+	return showWeekday(isoWeekday, "weekday").slice(0, 3);
+}
+
 export function showTime(time: Time): string {
 	const { timeTag, hourCycle } = deviceLocale();
 	// Hermes ignores the hour cycle beside a `timeStyle`, so the parts are named.

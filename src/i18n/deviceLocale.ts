@@ -1,4 +1,5 @@
 import { getCalendars, getLocales } from "expo-localization";
+import { create } from "zustand";
 
 type DeviceLocale = {
 	language: "en" | "pt";
@@ -10,8 +11,6 @@ type DeviceLocale = {
 	groupMark: string;
 	formatters: Map<string, Intl.DateTimeFormat>;
 };
-
-let current: DeviceLocale | undefined;
 
 function readDevice(): DeviceLocale {
 	const [{ languageCode, languageTag, regionCode, decimalSeparator, digitGroupingSeparator }] = getLocales();
@@ -31,16 +30,17 @@ function readDevice(): DeviceLocale {
 	};
 }
 
-export function deviceLocale(): DeviceLocale {
-	return (current ??= readDevice());
+const useLocale = create<DeviceLocale>(readDevice);
+
+export const deviceLocale = useLocale.getState;
+
+/** Asks the device for its language and formats again. */
+export function readLocale(): void {
+	const locale = readDevice();
+	if (JSON.stringify(locale) !== JSON.stringify(deviceLocale())) useLocale.setState(locale);
 }
 
-/** Makes the next text ask the device for its language and formats again. */
-export function forgetLocale(): void {
-	current = undefined;
-}
-
-/** Differs whenever the device's language or formats do. */
-export function localeSignature(): string {
-	return JSON.stringify(deviceLocale());
+/** Differs whenever the device's language or formats do, so a screen keyed by it is worded anew. */
+export function useLocaleKey(): string {
+	return useLocale((locale) => JSON.stringify(locale));
 }

@@ -9,7 +9,8 @@ export {
 	showNearDay,
 	showTime,
 	showWeekday,
+	showWeekdayBriefly,
 } from "./dates";
-export { forgetLocale, localeSignature } from "./deviceLocale";
+export { readLocale, useLocaleKey } from "./deviceLocale";
 export { showAmount, showChange, showFigure, showNumber } from "./numbers";
 export { t, type MessageKey } from "./translate";

@@ -1,8 +1,6 @@
 import { PortalProvider } from "@gorhom/portal";
 import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { Toasts } from "@/components";
-import { useScreenEpoch } from "@/hooks";
 import { t } from "@/i18n";
 import { AreaTheme, FONT, LOOKS, useLook } from "@/theme";
 import type { StackRoutes } from "@/types/routes";
@@ -34,7 +32,7 @@ export default function AppStack() {
 	}
 
 	return (
-		<NavigationContainer key={useScreenEpoch()} theme={theme} documentTitle={{ enabled: false }}>
+		<NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
 			<PortalProvider>
 				<Navigator
 					screenOptions={{
@@ -49,7 +47,6 @@ export default function AppStack() {
 					{(Object.keys(PUSHED_SCREENS) as PushedName[]).map(drawScreen)}
 				</Navigator>
 			</PortalProvider>
-			<Toasts />
 		</NavigationContainer>
 	);
 }

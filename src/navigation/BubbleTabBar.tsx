@@ -1,16 +1,31 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { View } from "react-native";
+import { useCallback } from "react";
+import { Platform, View } from "react-native";
 import { AreaTheme, TAB_BAR, themedSheet } from "@/theme";
 import TabButton from "./TabButton";
 import { TABS } from "./tabs";
 
 export default function BubbleTabBar({ state, navigation, insets }: BottomTabBarProps) {
 	const sheet = useSheet();
+
+	// A tap on the open tab is an event that its list answers by scrolling to the top.
+	const open = useCallback(
+		(name: string) => {
+			const target = navigation.getState().routes.find((route) => route.name === name)?.key;
+			if (!navigation.emit({ type: "tabPress", target, canPreventDefault: true }).defaultPrevented)
+				navigation.navigate(name);
+		},
+		[navigation],
+	);
+
 	return (
-		<View role="tablist" style={[sheet.bar, { paddingBottom: insets.bottom }]}>
+		<View
+			accessibilityRole={Platform.OS === "ios" ? "tabbar" : "tablist"}
+			style={[sheet.bar, { paddingBottom: insets.bottom }]}
+		>
 			{TABS.map(({ name, icon, area }, index) => (
 				<AreaTheme key={name} area={area}>
-					<TabButton name={name} icon={icon} isActive={state.index === index} onOpen={navigation.navigate} />
+					<TabButton name={name} icon={icon} isActive={state.index === index} onOpen={open} />
 				</AreaTheme>
 			))}
 		</View>

@@ -1,8 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
-import { useClock } from "@/hooks";
-import { localeSignature } from "@/i18n";
+import { useLocaleKey } from "@/i18n";
 import { remember, usePreferences } from "@/settings";
 import { AreaTheme } from "@/theme";
 import type { TabRoutes } from "@/types/routes";
@@ -18,15 +17,15 @@ const rememberedTab = (): keyof TabRoutes =>
 	TABS.find(({ name }) => name === usePreferences.getState().tab)?.name ?? "Today";
 
 export default function MainTabs() {
-	// The formats are read again with the clock, on each foreground. If they changed, the tabs are drawn anew.
-	const formats = useClock(localeSignature);
 	return (
 		<Navigator
-			key={formats}
+			key={useLocaleKey()}
 			initialRouteName={rememberedTab()}
 			backBehavior="none"
 			screenOptions={{ headerShown: false }}
-			screenListeners={({ route: { name } }) => ({ focus: () => name !== rememberedTab() && remember("tab", name) })}
+			screenListeners={({ route: { name } }) => ({
+				focus: () => void (name !== rememberedTab() && remember("tab", name)),
+			})}
 			tabBar={(props) => <BubbleTabBar {...props} />}
 		>
 			{TABS.map(({ name, area, screen }) => (

@@ -25,7 +25,8 @@ function TabButton({ name, icon, isActive, onOpen }: Props) {
 	const translateY = raised.interpolate({ inputRange: [0, 1], outputRange: [0, 7 - TAB_BAR.rise] });
 	return (
 		<Touchable
-			role="tab"
+			// iOS has no trait for a tab: there it is a button in a tab bar.
+			role={Platform.OS === "ios" ? "button" : "tab"}
 			chosen={isActive}
 			aria-label={label}
 			onPress={() => onOpen(name)}
@@ -38,7 +39,7 @@ function TabButton({ name, icon, isActive, onOpen }: Props) {
 					<Icon name={icon} size={25} tone={isActive ? "accent" : "muted"} />
 				</View>
 			</Animated.View>
-			<AppText kind="tiny" tone={isActive ? "accent" : "muted"}>
+			<AppText kind="axisLabel" tone={isActive ? "accent" : "muted"}>
 				{label}
 			</AppText>
 		</Touchable>

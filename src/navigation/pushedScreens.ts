@@ -1,45 +1,20 @@
-import type { ComponentType } from "react";
-import type { MessageKey } from "@/i18n";
-import TrendsScreen from "@/screens/health/TrendsScreen";
-import { ActivityEditor } from "@/screens/modules/Activity";
-import { EventEditor } from "@/screens/modules/Events";
-import { FastEditor, FastHistory, ProtocolEditor } from "@/screens/modules/Fasting";
-import { GoalEditor } from "@/screens/modules/Goals";
-import { MoodEditor, MoodHistory } from "@/screens/modules/Mood";
-import { ReminderEditor } from "@/screens/modules/Reminders";
-import { SleepEditor } from "@/screens/modules/Sleep";
-import { TaskEditor } from "@/screens/modules/Tasks";
-import { WaterEditor } from "@/screens/modules/Water";
-import { WeightEditor } from "@/screens/modules/Weight";
-import DeleteAllScreen from "@/screens/settings/DeleteAllScreen";
-import SettingsScreen from "@/screens/settings/SettingsScreen";
-import SummaryScreen from "@/screens/summary/SummaryScreen";
-import type { Area } from "@/theme";
-import type { Routes, ScreenProps } from "@/types/routes";
+import { mood } from "./screens/mood";
+import { entries } from "./screens/entries";
+import { review } from "./screens/review";
+import { tasks } from "./screens/tasks";
+import { events } from "./screens/events";
+import { reminders } from "./screens/reminders";
+import { settings } from "./screens/settings";
+import type { Pushed } from "./screens/pushed";
 
-export type PushedName = Exclude<keyof Routes, "Tabs">;
-
-/** `screen` is a function, so that a screen's code loads when it is first opened. */
-type Pushed = {
-	[Name in PushedName]: { title: MessageKey; area: Area; screen: () => ComponentType<ScreenProps<Name>> };
-};
+export type { PushedName } from "./screens/pushed";
 
 export const PUSHED_SCREENS: Pushed = {
-	MoodEditor: { title: "mood.title", area: "health", screen: () => MoodEditor },
-	MoodHistory: { title: "mood.history", area: "health", screen: () => MoodHistory },
-	SleepEditor: { title: "sleep.title", area: "health", screen: () => SleepEditor },
-	ActivityEditor: { title: "activity.title", area: "health", screen: () => ActivityEditor },
-	WeightEditor: { title: "weight.title", area: "health", screen: () => WeightEditor },
-	WaterEditor: { title: "water.title", area: "health", screen: () => WaterEditor },
-	Trends: { title: "trends.title", area: "health", screen: () => TrendsScreen },
-	Summary: { title: "summary.title", area: "health", screen: () => SummaryScreen },
-	TaskEditor: { title: "tasks.one", area: "plan", screen: () => TaskEditor },
-	EventEditor: { title: "events.one", area: "plan", screen: () => EventEditor },
-	GoalEditor: { title: "goals.one", area: "plan", screen: () => GoalEditor },
-	FastHistory: { title: "fasting.history", area: "fasting", screen: () => FastHistory },
-	FastEditor: { title: "fasting.one", area: "fasting", screen: () => FastEditor },
-	ProtocolEditor: { title: "fasting.protocol", area: "fasting", screen: () => ProtocolEditor },
-	ReminderEditor: { title: "reminders.one", area: "reminders", screen: () => ReminderEditor },
-	Settings: { title: "settings.title", area: "plan", screen: () => SettingsScreen },
-	DeleteAll: { title: "settings.deleteAll", area: "plan", screen: () => DeleteAllScreen },
+	...mood,
+	...entries,
+	...review,
+	...tasks,
+	...events,
+	...reminders,
+	...settings,
 };

@@ -1,3 +1,5 @@
-export { forgetPreferences, loadPreferences, remember, usePreferences } from "./preferences";
-export { loadSettings, saveSettings, useSettings } from "./store";
-export type { Settings } from "./types";
+export { goalsOn } from "./goals";
+export { loadPreferences, remember, usePreferences } from "./preferences";
+export { saveSettings, SETTINGS, useSettings } from "./store";
+export type { DailyGoals, Settings, SettingsHistory } from "./types";
+export { clearLeftovers, onWipe, wipeRecords } from "./wipe";

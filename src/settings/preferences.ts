@@ -1,24 +1,27 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
+import { reportFault } from "@/utils/faults";
 
-/** Small choices that are kept for convenience only: losing one loses nothing that the user wrote. */
-type Preferences = { tab: string | null; protocolId: string | null };
+/** `isDamaged` and `isWiping` are set while the next launch has something to check or finish. */
+const NAMES = ["tab", "protocolId", "isDamaged", "isWiping"] as const;
 
-const NONE: Preferences = { tab: null, protocolId: null };
+type Name = (typeof NAMES)[number];
 
-export const usePreferences = create<Preferences>(() => NONE);
+/** Small things kept outside the database: losing one loses nothing that the user wrote. */
+export const usePreferences = create<Partial<Record<Name, string | null>>>(() => ({}));
 
 export async function loadPreferences(): Promise<void> {
-	const pairs = await AsyncStorage.multiGet(Object.keys(NONE)).catch(() => []);
-	usePreferences.setState({ ...NONE, ...Object.fromEntries(pairs) });
+	const pairs = await AsyncStorage.multiGet(NAMES).catch(reportFault);
+	usePreferences.setState(Object.fromEntries(pairs ?? []), true);
 }
 
-export function remember(name: keyof Preferences, value: string): void {
+/** Takes effect at once, and never fails. Null forgets it. */
+export function remember(name: Name, value: string | null): Promise<void> {
 	usePreferences.setState({ [name]: value });
-	AsyncStorage.setItem(name, value).catch(() => undefined);
+	return (value === null ? AsyncStorage.removeItem(name) : AsyncStorage.setItem(name, value)).catch(reportFault);
 }
 
-export async function forgetPreferences(): Promise<void> {
-	usePreferences.setState(NONE);
-	await AsyncStorage.multiRemove(Object.keys(NONE));
+export async function forgetChoices(): Promise<void> {
+	usePreferences.setState(({ isWiping }) => ({ isWiping }), true);
+	await AsyncStorage.multiRemove(NAMES.filter((name) => name !== "isWiping"));
 }

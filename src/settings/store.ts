@@ -1,32 +1,54 @@
-import { create } from "zustand";
-import { commit, defineTable, onCommit } from "@/database";
-import type { Settings } from "./types";
+import { commit, defineQuery, defineTable, selectRows, useOutcomes, type Change } from "@/database";
+import type { Day } from "@/types/time";
+import { shiftDay } from "@/utils/days";
+import { goalsOn } from "./goals";
+import type { PastGoals, Settings, SettingsHistory } from "./types";
+
+const GOAL_COLUMNS = { id: "plain", waterGoalMl: "plain", sleepGoalH: "plain", activityGoalMin: "plain" } as const;
+
+const pastGoalsTable = defineTable<PastGoals>("pastGoals", GOAL_COLUMNS);
 
 const settingsTable = defineTable<Settings>("settings", {
-	id: "plain",
-	waterGoalMl: "plain",
-	sleepGoalH: "plain",
-	activityGoalMin: "plain",
+	...GOAL_COLUMNS,
 	targetKg: "plain",
 	weekStart: "plain",
 	units: "plain",
 });
 
-const useStored = create<{ settings?: Settings }>(() => ({}));
+/** Startup follows this for as long as the app runs. */
+export const SETTINGS = defineQuery([settingsTable, pastGoalsTable], async (): Promise<SettingsHistory> => {
+	const [[settings], pastGoals] = await Promise.all([
+		settingsTable.select("WHERE id = 'settings'"),
+		pastGoalsTable.select("ORDER BY id"),
+	]);
+	if (!settings) throw new Error("The settings are missing");
+	return { ...settings, pastGoals };
+})();
 
-export async function loadSettings(): Promise<void> {
-	const [settings] = await settingsTable.select("WHERE id = 'settings'");
-	useStored.setState({ settings });
-}
-
-onCommit((hasChanged) => (hasChanged(settingsTable.name) ? loadSettings() : undefined));
-
-export function useSettings(): Settings {
-	const { settings } = useStored();
+export function useSettings(): SettingsHistory {
+	const settings = useOutcomes((outcomes) => outcomes[SETTINGS.key]?.value as SettingsHistory | undefined);
 	if (!settings) throw new Error("The settings are not loaded");
 	return settings;
 }
 
-export function saveSettings(settings: Settings): Promise<void> {
-	return commit(settingsTable.put(settings));
+async function isAnythingLoggedBefore(day: Day): Promise<boolean> {
+	const entries = ["mood", "sleep", "activity", "weight", "water"].map((kind) => `${kind}Entries WHERE date < ?1`);
+	const anyOf = [...entries, "tasks WHERE dueDate < ?1"].map((rows) => `EXISTS (SELECT 1 FROM ${rows})`);
+	return (await selectRows(`SELECT 1 WHERE ${anyOf.join(" OR ")}`, day)).length > 0;
+}
+
+/** A changed goal counts from today, or for all days while nothing earlier is logged. */
+async function keepingPastGoals(next: Settings, today: Day): Promise<Change[]> {
+	const stored = await SETTINGS.load();
+	const goals = ["waterGoalMl", "sleepGoalH", "activityGoalMin"] as const;
+	if (goals.every((goal) => next[goal] === stored[goal])) return [];
+	if (!(await isAnythingLoggedBefore(today))) return [pastGoalsTable.change("DELETE FROM pastGoals")];
+
+	// After a flight west or a clock set back, there can be rows for days that lie ahead.
+	const dropAhead = pastGoalsTable.change("DELETE FROM pastGoals WHERE id >= ?", today);
+	return [dropAhead, pastGoalsTable.put({ id: today, ...goalsOn(stored, shiftDay(today, -1)) })];
+}
+
+export function saveSettings(next: Settings, from: Settings, today: Day): Promise<void> {
+	return commit(async () => [...(await keepingPastGoals(next, today)), settingsTable.put(next, from)]);
 }

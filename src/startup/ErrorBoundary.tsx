@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from "react";
 import FailureScreen from "./FailureScreen";
 
-type Props = { onRetry: () => void; children: ReactNode };
+type Props = { children: ReactNode };
 type State = { failure?: { error: unknown } };
 
 export default class ErrorBoundary extends Component<Props, State> {
@@ -13,10 +13,6 @@ export default class ErrorBoundary extends Component<Props, State> {
 
 	render(): ReactNode {
 		const { failure } = this.state;
-		return failure ? (
-			<FailureScreen error={failure.error} otherwise="unexpected" onRetry={this.props.onRetry} />
-		) : (
-			this.props.children
-		);
+		return failure ? <FailureScreen error={failure.error} otherwise="unexpected" /> : this.props.children;
 	}
 }

@@ -1,22 +1,46 @@
-import { ScrollView } from "react-native";
+import { useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 import { ActionButton, EmptyNotice } from "@/components";
 import { storageFailureOf } from "@/database";
+import { relaunch } from "@/hooks";
 import { t } from "@/i18n";
+import DeleteAllForm from "@/screens/settings/DeleteAllForm";
 import { SPACE } from "@/theme";
 
 /** `otherwise` names the failure when the error says nothing about the database file. */
-type Props = { error: unknown; otherwise: "unopened" | "unexpected"; onRetry: () => void };
+type Props = { error: unknown; otherwise: "unopened" | "unexpected" };
 
-export default function FailureScreen({ error, otherwise, onRetry }: Props) {
+export default function FailureScreen({ error, otherwise }: Props) {
+	const [isDeleting, setIsDeleting] = useState(false);
 	const kind = storageFailureOf(error) ?? otherwise;
 	return (
 		<ScrollView
-			contentContainerStyle={{ flexGrow: 1, justifyContent: "center", paddingVertical: SPACE.wide * 3 }}
+			automaticallyAdjustKeyboardInsets
+			keyboardShouldPersistTaps="handled"
+			contentContainerStyle={sheet.content}
 			testID="failure"
 		>
-			<EmptyNotice emoji="🧰" title={t(`failure.${kind}.title`)} hint={t(`failure.${kind}.hint`)}>
-				<ActionButton look="filled" label={t("failure.retry")} onPress={onRetry} testID="retry" />
-			</EmptyNotice>
+			<EmptyNotice emoji="🧰" title={t(`failure.${kind}.title`)} hint={t(`failure.${kind}.hint`)} />
+			<ActionButton look="filled" label={t("failure.retry")} onPress={relaunch} testID="retry" />
+			{isDeleting && <DeleteAllForm />}
+			{kind === "damaged" && !isDeleting && (
+				<ActionButton
+					look="danger"
+					label={t("settings.deleteAll")}
+					onPress={() => setIsDeleting(true)}
+					testID="delete-all"
+				/>
+			)}
 		</ScrollView>
 	);
 }
+
+const sheet = StyleSheet.create({
+	content: {
+		flexGrow: 1,
+		justifyContent: "center",
+		gap: SPACE.snug,
+		paddingHorizontal: SPACE.normal,
+		paddingVertical: SPACE.wide * 3,
+	},
+});

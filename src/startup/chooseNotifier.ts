@@ -1,1 +1,6 @@
-export { createDeviceNotifier as chooseNotifier } from "@/notifications/deviceNotifier";
+import type { Notifier } from "@/notifications";
+import { createDeviceNotifier } from "@/notifications/deviceNotifier";
+
+const notifier = createDeviceNotifier();
+
+export const chooseNotifier = (): Notifier => notifier;

@@ -1,13 +1,7 @@
 import { AppState } from "react-native";
-import { onCommit, onWipe } from "@/database";
-import { readClock, useClock } from "@/hooks";
-import { forgetLocale } from "@/i18n";
-import type { Notifier } from "@/notifications";
-import { fastTable } from "@/screens/modules/Fasting";
-import { reminderTable } from "@/screens/modules/Reminders";
-import { createQueue } from "@/utils/queue";
-import { MINUTE, offsetTextOf } from "@/utils/timestamps";
-import { reconcileNotifications } from "./reconcileNotifications";
+import { readClock } from "@/hooks";
+import { readLocale } from "@/i18n";
+import { MINUTE } from "@/utils/timestamps";
 
 function tickEachMinute(): () => void {
 	let timer: ReturnType<typeof setTimeout>;
@@ -24,27 +18,16 @@ function tickEachMinute(): () => void {
 	return () => clearTimeout(timer);
 }
 
-/** Keeps the clock and the notifications in step with the device and the records, until the returned function is called. */
-export function followDevice(notifier: Notifier): () => void {
-	const inOrder = createQueue();
-	// A write never waits for scheduling. A failure shows on the reminders, and the next round tries again.
-	const reconcile = (): void => void inOrder(() => reconcileNotifications(notifier)).catch(() => undefined);
-
+/** Keeps the clock, the zone and the locale in step with the device, until the returned function is called. */
+export function followDevice(): () => void {
+	const stopTicking = tickEachMinute();
 	const foreground = AppState.addEventListener("change", (state) => {
 		if (state !== "active") return;
-		forgetLocale();
+		readLocale();
 		readClock();
-		reconcile();
 	});
-	const stops = [
-		() => foreground.remove(),
-		tickEachMinute(),
-		useClock.subscribe(({ now }, before) => offsetTextOf(now) !== offsetTextOf(before.now) && reconcile()),
-		onCommit((hasChanged) => {
-			if (hasChanged(reminderTable.name) || hasChanged(fastTable.name)) reconcile();
-		}),
-		onWipe(() => inOrder(notifier.dismissDelivered)),
-	];
-	reconcile();
-	return () => stops.forEach((stop) => stop());
+	return () => {
+		stopTicking();
+		foreground.remove();
+	};
 }

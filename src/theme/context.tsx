@@ -1,12 +1,12 @@
 import { createContext, use, type ReactNode } from "react";
 import { StyleSheet, useColorScheme, type TextStyle } from "react-native";
-import { paletteFor, type Area, type Palette, type Scheme } from "./palette";
+import { AREAS, paletteFor, type Area, type Palette, type Scheme } from "./palette";
 
 type Look = { scheme: Scheme; colors: Palette };
 
 function looksFor(scheme: Scheme): Record<Area, Look> {
-	const look = (area: Area): Look => ({ scheme, colors: paletteFor(scheme, area) });
-	return { plan: look("plan"), health: look("health"), fasting: look("fasting"), reminders: look("reminders") };
+	const looks = AREAS.map((area) => [area, { scheme, colors: paletteFor(scheme, area) }]);
+	return Object.fromEntries(looks) as Record<Area, Look>;
 }
 
 export const LOOKS = { light: looksFor("light"), dark: looksFor("dark") };
@@ -22,9 +22,10 @@ export function SystemTheme({ children }: { children: ReactNode }) {
 	return <LookContext value={LOOKS[scheme].plan}>{children}</LookContext>;
 }
 
-/** Gives all inside it an area's accent. */
-export function AreaTheme({ area, children }: { area: Area; children: ReactNode }) {
-	return <LookContext value={LOOKS[useLook().scheme][area]}>{children}</LookContext>;
+/** Gives all inside it an area's accent. Without an area it changes nothing. */
+export function AreaTheme({ area, children }: { area: Area | undefined; children: ReactNode }) {
+	const look = useLook();
+	return <LookContext value={area ? LOOKS[look.scheme][area] : look}>{children}</LookContext>;
 }
 
 /** Makes a hook for a style sheet that is built once for each palette. */

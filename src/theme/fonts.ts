@@ -12,27 +12,28 @@ export const FONT = {
 	mono: "JetBrainsMono_600SemiBold",
 } satisfies Record<string, keyof typeof FONT_FILES>;
 
-/** Each kind of text: its font, its size, and how many times larger the system's text size may make it. */
+/** Each role of text: its font, its size, and how many times larger the system's text size may make it. */
 export const TEXT_KINDS = {
-	display: { font: FONT.bold, size: 34, growth: 1.2 },
-	heading: { font: FONT.bold, size: 22, growth: 1.5 },
-	strong: { font: FONT.semibold, size: 17, growth: 2 },
+	screenTitle: { font: FONT.bold, size: 34, growth: 1.2 },
+	sheetTitle: { font: FONT.bold, size: 22, growth: 1.5 },
+	statValue: { font: FONT.bold, size: 20, growth: 1.6 },
+	cardHeading: { font: FONT.semibold, size: 17, growth: 2 },
 	body: { font: FONT.regular, size: 17, growth: 2 },
-	control: { font: FONT.semibold, size: 15, growth: 2 },
-	small: { font: FONT.regular, size: 15, growth: 2 },
-	detail: { font: FONT.regular, size: 13, growth: 2 },
-	tile: { font: FONT.regular, size: 12, growth: 2 },
+	buttonLabel: { font: FONT.semibold, size: 15, growth: 2 },
+	secondary: { font: FONT.regular, size: 15, growth: 2 },
+	metaLine: { font: FONT.regular, size: 13, growth: 2 },
+	statCaption: { font: FONT.regular, size: 12, growth: 2 },
 	// These four stand in bars and grids of a fixed width.
-	bar: { font: FONT.semibold, size: 17, growth: 1.25 },
-	cell: { font: FONT.semibold, size: 15, growth: 1.25 },
-	face: { font: FONT.regular, size: 12, growth: 1.15 },
-	tiny: { font: FONT.regular, size: 11, growth: 1.2 },
+	barTitle: { font: FONT.semibold, size: 17, growth: 1.25 },
+	gridLabel: { font: FONT.semibold, size: 15, growth: 1.25 },
+	tileLabel: { font: FONT.regular, size: 12, growth: 1.15 },
+	axisLabel: { font: FONT.regular, size: 11, growth: 1.2 },
+	// The mono font is for timers and lone figures, never for a phrase.
 	timer: { font: FONT.mono, size: 40, growth: 1 },
-	badge: { font: FONT.mono, size: 20, growth: 1 },
-	figure: { font: FONT.mono, size: 28, growth: 1.4 },
-	stat: { font: FONT.mono, size: 22, growth: 1.6 },
-	amount: { font: FONT.mono, size: 17, growth: 2 },
-	number: { font: FONT.mono, size: 15, growth: 2 },
+	heroFigure: { font: FONT.mono, size: 28, growth: 1.4 },
+	statFigure: { font: FONT.mono, size: 22, growth: 1.6 },
+	ringScore: { font: FONT.mono, size: 20, growth: 1 },
+	rowFigure: { font: FONT.mono, size: 15, growth: 2 },
 } as const;
 
 export type TextKind = keyof typeof TEXT_KINDS;

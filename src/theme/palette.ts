@@ -1,16 +1,32 @@
-/** Each area of the app has its own accent. Today shares Plan's. */
-export type Area = "plan" | "health" | "fasting" | "reminders";
+/** Each area of the app has its own accent. Today shares Plan's, and mood shares Health's. */
+export const AREAS = [
+	"plan",
+	"health",
+	"sleep",
+	"activity",
+	"weight",
+	"water",
+	"fasting",
+	"reminders",
+	"reached",
+] as const;
+
+/** "reached" is for a goal or a target that is met, wherever it stands. */
+export type Area = (typeof AREAS)[number];
 
 export type Scheme = "light" | "dark";
 
 type Accent = {
-	/** For tints, bars and rings. */
+	/** For bars, rings, icons and tints. */
 	bright: string;
-	/** For text and filled buttons: at least 4.5:1 on the ground, a card and its own tint. */
+	/** For text alone: at least 4.5:1 on the ground, a card and its own tint. */
 	strong: string;
+	/** For buttons and thumbs, with `onFill` for what is written on them. */
+	fill: string;
+	onFill: string;
 };
 
-type Neutrals = Record<"ground" | "card" | "hairline" | "track" | "text" | "muted" | "danger" | "onStrong", string> & {
+type Neutrals = Record<"ground" | "card" | "hairline" | "track" | "text" | "muted" | "danger", string> & {
 	priority: Record<"high" | "medium" | "low", string>;
 };
 
@@ -25,7 +41,6 @@ const NEUTRALS: Record<Scheme, Neutrals> = {
 		text: "#1C1C1E",
 		muted: "#6C6C70",
 		danger: "#C9252B",
-		onStrong: "#FFFFFF",
 		priority: { high: "#F44336", medium: "#FF9800", low: "#4CAF50" },
 	},
 	dark: {
@@ -36,39 +51,54 @@ const NEUTRALS: Record<Scheme, Neutrals> = {
 		text: "#D9E0EE",
 		muted: "#A6A9C8",
 		danger: "#FF6E6E",
-		onStrong: "#1E1E2E",
 		priority: { high: "#FF5555", medium: "#FFB86C", low: "#50FA7B" },
 	},
 };
 
-const ACCENTS: Record<Scheme, Record<Area, Accent>> = {
-	light: {
-		plan: { bright: "#FF8C00", strong: "#A85400" },
-		health: { bright: "#FF6B8A", strong: "#C42A56" },
-		fasting: { bright: "#008B8B", strong: "#007272" },
-		reminders: { bright: "#1A5276", strong: "#1A5276" },
-	},
-	dark: {
-		plan: { bright: "#FFB86C", strong: "#FFB86C" },
-		health: { bright: "#FF79C6", strong: "#FF79C6" },
-		fasting: { bright: "#BD93F9", strong: "#BD93F9" },
-		reminders: { bright: "#8BE9FD", strong: "#8BE9FD" },
-	},
+/** A bright fill takes dark text. */
+const vivid = (bright: string, strong: string): Accent => ({
+	bright,
+	strong,
+	fill: bright,
+	onFill: NEUTRALS.light.text,
+});
+
+/** Too dark for dark text, so its strong shade fills, under white. */
+const deep = (bright: string, strong: string): Accent => ({
+	bright,
+	strong,
+	fill: strong,
+	onFill: NEUTRALS.light.card,
+});
+
+const glowing = (color: string): Accent => ({
+	bright: color,
+	strong: color,
+	fill: color,
+	onFill: NEUTRALS.dark.ground,
+});
+
+const ACCENTS: Record<Area, Record<Scheme, Accent>> = {
+	plan: { light: vivid("#FF8C00", "#A85400"), dark: glowing("#FFB86C") },
+	health: { light: vivid("#FF6B8A", "#C42A56"), dark: glowing("#FF79C6") },
+	sleep: { light: deep("#6C6CE5", "#4F4CC9"), dark: glowing("#A5B4FF") },
+	activity: { light: vivid("#FF7043", "#B93A12"), dark: glowing("#FF9E80") },
+	weight: { light: deep("#AF52DE", "#8637B3"), dark: glowing("#E0AAFF") },
+	water: { light: vivid("#2BA8F0", "#0A67A3"), dark: glowing("#6CCBFF") },
+	fasting: { light: deep("#008B8B", "#007272"), dark: glowing("#BD93F9") },
+	reminders: { light: deep("#1A5276", "#1A5276"), dark: glowing("#8BE9FD") },
+	reached: { light: deep("#2FA84F", "#1B7335"), dark: glowing("#50FA7B") },
 };
 
-/** 15% of a colour over another, as a solid colour, so that its contrast is the same wherever it stands. */
-function tintOver(base: string, color: string): string {
+/** 15% of a colour over a scheme's surface, as a solid colour, so that its contrast is the same wherever it stands. */
+export function tintOf(scheme: Scheme, color: string): string {
+	const base = scheme === "light" ? NEUTRALS.light.card : NEUTRALS.dark.ground;
 	const channel = (hex: string, at: number): number => parseInt(hex.slice(at, at + 2), 16);
 	const mixed = [1, 3, 5].map((at) => Math.round(channel(base, at) * 0.85 + channel(color, at) * 0.15));
-	return `rgb(${mixed.join(", ")})`;
+	return `#${mixed.map((value) => value.toString(16).padStart(2, "0")).join("")}`;
 }
 
 export function paletteFor(scheme: Scheme, area: Area): Palette {
-	const neutrals = NEUTRALS[scheme];
-	const accent = ACCENTS[scheme][area];
-	return {
-		...neutrals,
-		...accent,
-		tint: tintOver(scheme === "light" ? neutrals.card : neutrals.ground, accent.bright),
-	};
+	const accent = ACCENTS[area][scheme];
+	return { ...NEUTRALS[scheme], ...accent, tint: tintOf(scheme, accent.bright) };
 }

@@ -1,2 +1,4 @@
-/** Asked before something that cannot be taken back; `action` labels the button that goes ahead. */
-export type Question = { title: string; message: string; action: string };
+/** One way to go ahead. In the browser, `id` is its button's test id. */
+export type Answer<Id> = { id: Id; label: string; isDestructive?: boolean };
+
+export type Question<Id> = { title: string; message?: string; answers: readonly Answer<Id>[] };

@@ -17,5 +17,5 @@ export type StackRoutes = { [Name in keyof Routes]: Routes[Name] };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<StackRoutes, Name>;
 
-/** A health form opens on a day, or on one of its entries to correct it. */
-export type EntryParams<Entry> = { date: Day; entry?: Entry };
+/** A health form opens from a day, and on the entry with `id` to correct it. */
+export type EntryParams = { date: Day; id?: string };

@@ -1,31 +1,29 @@
-import { addDays } from "date-fns/addDays";
+import { UTCDateMini } from "@date-fns/utc/date/mini";
 import { addMonths } from "date-fns/addMonths";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { getISODay } from "date-fns/getISODay";
-import { isExists } from "date-fns/isExists";
-import { lightFormat } from "date-fns/lightFormat";
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
 import type { Day, WeekStart } from "@/types/time";
 
-// A day becomes a Date at noon and straight back, so neither the zone nor daylight saving can move it.
-const toNoon = (day: Day): Date => new Date(`${day}T12:00:00`);
-const toDay = (date: Date): Day => lightFormat(date, "yyyy-MM-dd");
+const DAY_MS = 86_400_000;
 
-export function isDay(text: string): boolean {
-	const [, year, month, day] = /^((?:19|2\d)\d\d)-(\d\d)-(\d\d)$/.exec(text) ?? [];
-	return isExists(Number(year), Number(month) - 1, Number(day));
+// Days are worked out in UTC. Under Hermes, local dates skip or repeat a day after a change of zone.
+const toDate = (day: Day): Date => new UTCDateMini(Date.parse(day));
+const toDay = (date: Date): Day => date.toISOString().slice(0, 10) as Day;
+
+export function isDay(text: string): text is Day {
+	return /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && toDay(new Date(text)) === text;
 }
 
 export function shiftDay(day: Day, count: number): Day {
-	return toDay(addDays(toNoon(day), count));
+	return toDay(new Date(Date.parse(day) + count * DAY_MS));
 }
 
+/** A day that the other month lacks becomes its last. */
 export function shiftMonth(day: Day, count: number): Day {
-	return toDay(addMonths(toNoon(day), count));
+	return toDay(addMonths(toDate(day), count));
 }
 
 export function daysBetween(from: Day, to: Day): number {
-	return differenceInCalendarDays(toNoon(to), toNoon(from));
+	return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 export function daysFrom(first: Day, count: number): Day[] {
@@ -34,12 +32,12 @@ export function daysFrom(first: Day, count: number): Day[] {
 
 /** 1 is Monday and 7 is Sunday. */
 export function isoWeekday(day: Day): number {
-	return getISODay(toNoon(day));
+	return new Date(day).getUTCDay() || 7;
 }
 
 /** The ISO Monday that names a day's week. With a Sunday start, Sunday belongs to the Monday after it. */
 export function weekMonday(day: Day, weekStart: WeekStart): Day {
-	return toDay(startOfISOWeek(toNoon(weekStart === "sun" ? shiftDay(day, 1) : day)));
+	return toDay(startOfISOWeek(toDate(weekStart === "sun" ? shiftDay(day, 1) : day)));
 }
 
 export function weekFirstDay(monday: Day, weekStart: WeekStart): Day {
@@ -47,7 +45,7 @@ export function weekFirstDay(monday: Day, weekStart: WeekStart): Day {
 }
 
 export function monthFirstDay(day: Day): Day {
-	return `${day.slice(0, 8)}01`;
+	return `${day.slice(0, 8)}01` as Day;
 }
 
 /** The whole weeks that hold a day's month. */

@@ -2,6 +2,8 @@ export type ProblemCode =
 	| "required"
 	| "unchosen"
 	| "tooLong"
+	| "pasteTooLong"
+	| "nameTaken"
 	| "wholeNumber"
 	| "decimalNumber"
 	| "invalidDate"

@@ -3,8 +3,8 @@ import { isDay } from "./days";
 import { Problem } from "./problems";
 import { dayOf, instantOf, isTime, restamp, timeOf } from "./timestamps";
 
-/** A date and time being edited, with the timestamp that they started from. */
-export type Moment = { date: Day; time: Time; original: Timestamp };
+/** A date and time as they stand in their pickers, with the timestamp that they started from. */
+export type Moment = { date: string; time: string; original: Timestamp };
 
 export function momentOf(stamp: Timestamp): Moment {
 	return { date: dayOf(stamp), time: timeOf(stamp), original: stamp };

@@ -9,7 +9,7 @@ const clean = (typed: string): string => typed.replaceAll("\0", "").trim();
 
 /** The length that counts against a limit: code points, as SQLite counts them. */
 export function typedLength(typed: string): number {
-	return Array.from(clean(typed)).length;
+	return clean(typed).replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g, " ").length;
 }
 
 export function readOptionalText(typed: string, max: number): string | null | Problem {

@@ -50,16 +50,24 @@ test("a new entry starts now on today, and at noon on a past day", () => {
 	expect(openingStamp("2027-01-05", now)).toBe("2027-01-05T12:00:00.000+00:00");
 });
 
-test("the offset is right when iOS forces a 12-hour clock on the formatter", () => {
-	const format = jest.spyOn(Intl, "DateTimeFormat");
-	for (const [text, instant] of [
-		["1/6/2027, 12:30 AM", "03:30"],
-		["1/6/2027, 12:30 PM", "15:30"],
-		["1/6/2027, 7:30 PM", "22:30"],
-	]) {
-		format.mockImplementation(() => ({ format: () => text }));
-		setZone("America/Sao_Paulo");
-		expect(offsetAt(Date.parse(`2027-01-06T${instant}Z`))).toBe(-180);
-	}
-	format.mockRestore();
+test.each([
+	["Etc/GMT-1", 60],
+	["Etc/GMT+3", -180],
+	["Etc/GMT-12", 720],
+	["Etc/GMT", 0],
+])("the offset is right when iOS forces a 12-hour clock on the formatter: %s", (zone, offset) => {
+	const Format = Intl.DateTimeFormat;
+	const forced = jest.spyOn(Intl, "DateTimeFormat");
+	forced.mockImplementation((tag, options) => new Format(tag, { ...options, hourCycle: "h12" }));
+	expect(offsetAt(Date.parse("2027-01-06T03:30Z"), zone)).toBe(offset);
+	forced.mockRestore();
+});
+
+test("the year 99 stays the year 99, for the form to refuse", () => {
+	expect(stampAt(Date.parse("0099-01-06T15:00Z"), "Etc/GMT+3")).toBe("0099-01-06T12:00:00.000-03:00");
+});
+
+test("a zone that the phone does not know reads as the phone's own", () => {
+	setZone("Asia/Tokyo");
+	expect(stampAt(0, "Nowhere/Land")).toBe("1970-01-01T09:00:00.000+09:00");
 });

@@ -1,40 +1,40 @@
-import type { Day, Instant, Time, Timestamp } from "@/types/time";
-import { offsetAt } from "./zone";
+import type { Day, Instant, Time, Timestamp, Zone } from "@/types/time";
+import { deviceZone, offsetAt } from "./zone";
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 
 export const twoDigits = (value: number): string => String(value).padStart(2, "0");
 
-export const isTime = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+export const isTime = (text: string): text is Time => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 
 /** The day where the timestamp was written, whatever the zone is now. */
-export const dayOf = (stamp: Timestamp): Day => stamp.slice(0, 10);
+export const dayOf = (stamp: Timestamp): Day => stamp.slice(0, 10) as Day;
 
 /** The wall time where the timestamp was written, whatever the zone is now. */
-export const timeOf = (stamp: Timestamp): Time => stamp.slice(11, 16);
+export const timeOf = (stamp: Timestamp): Time => stamp.slice(11, 16) as Time;
 
 export const instantOf = (stamp: Timestamp): Instant => Date.parse(stamp);
 
 export const offsetTextOf = (stamp: Timestamp): string => stamp.slice(-6);
 
-export function stampAt(instant: Instant): Timestamp {
-	const offset = offsetAt(instant);
+export function stampAt(instant: Instant, zone: Zone = deviceZone()): Timestamp {
+	const offset = offsetAt(instant, zone);
 	const wall = new Date(instant + offset * MINUTE).toISOString().slice(0, -1);
 	const size = Math.abs(offset);
-	return `${wall}${offset < 0 ? "-" : "+"}${twoDigits(Math.floor(size / 60))}:${twoDigits(size % 60)}`;
+	return `${wall}${offset < 0 ? "-" : "+"}${twoDigits(Math.floor(size / 60))}:${twoDigits(size % 60)}` as Timestamp;
 }
 
 export const stampNow = (): Timestamp => stampAt(Date.now());
 
-/** A wall time in the device's zone. One that daylight saving skips moves forward; one that happens twice is the first. */
-export function stampOn(day: Day, time: Time): Timestamp {
+/** A wall time in a zone. One that daylight saving skips moves forward; one that happens twice is the first. */
+export function stampOn(day: Day, time: Time, zone: Zone = deviceZone()): Timestamp {
 	const wall = Date.parse(`${day}T${time}:00Z`);
-	const byOffsetOn = (instant: Instant): Instant => wall - offsetAt(instant) * MINUTE;
+	const byOffsetOn = (instant: Instant): Instant => wall - offsetAt(instant, zone) * MINUTE;
 	const beforeChange = byOffsetOn(wall - 24 * HOUR);
 	const afterChange = byOffsetOn(wall + 24 * HOUR);
 	const exists = (instant: Instant): boolean => byOffsetOn(instant) === instant;
-	return stampAt(!exists(beforeChange) && exists(afterChange) ? afterChange : beforeChange);
+	return stampAt(!exists(beforeChange) && exists(afterChange) ? afterChange : beforeChange, zone);
 }
 
 /** A corrected timestamp. Untouched, it stays as it is; written in another zone, it stays in that zone. */

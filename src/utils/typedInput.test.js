@@ -18,6 +18,11 @@ test.each([
 	["\u00a072.4\t", KG, 72.4],
 	["72,", KG, 72],
 	["400", KG, 400],
+	["٧٢٫٥", KG, 72.5],
+	["72٫5", KG, 72.5],
+	["۱۰٬۰۰۰", STEPS, 10_000],
+	["७२", KG, 72],
+	["７２．５", KG, 72.5],
 ])("%j is read", (typed, range, expected) => {
 	expect(readNumber(typed, range)).toBe(expected);
 });

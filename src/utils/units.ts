@@ -29,8 +29,21 @@ function roundTo(value: number, decimals = 0, round = Math.round): number {
 	return round(value * 10 ** decimals) / 10 ** decimals;
 }
 
+/**
+ * An amount as a whole number of the smallest step that its unit shows: ml, or tenths of a fl oz, kg or lb. Sums and
+ * comparisons made in steps agree with the figures that the user typed and reads.
+ */
+export function inSteps(stored: number, { size, decimals }: Unit): number {
+	return Math.round((stored / size) * 10 ** (decimals ?? 0));
+}
+
+/** A number of steps as a stored amount, which reads as just that many. */
+export function fromSteps(steps: number, { size, decimals }: Unit): number {
+	return (steps * size) / 10 ** (decimals ?? 0);
+}
+
 export function inUnit(stored: number, unit: Unit): number {
-	return roundTo(stored / unit.size, unit.decimals);
+	return inSteps(stored, unit) / 10 ** (unit.decimals ?? 0);
 }
 
 /** Reads an amount typed in a unit as kg or ml. An amount that still reads as `saved` does is left exactly as it was. */

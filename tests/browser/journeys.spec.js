@@ -1,4 +1,4 @@
-import { JOURNEYS } from "../journeys";
+import { JOURNEYS } from "../support/allJourneys";
 import { test } from "../support/browserUser";
 import { START } from "../support/start";
 

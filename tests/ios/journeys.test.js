@@ -1,4 +1,4 @@
-import { JOURNEYS } from "../journeys";
+import { JOURNEYS } from "../support/allJourneys";
 import { launch } from "../support/iosUser";
 
 describe.each(Object.entries(JOURNEYS))("%s", (_, journeys) => {

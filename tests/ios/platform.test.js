@@ -23,9 +23,9 @@ test('VoiceOver reads the scale as one group: "Good, 4 of 5", selected', async (
 test("VoiceOver is told of a saved mood and of a refused field", async () => {
 	const user = await launch();
 	await tapAll(user, "quick-mood-2", "tab-health", "card-mood", "save");
-	expect(AccessibilityInfo.announceForAccessibility.mock.calls.slice(-2)).toEqual([
-		["Saved: Bad"],
-		["Mood: choose one."],
+	expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.slice(-2)).toEqual([
+		["Saved: Bad", { queue: true }],
+		["Mood: choose one.", { queue: true }],
 	]);
 });
 

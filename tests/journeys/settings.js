@@ -42,7 +42,7 @@ export const settings = [
 	),
 
 	journey(
-		"goals take effect at once, on past days too",
+		"a changed goal counts from today, and a past day keeps the goal that it had",
 		{ records: { waterEntries: [water(TODAY, 1000)], sleepEntries: [sleep("2027-01-05", 360)] } },
 		async (user) => {
 			await user.tap("open-settings");
@@ -54,7 +54,7 @@ export const settings = [
 			await saveWith(user, { waterGoalMl: "2.500", sleepGoalH: "7,5", activityGoalMin: "45", targetKg: "70" });
 			await user.sees("water-total", "1000/2500 ml (40%)");
 			await tapAll(user, "tab-health", "day-previous", "open-summary");
-			await user.sees("summary-score", "80");
+			await user.sees("summary-score", "75");
 			await user.sees("line-weight", "target 70.0 kg");
 		},
 	),

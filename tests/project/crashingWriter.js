@@ -19,7 +19,7 @@ async function writeUntilKilled() {
 		await keepMoodDraft(id, { id });
 		await saveMood({ id, ...mood(TODAY, 3, id.padEnd(1900, ".")) });
 		report(`moodEntries ${id}`);
-		await commit(...replacingDay(weightTable, { id, date: TODAY, kg: 70 }));
+		await commit(replacingDay(weightTable, { id, date: TODAY, kg: 70 }));
 		report(`weightEntries ${id}`);
 	}
 }

@@ -29,6 +29,25 @@ export async function installRecords(page, records) {
 	fs.rmSync(folder, { recursive: true });
 }
 
+/** Runs in the page. A toast's five seconds pass only when a test says so, however slow the machine is. */
+function holdToastTimers() {
+	const { setTimeout: set, clearTimeout: clear } = window;
+	const held = new Map();
+	let count = 0;
+	window.setTimeout = (run, delay, ...rest) =>
+		delay === 5000 ? held.set(--count, run) && count : set(run, delay, ...rest);
+	window.clearTimeout = (id) => held.delete(id) || clear(id);
+	window.expireToasts = () => [...held.values()].forEach((run) => run());
+}
+
+/** Runs in the page: a user waits for a toast that covers what they want to tap. */
+function uncover(node) {
+	node.scrollIntoView({ block: "nearest" });
+	const { x, y, width, height } = node.getBoundingClientRect();
+	const toast = document.elementFromPoint(x + width / 2, y + height / 2)?.closest("[data-testid=toast]");
+	if (toast && !toast.contains(node)) window.expireToasts();
+}
+
 async function launch(page, options) {
 	const { now, zone, records, deniesNotifications, textScale } = { ...START, ...options };
 	const devTools = await page.context().newCDPSession(page);
@@ -37,6 +56,7 @@ async function launch(page, options) {
 	if (textScale) await devTools.send("Page.setFontSizes", { fontSizes: { standard: 16 * textScale } });
 	if (records) await installRecords(page, records);
 	await page.clock.install({ time: new Date(now) });
+	await page.addInitScript(holdToastTimers);
 
 	const all = (id) => page.getByTestId(id).filter({ visible: true });
 	const one = (id, which = 0) =>
@@ -50,12 +70,29 @@ async function launch(page, options) {
 
 	return {
 		page,
-		tap: (id, which) => one(id, which).tap(),
+		async tap(id, which) {
+			await one(id, which).evaluate(uncover);
+			await one(id, which).tap();
+		},
+		async tapTwice(id, which, gap = 200) {
+			await one(id, which).tap({ trial: true });
+			const { x, y, width, height } = await one(id, which).boundingBox();
+			const touch = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+			// The page's clock stands still but for the gap, so a slow machine cannot widen it.
+			await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+			await touch();
+			await page.waitForTimeout(Math.min(gap, 100));
+			await page.clock.runFor(gap);
+			await touch();
+			await page.clock.resume();
+			await pause();
+		},
 		tapText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).tap(),
 		type: (id, text) => one(id).fill(text),
 		toggle: (id) => one(id).getByRole("switch").click(),
 		back: () => one("back").tap(),
-		answer: (choice) => page.getByRole("dialog").getByTestId(choice).tap(),
+		answer: (choice) => page.locator("dialog").getByTestId(choice).tap(),
+		isAsked: (text) => expect(page.locator("dialog")).toContainText(text),
 		sees: (id, text = "") => expect(one(id)).toContainText(text),
 		async seesAll(id, texts) {
 			await expect(all(id)).toHaveCount(texts.length);
@@ -87,6 +124,7 @@ async function launch(page, options) {
 			}).toPass({ intervals: [0] }),
 		async wait(milliseconds) {
 			await pause();
+			if (milliseconds >= 5000) await page.evaluate(() => window.expireToasts());
 			await page.clock.fastForward(milliseconds);
 		},
 		async returnAt(time) {

@@ -1,5 +1,4 @@
-import { forgetLocale } from "@/i18n";
-import { forgetZone } from "@/utils/zone";
+import { readDeviceZone } from "@/utils/zone";
 
 /** What the stand-ins for native modules report. */
 export const device = { zone: "UTC", locale: "en-US", uses24hourClock: false, notifier: undefined, backup: null };
@@ -12,10 +11,11 @@ Intl.DateTimeFormat = function (tag, options) {
 
 export function setZone(zone) {
 	device.zone = zone;
-	forgetZone();
+	readDeviceZone();
 }
 
 export function setLocale(locale, uses24hourClock = locale !== "en-US") {
 	Object.assign(device, { locale, uses24hourClock });
-	forgetLocale();
+	// Loading it reads the device, which must exist by then.
+	require("@/i18n").readLocale();
 }

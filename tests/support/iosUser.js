@@ -3,6 +3,7 @@ import path from "node:path";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Alert, AppState, Dimensions } from "react-native";
+import { useDamage } from "@/database";
 import { dismissAllToasts } from "@/hooks";
 import { useScheduleStatus } from "@/notifications";
 import { createMemoryNotifier } from "@/notifications/memoryNotifier";
@@ -21,8 +22,8 @@ AppState.addEventListener = (_, listener) => {
 	return { remove: () => appStateListeners.delete(listener) };
 };
 
-let alertButtons;
-Alert.alert = (_title, _message, buttons) => (alertButtons = buttons);
+let question;
+Alert.alert = (title, message = "", buttons) => (question = { text: `${title} ${message}`, buttons });
 
 /** Does something, then lets writes, reloads and short timers run their course. */
 export async function settle(action = () => {}, milliseconds = 40) {
@@ -60,10 +61,18 @@ const wallOf = (instant) =>
 	new Date(instant).toLocaleString("sv-SE", { timeZone: device.zone }).slice(0, 16).split(" ");
 
 async function press(node) {
-	// fireEvent resolves only when the handler does, which may be waiting for an answer.
-	const pressed = fireEvent.press(node);
-	await Promise.race([pressed, new Promise(jest.requireActual("node:timers").setImmediate)]);
+	await fireEvent.press(node);
 	await settle();
+}
+
+/** Nothing is laid out here, so the second tap goes to whatever has the test id by then, unless the spot is shielded. */
+async function tapTwice(id, which, gap = 200) {
+	const touch = () =>
+		fireEvent.press(one(id, which), { timeStamp: Date.now(), nativeEvent: { pageX: 90, pageY: 300 } });
+	await touch();
+	await act(() => jest.advanceTimersByTimeAsync(gap));
+	if (all("tap-shield").length === 0 && all(id).length > 0) await touch();
+	await settle(undefined, 400);
 }
 
 async function pick(id, value) {
@@ -81,11 +90,13 @@ async function open() {
 	await settle();
 }
 
-const foreground = () => settle(() => appStateListeners.forEach((listener) => listener("active")));
+const become = (state) => settle(() => appStateListeners.forEach((listener) => listener(state)));
+const foreground = () => become("active");
 
 /** The same steps as the browser's user, on the app as iOS draws it. */
 const user = {
 	tap: (id, which) => press(one(id, which)),
+	tapTwice,
 	tapText: (text) => press(screen.getByText(text)),
 	async type(id, text) {
 		if (one(id).type !== "TextInput") return pick(id, text);
@@ -104,10 +115,11 @@ const user = {
 		);
 	},
 	async answer(choice) {
-		const button = alertButtons.find(({ style }) => (style === "cancel") === (choice === "cancel"));
-		alertButtons = undefined;
+		const button = question.buttons.find(({ id = "cancel" }) => id === choice);
+		question = undefined;
 		await settle(button.onPress);
 	},
+	isAsked: async (text) => expect(tidy(question.text)).toEqual(matcher(text)),
 	sees: async (id, text = "") => expect(tidy(textOf(one(id)))).toEqual(matcher(text)),
 	seesAll: async (id, texts) => expect(all(id).map(textOf).map(tidy)).toEqual(texts.map(matcher)),
 	misses: async (id) => expect(all(id).length).toBe(0),
@@ -156,10 +168,12 @@ const user = {
 		await foreground();
 	},
 	async restart() {
+		await become("background");
 		await screen.unmount();
 		await open();
 	},
 	foreground,
+	background: () => become("background"),
 };
 
 let launchCount = 0;
@@ -184,11 +198,12 @@ export async function launch(options) {
 		backup,
 		notifier: createMemoryNotifier({ answer: deniesNotifications ? "denied" : "granted" }),
 	});
-	Object.assign(sqlite, { file: path.join(scratch, `${++launchCount}.db`), beforeStatement: undefined });
+	Object.assign(sqlite, { file: path.join(scratch, `${++launchCount}.db`), beforeStatement: undefined, delayMs: 0 });
 	if (records) writeDatabase(sqlite.file, records);
 	prepareFile?.(sqlite.file);
-	alertButtons = undefined;
+	question = undefined;
 	await AsyncStorage.clear();
+	useDamage.setState({ damage: undefined });
 	await open();
 	return user;
 }

@@ -2,6 +2,11 @@ jest.mock("../../node_modules/expo-sqlite/src/ExpoSQLite", () => require("./node
 jest.mock("../../node_modules/expo-sqlite/build/ExpoSQLite", () => require("./nodeSqlite"));
 jest.mock("../../node_modules/expo-sqlite/src/SQLiteDevToolsClient");
 jest.mock("../../node_modules/expo-sqlite/build/SQLiteDevToolsClient");
+jest.mock("expo-haptics", () => ({
+	...jest.requireActual("../../node_modules/expo-haptics/build/Haptics.types"),
+	impactAsync: jest.fn(async () => {}),
+	notificationAsync: jest.fn(async () => {}),
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("@react-native-async-storage/async-storage", () =>
 	require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -46,3 +51,5 @@ for (const name of ["fetch", "WebSocket", "XMLHttpRequest"]) {
 const { warn } = console;
 console.warn = (message, ...rest) =>
 	/should only be used on the web|scrollable node handle/.test(message) || warn(message, ...rest);
+
+require("./faults").failOnFaults();

@@ -1,4 +1,5 @@
 // Stands in for expo-sqlite's native module with real SQLite, under the library's real JavaScript.
+const fs = require("node:fs");
 const { DatabaseSync } = require("node:sqlite");
 
 const sqlite = {
@@ -8,6 +9,8 @@ const sqlite = {
 	database: undefined,
 	/** Called with each statement before it runs. It may throw. */
 	beforeStatement: undefined,
+	/** How long each statement takes, for a slow phone. */
+	delayMs: 0,
 };
 
 class NativeDatabase {
@@ -33,6 +36,7 @@ class NativeStatement {
 	async runAsync(_database, params) {
 		const sql = this.statement.sourceSQL;
 		const values = Object.values(params).map(asOnIos);
+		if (sqlite.delayMs) await new Promise((resolve) => setTimeout(resolve, sqlite.delayMs));
 		sqlite.beforeStatement?.(sql, values);
 		const rows = this.statement.all(...bindings(sql, values));
 		this.columns = Object.keys(rows[0] ?? {});
@@ -60,6 +64,10 @@ module.exports = {
 		NativeStatement,
 		defaultDatabaseDirectory: "/Documents/SQLite",
 		async ensureDatabasePathExistsAsync() {},
+		async deleteDatabaseAsync() {
+			sqlite.beforeStatement?.("DELETE the file", []);
+			for (const ending of ["", "-wal", "-shm", "-journal"]) fs.rmSync(sqlite.file + ending, { force: true });
+		},
 	},
 	sqlite,
 	bindings,

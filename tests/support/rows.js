@@ -24,10 +24,19 @@ export function task(title, dueDate, more = {}) {
 	return { title, dueDate, priority: "medium", done: more.doneAt ? 1 : 0, createdAt, updatedAt: createdAt, ...more };
 }
 
-export const event = (title, start, end, more = {}) => ({ title, start, end, allDay: 0, repeat: "none", ...more });
+export const event = (title, start, end, more = {}) => ({
+	title,
+	start,
+	end,
+	allDay: 0,
+	repeat: "none",
+	zone: "America/Sao_Paulo",
+	...more,
+});
 
 export const fast = (start, end, status = end ? "completed" : "active") => ({
 	protocolId: SIXTEEN_EIGHT,
+	protocolName: "16:8",
 	targetHours: 16,
 	start,
 	end,

@@ -66,7 +66,7 @@ export default function TrendChart({ days, values, axis, drawMark, describe, sel
 						(isWeek || (days.length - 1 - index) % 7 === 0) && (
 							<AppText
 								key={day}
-								kind="tiny"
+								kind="axisLabel"
 								tone="muted"
 								centered
 								style={[sheet.date, { left: (index + 0.5) * columnWidth - DATE_WIDTH / 2 }]}

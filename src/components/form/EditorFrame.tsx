@@ -37,7 +37,7 @@ export default function EditorFrame({ form, onDelete, children, footer }: Props)
 		router.setOptions({
 			headerRight: ({ tintColor }) => (
 				<Touchable onPress={() => latest.current.submit()} style={sheet.save} testID="save">
-					<AppText kind="bar" style={{ color: tintColor }}>
+					<AppText kind="barTitle" style={{ color: tintColor }}>
 						{t("common.save")}
 					</AppText>
 				</Touchable>

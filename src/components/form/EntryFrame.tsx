@@ -26,24 +26,26 @@ export default function EntryFrame<Entry extends { id: string; date: Day }>(prop
 	const { form, table, query, date, describe, children } = props;
 	const router = useRouter();
 	const route = useRoute();
-	const opened = route.params as EntryParams<Entry>;
-	const { entry } = opened;
+	const { id, date: openedOn } = route.params as EntryParams;
+
+	const open = (entry: Entry): void =>
+		router.dispatch(StackActions.replace(route.name, { date: openedOn, id: entry.id }));
+	const remove = async (saved: string): Promise<void | false> =>
+		(await form.mayDiscard()) && removeWithUndo(table, saved, t("common.entryDeleted"));
 
 	const drawRow = (listed: Entry) => (
 		<ListRow
 			{...describe(listed)}
-			trailing={<Icon name="chevron-forward" size={18} tone="muted" />}
-			onPress={() => router.dispatch(StackActions.replace(route.name, { date: listed.date, entry: listed }))}
+			trailing={<Icon name={listed.id === id ? "create-outline" : "chevron-forward"} size={18} tone="muted" />}
+			onPress={listed.id === id ? undefined : () => open(listed)}
 			testID="entry-row"
 		/>
 	);
 	return (
 		<EditorFrame
 			form={form}
-			onDelete={entry && (() => removeWithUndo(table, entry, t("common.entryDeleted")))}
-			footer={
-				<DayEntries title={t("form.logged")} date={isDay(date) ? date : opened.date} query={query} draw={drawRow} />
-			}
+			onDelete={id === undefined ? undefined : () => remove(id)}
+			footer={<DayEntries title={t("form.logged")} date={isDay(date) ? date : openedOn} query={query} draw={drawRow} />}
 		>
 			{children}
 		</EditorFrame>

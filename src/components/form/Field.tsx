@@ -1,5 +1,6 @@
 import { use, useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
+import { speak } from "@/hooks";
 import { t } from "@/i18n";
 import { SPACE } from "@/theme";
 import type { Problem } from "@/utils/problems";
@@ -17,17 +18,17 @@ export default function Field({ name, label, optional, problem, children }: Prop
 	const message = problem && t(`problem.${problem.code}`, { field: label, ...problem.figures });
 
 	useEffect(() => {
-		if (message) AccessibilityInfo.announceForAccessibility(message);
+		if (message) speak(message);
 	}, [message]);
 
 	return (
 		<Stack gap="rows" onLayout={({ nativeEvent }) => tops.set(name, nativeEvent.layout.y)}>
-			<AppText kind="detail" tone="muted" style={sheet.label}>
+			<AppText kind="metaLine" tone="muted" style={sheet.label}>
 				{optional ? t("form.optional", { field: label }) : label}
 			</AppText>
 			{children}
 			{message && (
-				<AppText role="alert" kind="small" tone="danger" style={sheet.problem} testID={`problem-${name}`}>
+				<AppText role="alert" kind="secondary" tone="danger" style={sheet.problem} testID={`problem-${name}`}>
 					{message}
 				</AppText>
 			)}

@@ -15,7 +15,7 @@ export default function SwitchField({ name, label, value, onChange }: Props) {
 				{label}
 			</AppText>
 			<Switch
-				aria-label={label}
+				accessibilityLabel={label}
 				value={value}
 				onValueChange={onChange}
 				trackColor={{ true: colors.bright, false: colors.hairline }}

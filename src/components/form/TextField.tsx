@@ -1,12 +1,18 @@
+import { useState } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 import type { FieldProps } from "@/hooks";
 import { t } from "@/i18n";
 import { RADIUS, SPACE, TEXT_KINDS, textStyle, themedSheet, useLook } from "@/theme";
+import { Problem } from "@/utils/problems";
 import { typedLength } from "@/utils/readText";
 import AppText from "../AppText";
 import Field, { type Labelled } from "./Field";
 
 const COUNTER_FROM = 0.9;
+
+/** A little too much can be shortened in place. Text this long would make every key slow, so it is not taken at all. */
+const PASTE_LIMIT = 12_000;
+const PASTE_REFUSED = new Problem("pasteTooLong");
 
 type Props = FieldProps<string> &
 	Labelled &
@@ -18,13 +24,23 @@ type Props = FieldProps<string> &
 export default function TextField({ name, label, optional, problem, value, onChange, limit, ...input }: Props) {
 	const sheet = useSheet();
 	const { colors } = useLook();
+	const [isPasteRefused, setIsPasteRefused] = useState(false);
 	const length = typedLength(value);
+
+	function change(text: string): void {
+		const isTooLong = text.length > Math.max(PASTE_LIMIT, value.length);
+		setIsPasteRefused(isTooLong);
+		if (!isTooLong) onChange(text);
+	}
+
 	return (
-		<Field name={name} label={label} optional={optional} problem={problem}>
+		<Field name={name} label={label} optional={optional} problem={isPasteRefused ? PASTE_REFUSED : problem}>
 			<TextInput
 				aria-label={label}
 				value={value}
-				onChangeText={onChange}
+				onChangeText={change}
+				// The form follows the caret only in a field that grows without limit and never scrolls itself.
+				scrollEnabled={!input.multiline}
 				placeholderTextColor={colors.muted}
 				selectionColor={colors.strong}
 				maxFontSizeMultiplier={TEXT_KINDS.body.growth}
@@ -33,7 +49,7 @@ export default function TextField({ name, label, optional, problem, value, onCha
 				{...input}
 			/>
 			{limit !== undefined && length >= limit * COUNTER_FROM && (
-				<AppText kind="detail" tone={length > limit ? "danger" : "muted"} style={sheet.counter} testID="counter">
+				<AppText kind="metaLine" tone={length > limit ? "danger" : "muted"} style={sheet.counter} testID="counter">
 					{t("form.counter", { length, limit })}
 				</AppText>
 			)}
@@ -54,8 +70,7 @@ const useSheet = themedSheet((colors) => ({
 		backgroundColor: colors.card,
 		color: colors.text,
 	},
-	// A long note scrolls inside its field, which keeps the caret above the keyboard.
-	lines: { minHeight: 120, maxHeight: 180 },
+	lines: { minHeight: 120 },
 	refused: { borderColor: colors.danger },
 	counter: { alignSelf: "flex-end" },
 }));

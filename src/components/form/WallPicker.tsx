@@ -1,6 +1,9 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
-import { t } from "@/i18n";
+import { View } from "react-native";
+import { useZone } from "@/hooks";
+import { showDay, showTime, t } from "@/i18n";
 import { useLook } from "@/theme";
+import type { Day, Time } from "@/types/time";
 import { dayOf, instantOf, stampAt, stampNow, stampOn, timeOf } from "@/utils/timestamps";
 import ActionButton from "../ActionButton";
 import type { PickerProps } from "./pickerProps";
@@ -10,6 +13,7 @@ const PLAIN_DAY = "2025-01-15";
 
 export default function WallPicker({ mode, label, value, onChange, testID }: PickerProps) {
 	const { scheme, colors } = useLook();
+	const zone = useZone();
 	const partOf = mode === "date" ? dayOf : timeOf;
 	if (value === "") {
 		return (
@@ -22,17 +26,20 @@ export default function WallPicker({ mode, label, value, onChange, testID }: Pic
 		);
 	}
 
-	const stamp = mode === "date" ? stampOn(value, "12:00") : stampOn(PLAIN_DAY, value);
+	const stamp = mode === "date" ? stampOn(value as Day, "12:00", zone) : stampOn(PLAIN_DAY, value as Time, zone);
+	const text = mode === "date" ? showDay(dayOf(stamp), "full") : showTime(timeOf(stamp));
+	// A label on the picker never reaches its control. VoiceOver reads this view, and its double tap lands on the picker.
 	return (
-		<DateTimePicker
-			mode={mode}
-			display="compact"
-			value={new Date(instantOf(stamp))}
-			onValueChange={(_, picked) => onChange(partOf(stampAt(picked.getTime())))}
-			accentColor={colors.strong}
-			themeVariant={scheme}
-			accessibilityLabel={label}
-			testID={testID}
-		/>
+		<View accessible role="button" accessibilityLabel={label} accessibilityValue={{ text }}>
+			<DateTimePicker
+				mode={mode}
+				display="compact"
+				value={new Date(instantOf(stamp))}
+				onValueChange={(_, picked) => onChange(partOf(stampAt(picked.getTime(), zone)))}
+				accentColor={colors.strong}
+				themeVariant={scheme}
+				testID={testID}
+			/>
+		</View>
 	);
 }

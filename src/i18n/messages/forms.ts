@@ -18,6 +18,9 @@ export const form = bilingual(
 		discardTitle: "Discard changes?",
 		discardMessage: "What you entered hasn't been saved.",
 		discard: "Discard",
+		savedIn: "Saved: %{place}",
+		gone: "This has been deleted",
+		goneHint: "Go back to see what is there now.",
 	},
 	{
 		title: "Título",
@@ -36,6 +39,9 @@ export const form = bilingual(
 		discardTitle: "Descartar alterações?",
 		discardMessage: "O que você preencheu ainda não foi salvo.",
 		discard: "Descartar",
+		savedIn: "Salvo: %{place}",
+		gone: "Isto foi apagado",
+		goneHint: "Volte para ver o que há agora.",
 	},
 );
 
@@ -44,6 +50,8 @@ export const problem = bilingual(
 		required: "%{field}: this can't be empty.",
 		unchosen: "%{field}: choose one.",
 		tooLong: "%{field}: up to %{max} characters fit, and this has %{length}.",
+		pasteTooLong: "%{field}: that is far more than fits, so it wasn't added.",
+		nameTaken: "%{field}: that one is already in use.",
 		wholeNumber: "%{field}: enter a whole number from %{min} to %{max}.",
 		decimalNumber: "%{field}: enter a number from %{min} to %{max}, with one decimal at most.",
 		invalidDate: "%{field}: choose a valid date.",
@@ -61,6 +69,8 @@ export const problem = bilingual(
 		required: "%{field}: preencha este campo.",
 		unchosen: "%{field}: escolha uma opção.",
 		tooLong: "%{field}: cabem até %{max} caracteres, e há %{length}.",
+		pasteTooLong: "%{field}: isso é muito mais do que cabe, então não foi incluído.",
+		nameTaken: "%{field}: esse já está em uso.",
 		wholeNumber: "%{field}: digite um número inteiro de %{min} a %{max}.",
 		decimalNumber: "%{field}: digite um número de %{min} a %{max}, com no máximo uma casa decimal.",
 		invalidDate: "%{field}: escolha uma data válida.",

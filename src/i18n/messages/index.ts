@@ -1,33 +1,30 @@
-import { activity, sleep, trends, water, weight } from "./health";
-import { fasting } from "./fasting";
-import { form, problem } from "./forms";
-import { mood } from "./mood";
-import { events, goals, plan, tasks } from "./plan";
-import { reminders } from "./reminders";
-import { settings } from "./settings";
-import { common, failure, stepper, tabs, today } from "./shell";
-import { summary } from "./summary";
+import * as events from "./events";
+import * as fasting from "./fasting";
+import * as forms from "./forms";
+import * as health from "./health";
+import * as mood from "./mood";
+import * as plan from "./plan";
+import * as reminders from "./reminders";
+import * as settings from "./settings";
+import * as shell from "./shell";
+import * as storage from "./storage";
+import * as summary from "./summary";
+import * as today from "./today";
+import * as trends from "./trends";
 
+/** Each export of these files is a group of messages, under its own name. */
 export const MESSAGES = {
-	activity,
-	common,
-	events,
-	failure,
-	fasting,
-	form,
-	goals,
-	mood,
-	plan,
-	problem,
-	reminders,
-	settings,
-	sleep,
-	stepper,
-	summary,
-	tabs,
-	tasks,
-	today,
-	trends,
-	water,
-	weight,
+	...events,
+	...fasting,
+	...forms,
+	...health,
+	...mood,
+	...plan,
+	...reminders,
+	...settings,
+	...shell,
+	...storage,
+	...summary,
+	...today,
+	...trends,
 };

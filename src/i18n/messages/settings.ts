@@ -25,6 +25,14 @@ export const settings = bilingual(
 		deleteAll: "Delete all data",
 		deleteWarning:
 			"This deletes every task, event, goal, health entry, fast and reminder, resets your settings and cancels all notifications. It can't be undone.",
+		leftovers: {
+			notifications:
+				"Your records are deleted, but some notifications are left. The app tries again when it next starts.",
+			files:
+				"Your records are deleted, but a copy in the app's own folders is left. The app tries again when it next starts.",
+			choices:
+				"Your records are deleted, but a few remembered choices are left. The app tries again when it next starts.",
+		},
 		deleteWord: "DELETE",
 		typeWord: "Type %{word} to confirm",
 	},
@@ -56,6 +64,11 @@ export const settings = bilingual(
 		deleteAll: "Apagar todos os dados",
 		deleteWarning:
 			"Isto apaga todas as tarefas, eventos, metas, registros de saúde, jejuns e lembretes, redefine seus ajustes e cancela todas as notificações. Não é possível desfazer.",
+		leftovers: {
+			notifications: "Seus registros foram apagados, mas restam algumas notificações. O app tenta de novo ao reabrir.",
+			files: "Seus registros foram apagados, mas resta uma cópia nas pastas do app. Ele tenta de novo ao reabrir.",
+			choices: "Seus registros foram apagados, mas restam algumas escolhas lembradas. O app tenta de novo ao reabrir.",
+		},
 		deleteWord: "APAGAR",
 		typeWord: "Digite %{word} para confirmar",
 	},

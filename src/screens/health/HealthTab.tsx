@@ -7,13 +7,16 @@ import { SleepCard } from "@/screens/modules/Sleep";
 import { WaterCard } from "@/screens/modules/Water";
 import { WeightCard } from "@/screens/modules/Weight";
 import SummaryCard from "@/screens/summary/SummaryCard";
+import { useDaySummary } from "@/screens/summary/useDaySummary";
 
 export default function HealthTab() {
 	const router = useRouter();
 	const today = useToday();
 	const [picked, pick] = usePickedDay();
 	// A flight west can leave the picked day ahead of today.
-	const date = picked > today ? today : picked;
+	const wanted = picked > today ? today : picked;
+	const summary = useDaySummary(wanted);
+	const date = summary?.facts.date ?? wanted;
 	const trends = (
 		<ActionButton
 			inHeader
@@ -27,7 +30,7 @@ export default function HealthTab() {
 		<TabFrame
 			title={t("tabs.Health")}
 			actions={trends}
-			controls={<DayStepper day={date} onChange={pick} last={today} />}
+			controls={<DayStepper day={wanted} shown={date} onChange={pick} last={today} />}
 		>
 			<Page>
 				<MoodCard date={date} />
@@ -38,7 +41,7 @@ export default function HealthTab() {
 					<WeightCard date={date} />
 					<WaterCard date={date} />
 				</Stack>
-				<SummaryCard date={date} testID="open-summary" />
+				{summary && <SummaryCard summary={summary} testID="open-summary" />}
 				<ActionButton
 					icon="book-outline"
 					label={t("mood.history")}

@@ -18,9 +18,11 @@ const showWater = (ml: number, units: Units): string => showFigure(ml, VOLUME[un
 const showTarget = (kg: number | null, units: Units): string => (kg === null ? "" : showFigure(kg, MASS[units]));
 
 export function settingsDraftOf(settings: Settings): SettingsDraft {
-	const { waterGoalMl, targetKg, units } = settings;
+	const { id, weekStart, waterGoalMl, targetKg, units } = settings;
 	return {
-		...settings,
+		id,
+		weekStart,
+		units,
 		waterGoalMl: showWater(waterGoalMl, units),
 		sleepGoalH: showNumber(settings.sleepGoalH),
 		activityGoalMin: String(settings.activityGoalMin),

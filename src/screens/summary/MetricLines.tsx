@@ -9,8 +9,10 @@ import type { DaySummary } from "./useDaySummary";
 import type { Part } from "./utils/score";
 
 /** Each metric against its goal, with the share of the score that it earned. */
-export default function MetricLines({ summary: { facts, mood, shares } }: { summary: DaySummary }) {
-	const { sleepGoalH, waterGoalMl, activityGoalMin, targetKg, units } = useSettings();
+export default function MetricLines({ summary: { facts, shares } }: { summary: DaySummary }) {
+	const { targetKg, units } = useSettings();
+	const { mood, goals } = facts;
+	const { sleepGoalH, waterGoalMl, activityGoalMin } = goals;
 
 	function against(amount: number | undefined, show: (amount: number) => string, goal: string): string {
 		return amount === undefined
@@ -27,7 +29,7 @@ export default function MetricLines({ summary: { facts, mood, shares } }: { summ
 				{share && percent !== undefined && (
 					<>
 						<ProgressBar percent={percent} label={title} />
-						<AppText kind="detail" tone="accent">
+						<AppText kind="metaLine" tone="accent">
 							{`${working ?? ""}${t("summary.share", { percent, points: rounded(share.points, 1) })}`}
 						</AppText>
 					</>
@@ -45,12 +47,12 @@ export default function MetricLines({ summary: { facts, mood, shares } }: { summ
 	return (
 		<Section title={t("summary.metrics")}>
 			{drawPart("mood", faceOf(mood), mood ? describeAverage(mood) : t("common.notLogged"), moodWorking ?? undefined)}
-			{drawPart("sleep", METRIC_EMOJI.sleep, against(facts.sleepMin, showDuration, showHours(sleepGoalH)))}
-			{drawPart("water", METRIC_EMOJI.water, against(facts.waterMl, showWater, showWater(waterGoalMl)))}
+			{drawPart("sleep", METRIC_EMOJI.sleep, against(facts.sleep?.minutes, showDuration, showHours(sleepGoalH)))}
+			{drawPart("water", METRIC_EMOJI.water, against(facts.water?.ml, showWater, showWater(waterGoalMl)))}
 			{drawPart(
 				"activity",
 				METRIC_EMOJI.activity,
-				against(facts.activityMin, showDuration, showDuration(activityGoalMin)),
+				against(facts.activity?.minutes, showDuration, showDuration(activityGoalMin)),
 			)}
 			{drawPart(
 				"tasks",

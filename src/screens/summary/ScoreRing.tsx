@@ -7,7 +7,7 @@ export default function ScoreRing({ score, size, testID }: Props) {
 	return (
 		<ProgressRing percent={score} size={size === "card" ? 64 : 132}>
 			<AppText
-				kind={size === "card" ? "badge" : "timer"}
+				kind={size === "card" ? "ringScore" : "timer"}
 				accessibilityLabel={t("summary.scoreOf", { score })}
 				testID={testID}
 			>

@@ -11,15 +11,15 @@ import { useDaySummary } from "./useDaySummary";
 export default function SummaryScreen({ route: { params } }: ScreenProps<"Summary">) {
 	const today = useToday();
 	const settings = useSettings();
-	const date = params.date ?? today;
-	const summary = useDaySummary(date);
+	const summary = useDaySummary(params.date ?? today);
 	if (!summary) return null;
 
-	const { score, shares, notes, mood } = summary;
+	const { score, shares, notes } = summary;
+	const { date, mood } = summary.facts;
 	return (
 		<Page>
 			<Card>
-				<AppText kind="strong" centered testID="summary-day">
+				<AppText kind="cardHeading" centered testID="summary-day">
 					{showDayHeading(date, "full", today)}
 				</AppText>
 				{score === null ? (
@@ -27,7 +27,7 @@ export default function SummaryScreen({ route: { params } }: ScreenProps<"Summar
 				) : (
 					<>
 						<ScoreRing score={score} size="screen" testID="summary-score" />
-						<AppText kind="small" tone="muted" centered>
+						<AppText kind="secondary" tone="muted" centered>
 							{t("summary.parts", { count: Object.keys(shares).length })}
 						</AppText>
 					</>
@@ -46,7 +46,7 @@ export default function SummaryScreen({ route: { params } }: ScreenProps<"Summar
 			</Section>
 			<MetricLines summary={summary} />
 			{mood && (
-				<AppText kind="detail" tone="muted">
+				<AppText kind="metaLine" tone="muted">
 					{t("summary.moodRule")}
 				</AppText>
 			)}

@@ -18,14 +18,14 @@ export function noteText(note: Note, isToday: boolean): string {
 }
 
 /** The figures that raised a note, beside its rule. */
-export function noteReason(note: Note, { units, waterGoalMl }: Settings): string {
+export function noteReason(note: Note, { units }: Settings): string {
 	switch (note.kind) {
 		case "low-sleep":
 			return t("summary.notes.low-sleep.reason", { sleep: showDuration(note.sleepMin), mood: showMean(note.mood) });
 		case "hydration":
 			return t("summary.notes.hydration.reason", {
 				water: showAmount(note.waterMl, VOLUME[units]),
-				goal: showAmount(waterGoalMl, VOLUME[units]),
+				goal: showAmount(note.goalMl, VOLUME[units]),
 			});
 		case "active":
 			return t("summary.notes.active.reason", { activity: showDuration(note.activityMin), mood: showMean(note.mood) });

@@ -69,7 +69,7 @@ export default function AddSheet({ onClose }: { onClose: () => void }) {
 	return (
 		<Portal>
 			<GestureHandlerRootView
-				aria-modal
+				accessibilityViewIsModal
 				role="dialog"
 				aria-label={t("today.add")}
 				onAccessibilityEscape={onClose}
@@ -90,7 +90,7 @@ export default function AddSheet({ onClose }: { onClose: () => void }) {
 					<BottomSheetScrollView>
 						<Stack gap="rows" style={[sheet.contents, { paddingBottom: insets.bottom + SPACE.normal }]}>
 							<Stack row>
-								<AppText role="heading" kind="heading" style={sheet.title}>
+								<AppText role="heading" kind="sheetTitle" style={sheet.title}>
 									{t(isHealth ? "today.healthEntry" : "today.add")}
 								</AppText>
 								<IconButton icon="close" label={t("common.close")} onPress={onClose} testID="close-add" />

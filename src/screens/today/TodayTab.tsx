@@ -4,9 +4,16 @@ import { showDayHeading, t } from "@/i18n";
 import { QuickMood } from "@/screens/modules/Mood";
 import { Hydration } from "@/screens/modules/Water";
 import SummaryCard from "@/screens/summary/SummaryCard";
+import { useDaySummary } from "@/screens/summary/useDaySummary";
 import { AreaTheme } from "@/theme";
 import AddButton from "./AddButton";
 import DayPlan from "./DayPlan";
+
+function TodaySummary() {
+	const today = useToday();
+	const summary = useDaySummary(today);
+	return summary?.facts.date === today && <SummaryCard summary={summary} testID="summary-card" />;
+}
 
 export default function TodayTab() {
 	const router = useRouter();
@@ -32,7 +39,7 @@ export default function TodayTab() {
 				<DayPlan today={today} />
 				<AreaTheme area="health">
 					<Hydration onOpen={() => router.navigate("WaterEditor", { date: today })} />
-					<SummaryCard date={today} testID="summary-card" />
+					<TodaySummary />
 				</AreaTheme>
 			</Page>
 		</TabFrame>

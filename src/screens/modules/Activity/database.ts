@@ -1,4 +1,4 @@
-import { dayQuery, defineTable, totalsQuery } from "@/database";
+import { dayQuery, defineTable, perDay } from "@/database";
 import type { ActivityEntry } from "./types";
 
 export const activityTable = defineTable<ActivityEntry>("activityEntries", {
@@ -11,4 +11,7 @@ export const activityTable = defineTable<ActivityEntry>("activityEntries", {
 
 export const activityOn = dayQuery(activityTable);
 
-export const activityTotals = totalsQuery(activityTable, "minutes");
+export const DAILY_ACTIVITY = perDay<{ minutes: number; steps: number }>(
+	activityTable,
+	"json_object('minutes', sum(minutes), 'steps', coalesce(sum(steps), 0))",
+);

@@ -1,4 +1,3 @@
 export { default as ActivityCard } from "./components/ActivityCard";
-export { default as ActivityTrend } from "./components/ActivityTrend";
-export { activityTotals } from "./database";
+export { DAILY_ACTIVITY } from "./database";
 export { default as ActivityEditor } from "./screens/ActivityEditor";

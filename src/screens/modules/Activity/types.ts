@@ -13,6 +13,6 @@ export type ActivityEntry = {
 
 declare module "@/types/routes" {
 	interface Routes {
-		ActivityEditor: EntryParams<ActivityEntry>;
+		ActivityEditor: EntryParams;
 	}
 }

@@ -16,6 +16,6 @@ export type CalendarEvent = {
 declare module "@/types/routes" {
 	interface Routes {
 		/** `date` is where a new event starts. */
-		EventEditor: { date: Day; event?: CalendarEvent };
+		EventEditor: { date: Day; id?: string };
 	}
 }

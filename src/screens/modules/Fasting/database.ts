@@ -1,4 +1,4 @@
-import { defineQuery, defineTable, type Change } from "@/database";
+import { defineQuery, defineTable, type Change, type DailySource } from "@/database";
 import type { Timestamp } from "@/types/time";
 import type { Fast, FastProtocol } from "./types";
 
@@ -16,6 +16,7 @@ export const protocolTable = defineTable<FastProtocol>("fastProtocols", {
 export const fastTable = defineTable<Fast>("fasts", {
 	id: "plain",
 	protocolId: "plain",
+	protocolName: "plain",
 	targetHours: "plain",
 	start: "plain",
 	end: "plain",
@@ -33,6 +34,15 @@ export const activeFast = defineQuery([fastTable], async () => {
 export const pastFastsPage = defineQuery([fastTable], (limit: number, offset: number) =>
 	fastTable.select("WHERE endRank IS NOT NULL ORDER BY endRank DESC LIMIT ? OFFSET ?", limit, offset),
 );
+
+/** A fast counts on the day where it ended. The index is searched wider, since that day was in its own zone. */
+export const DAILY_FASTS: DailySource<{ minutes: number; isCompleted: 0 | 1 }[]> = {
+	table: fastTable,
+	sql: `SELECT substr(end, 1, 10) AS day, json_group_array(json_object(
+			'minutes', CAST(round((endRank - startRank) * 86400) AS INTEGER) / 60, 'isCompleted', status = 'completed'
+		)) AS value
+		FROM fasts WHERE endRank BETWEEN julianday(?1) - 1 AND julianday(?2) + 2 AND day BETWEEN ?1 AND ?2 GROUP BY day`,
+};
 
 /** The other fasts that one could overlap: the running one, and the first few to end after it starts. */
 export function neighboursOf(id: string, start: Timestamp): Promise<Fast[]> {

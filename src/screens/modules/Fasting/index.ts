@@ -1,5 +1,5 @@
 export { default as FastCard } from "./components/FastCard";
-export { activeFast, fastTable } from "./database";
+export { activeFast, DAILY_FASTS, fastTable } from "./database";
 export { planFastNotification } from "./notification";
 export { default as FastEditor } from "./screens/FastEditor";
 export { default as FastHistory } from "./screens/FastHistory";

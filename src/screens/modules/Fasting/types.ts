@@ -6,6 +6,8 @@ export type FastProtocol = { id: string; name: string; fastHours: number; builtI
 export type Fast = {
 	id: string;
 	protocolId: string;
+	/** The name and the target are those that the protocol had at the start. */
+	protocolName: string;
 	targetHours: number;
 	start: Timestamp;
 	end: Timestamp | null;
@@ -15,7 +17,7 @@ export type Fast = {
 declare module "@/types/routes" {
 	interface Routes {
 		FastHistory: undefined;
-		FastEditor: { fast: Fast };
-		ProtocolEditor: { protocol?: FastProtocol };
+		FastEditor: { id?: string };
+		ProtocolEditor: { id?: string };
 	}
 }

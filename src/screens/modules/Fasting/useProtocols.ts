@@ -7,6 +7,6 @@ import type { FastProtocol } from "./types";
 export function useProtocols(): { offered: FastProtocol[]; chosen: FastProtocol | undefined } {
 	const offered = useQuery(allProtocols())?.filter(({ hidden }) => !hidden) ?? [];
 	const chosenId = usePreferences(({ protocolId }) => protocolId);
-	const find = (wanted: string | null) => offered.find(({ id }) => id === wanted);
+	const find = (wanted?: string | null) => offered.find(({ id }) => id === wanted);
 	return { offered, chosen: find(chosenId) ?? find(DEFAULT_PROTOCOL_ID) };
 }

@@ -1,2 +1,3 @@
 export { default as WeekGoals } from "./components/WeekGoals";
+export { goalsOfWeek } from "./database";
 export { default as GoalEditor } from "./screens/GoalEditor";

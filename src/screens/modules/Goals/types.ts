@@ -13,6 +13,6 @@ export type WeeklyGoal = {
 declare module "@/types/routes" {
 	interface Routes {
 		/** `date` is a day in the week that a new goal starts in. */
-		GoalEditor: { date: Day; goal?: WeeklyGoal };
+		GoalEditor: { date: Day; id?: string };
 	}
 }

@@ -1,5 +1,4 @@
-import { commit, dayQuery, defineQuery, defineTable, selectRows } from "@/database";
-import type { Day } from "@/types/time";
+import { commit, dayQuery, defineQuery, dailyLogQuery, defineTable, perDay } from "@/database";
 import type { MoodDraft, MoodEntry, MoodScore } from "./types";
 
 export const moodTable = defineTable<MoodEntry>("moodEntries", {
@@ -13,20 +12,17 @@ export const moodTable = defineTable<MoodEntry>("moodEntries", {
 /** A draft has the id of the entry that it corrects or will become. */
 const draftTable = defineTable<{ id: string; draft: MoodDraft }>("moodDrafts", { id: "plain", draft: "json" });
 
-export const moodsOn = dayQuery(moodTable, "at");
+export const moodsOn = dayQuery(moodTable, "julianday(at)");
 
-export const scoresBetween = defineQuery([moodTable], async (first: Day, last: Day) => {
-	const sql =
-		"SELECT date, json_group_array(score) AS scores FROM moodEntries WHERE date BETWEEN ? AND ? GROUP BY date";
-	const rows = await selectRows<{ date: Day; scores: string }>(sql, first, last);
-	return new Map(rows.map(({ date, scores }) => [date, JSON.parse(scores) as MoodScore[]]));
-});
+export const DAILY_MOODS = perDay<MoodScore[]>(moodTable, "json_group_array(score)");
+
+export const scoresBetween = dailyLogQuery({ scores: DAILY_MOODS });
 
 /** Pages hold whole days, so that no day's average is taken from a part of it. */
 export const moodHistoryPage = defineQuery([moodTable], async (dayCount: number, offset: number) => {
 	const entries = await moodTable.select(
 		`WHERE date IN (SELECT DISTINCT date FROM moodEntries ORDER BY date DESC LIMIT ? OFFSET ?)
-		ORDER BY date DESC, at DESC, rowid DESC`,
+		ORDER BY date DESC, julianday(at) DESC, rowid DESC`,
 		dayCount,
 		offset,
 	);
@@ -45,10 +41,6 @@ export function keepMoodDraft(id: string, draft: MoodDraft | null): Promise<void
 	return commit(draft ? draftTable.put({ id, draft }) : draftTable.remove(id));
 }
 
-export function saveMood(entry: MoodEntry): Promise<void> {
-	return commit(moodTable.put(entry), draftTable.remove(entry.id));
-}
-
-export function removeMood({ id }: MoodEntry): Promise<void> {
-	return commit(moodTable.remove(id), draftTable.remove(id));
+export function saveMood(entry: MoodEntry, from?: MoodEntry): Promise<void> {
+	return commit([moodTable.put(entry, from), draftTable.remove(entry.id)]);
 }

@@ -1,10 +1,12 @@
+export { default as AverageLine } from "./components/AverageLine";
 export { default as DraftLinks } from "./components/DraftLinks";
 export { default as MoodCard } from "./components/MoodCard";
 export { default as MoodEntries } from "./components/MoodEntries";
-export { default as MoodTrend } from "./components/MoodTrend";
+export { default as MoodRow } from "./components/MoodRow";
 export { default as QuickMood } from "./components/QuickMood";
+export { DAILY_MOODS, moodsOn, scoresBetween } from "./database";
 export { default as MoodEditor } from "./screens/MoodEditor";
 export { default as MoodHistory } from "./screens/MoodHistory";
-export { useMoodAverage } from "./useMoodAverage";
-export type { DailyAverage } from "./utils/average";
-export { describeAverage, faceOf, FACES, showMean } from "./wording";
+export type { MoodScore } from "./types";
+export { dailyAverage, nearestScore, periodStats, type DailyAverage } from "./utils/average";
+export { describeAverage, faceOf, FACES, moodWord, showMean } from "./wording";

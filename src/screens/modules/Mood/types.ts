@@ -11,7 +11,7 @@ export type MoodDraft = { id: string; score: MoodScore | null; note: string; at:
 
 declare module "@/types/routes" {
 	interface Routes {
-		MoodEditor: EntryParams<MoodEntry> & { startsInNote?: boolean };
+		MoodEditor: EntryParams & { startsInNote?: boolean };
 		MoodHistory: undefined;
 	}
 }

@@ -41,13 +41,9 @@ export async function recordNotificationIds(idsByReminder: Map<string, string[]>
 	const before = new Map(stored.map(({ id, notificationIds }) => [id, JSON.stringify(notificationIds)]));
 	const changes = [...new Set([...before.keys(), ...idsByReminder.keys()])].flatMap((id) => {
 		const ids = JSON.stringify(idsByReminder.get(id) ?? []);
-		// It goes under a name of its own, because a change to the reminders would start the scheduling again.
-		const change = {
-			table: "notificationIds",
-			sql: "UPDATE reminders SET notificationIds = ? WHERE id = ?",
-			params: [ids, id],
-		};
+		const change = reminderTable.change("UPDATE reminders SET notificationIds = ? WHERE id = ?", ids, id);
 		return ids === before.get(id) ? [] : change;
 	});
-	if (changes.length > 0) await commit(...changes);
+	// Told of this change, the scheduling would start again.
+	await commit(changes, { quiet: true });
 }

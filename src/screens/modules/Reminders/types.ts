@@ -20,6 +20,6 @@ export type Reminder = {
 
 declare module "@/types/routes" {
 	interface Routes {
-		ReminderEditor: { reminder?: Reminder };
+		ReminderEditor: { id?: string };
 	}
 }

@@ -1,4 +1,4 @@
-import { dayQuery, defineTable, totalsQuery } from "@/database";
+import { dayQuery, defineTable, perDay } from "@/database";
 import type { SleepEntry } from "./types";
 
 export const sleepTable = defineTable<SleepEntry>("sleepEntries", {
@@ -12,4 +12,7 @@ export const sleepTable = defineTable<SleepEntry>("sleepEntries", {
 
 export const sleepOn = dayQuery(sleepTable);
 
-export const sleepTotals = totalsQuery(sleepTable, "durationMin");
+export const DAILY_SLEEP = perDay<{ minutes: number; quality: number }>(
+	sleepTable,
+	"json_object('minutes', durationMin, 'quality', quality)",
+);

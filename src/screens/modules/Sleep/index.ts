@@ -1,4 +1,3 @@
 export { default as SleepCard } from "./components/SleepCard";
-export { default as SleepTrend } from "./components/SleepTrend";
-export { sleepTotals } from "./database";
+export { DAILY_SLEEP } from "./database";
 export { default as SleepEditor } from "./screens/SleepEditor";

@@ -13,6 +13,6 @@ export type SleepEntry = {
 
 declare module "@/types/routes" {
 	interface Routes {
-		SleepEditor: EntryParams<SleepEntry>;
+		SleepEditor: EntryParams;
 	}
 }

@@ -1,4 +1,4 @@
-import { commit, defineQuery, defineTable, selectRows } from "@/database";
+import { commit, defineQuery, defineTable, perDay, selectRows } from "@/database";
 import type { Day, Timestamp } from "@/types/time";
 import { shiftDay } from "@/utils/days";
 import type { Task, TaskFilter } from "./types";
@@ -78,6 +78,12 @@ export const taskProgress = defineQuery([taskTable], async (day: Day) => {
 	const [progress = { due: 0, done: 0 }] = await selectRows<{ due: number; done: number }>(sql, day);
 	return progress;
 });
+
+export const DAILY_TASKS = perDay<{ due: number; done: number }>(
+	taskTable,
+	"json_object('due', count(*), 'done', sum(done))",
+	"dueDate",
+);
 
 export function markTask(id: string, done: boolean, now: Timestamp): Promise<void> {
 	const sql = "UPDATE tasks SET done = ?, doneAt = ?, updatedAt = ? WHERE id = ?";

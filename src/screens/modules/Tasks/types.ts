@@ -22,6 +22,6 @@ export type TaskFilter = (typeof TASK_FILTERS)[number];
 declare module "@/types/routes" {
 	interface Routes {
 		/** `dueDate` is where a new task starts. */
-		TaskEditor: { task?: Task; dueDate?: Day };
+		TaskEditor: { id?: string; dueDate?: Day };
 	}
 }

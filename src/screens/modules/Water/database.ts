@@ -1,4 +1,4 @@
-import { dayQuery, defineTable, totalsQuery } from "@/database";
+import { dayQuery, defineTable, perDay } from "@/database";
 import type { WaterEntry } from "./types";
 
 export const waterTable = defineTable<WaterEntry>("waterEntries", {
@@ -8,6 +8,7 @@ export const waterTable = defineTable<WaterEntry>("waterEntries", {
 	ml: "plain",
 });
 
-export const waterOn = dayQuery(waterTable, "at");
+export const waterOn = dayQuery(waterTable, "julianday(at)");
 
-export const waterTotals = totalsQuery(waterTable, "ml");
+/** Each entry's ml, since they add up in the user's unit. */
+export const DAILY_WATER = perDay<number[]>(waterTable, "json_group_array(ml)");

@@ -5,6 +5,6 @@ export type WaterEntry = { id: string; date: Day; at: Timestamp; ml: number };
 
 declare module "@/types/routes" {
 	interface Routes {
-		WaterEditor: EntryParams<WaterEntry>;
+		WaterEditor: EntryParams;
 	}
 }

@@ -1,8 +1,8 @@
-import { dayQuery, defineTable, totalsQuery } from "@/database";
+import { dayQuery, defineTable, perDay } from "@/database";
 import type { WeightEntry } from "./types";
 
 export const weightTable = defineTable<WeightEntry>("weightEntries", { id: "plain", date: "plain", kg: "plain" });
 
 export const weightOn = dayQuery(weightTable);
 
-export const weightsBetween = totalsQuery(weightTable, "kg");
+export const DAILY_WEIGHT = perDay<number>(weightTable, "kg");

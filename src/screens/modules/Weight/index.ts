@@ -1,4 +1,3 @@
 export { default as WeightCard } from "./components/WeightCard";
-export { default as WeightTrend } from "./components/WeightTrend";
-export { weightsBetween } from "./database";
+export { DAILY_WEIGHT } from "./database";
 export { default as WeightEditor } from "./screens/WeightEditor";

@@ -5,6 +5,6 @@ export type WeightEntry = { id: string; date: Day; kg: number };
 
 declare module "@/types/routes" {
 	interface Routes {
-		WeightEditor: EntryParams<WeightEntry>;
+		WeightEditor: EntryParams;
 	}
 }

@@ -1,22 +1,24 @@
+import type { DailyAverage } from "@/screens/modules/Mood";
+import type { WaterProgress } from "@/screens/modules/Water";
+import type { DailyGoals } from "@/settings";
 import type { Day, Timestamp } from "@/types/time";
-import type { Fraction } from "@/utils/fraction";
 import { dayOf, timeOf } from "@/utils/timestamps";
 
-/** What was logged for one day. A figure is undefined where the day has no entry for it. */
+/** What was logged for one day, with the goals that held on it. A metric without an entry is unknown, never zero. */
 export type DayFacts = {
-	sleepMin: number | undefined;
-	waterMl: number | undefined;
-	activityMin: number | undefined;
-	/** The unrounded daily average. */
-	mood: Fraction | undefined;
+	date: Day;
+	goals: DailyGoals;
+	mood: DailyAverage | null;
+	sleep: { minutes: number; quality: number } | undefined;
+	water: WaterProgress | undefined;
+	activity: { minutes: number; steps: number } | undefined;
 	tasks: { due: number; done: number };
 	kg: number | undefined;
 	/** The weights of the days before that it is compared with. */
 	kgBefore: number[];
-	isEveningOrPast: boolean;
+	/** Those that ended on this day. */
+	fasts: { minutes: number; isCompleted: boolean }[];
 };
-
-export type DailyGoals = { sleepGoalH: number; waterGoalMl: number; activityGoalMin: number };
 
 export const WEIGHT_WINDOW_DAYS = 7;
 

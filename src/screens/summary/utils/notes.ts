@@ -1,10 +1,10 @@
 import { exceeds, fraction, magnitude, meanOf, minus, rounded, type Fraction } from "@/utils/fraction";
-import type { DailyGoals, DayFacts } from "./facts";
+import type { DayFacts } from "./facts";
 
 /** Each note carries the figures that raised it. */
 export type Note =
 	| { kind: "low-sleep"; sleepMin: number; mood: Fraction }
-	| { kind: "hydration"; waterMl: number }
+	| { kind: "hydration"; waterMl: number; goalMl: number }
 	| { kind: "active"; activityMin: number; mood: Fraction }
 	| { kind: "weight"; kg: number; averageKg: number };
 
@@ -19,16 +19,17 @@ const WEIGHT_CHANGE_KG = fraction(1);
 const exactKg = (kg: number): Fraction => fraction(Math.round(kg * 1000), 1000);
 
 /** Every note that applies, in the order in which they are shown. */
-export function notesFor(facts: DayFacts, goals: DailyGoals, hasScore: boolean): Note[] {
-	const { sleepMin, waterMl = 0, activityMin, mood, kg } = facts;
+export function notesFor(facts: DayFacts, hasScore: boolean, isEveningOrPast: boolean): Note[] {
+	const { water, kg } = facts;
+	const [mood, sleepMin, activityMin] = [facts.mood?.mean, facts.sleep?.minutes, facts.activity?.minutes];
 	const averageKg = meanOf(facts.kgBefore.map(exactKg));
 	const notes: Note[] = [];
 
 	if (mood && sleepMin !== undefined && sleepMin < SHORT_SLEEP_MIN && !exceeds(mood, LOW_MOOD)) {
 		notes.push({ kind: "low-sleep", sleepMin, mood });
 	}
-	if (hasScore && facts.isEveningOrPast && waterMl * 2 < goals.waterGoalMl) {
-		notes.push({ kind: "hydration", waterMl });
+	if (hasScore && isEveningOrPast && (!water || water.total * 2 < water.goal)) {
+		notes.push({ kind: "hydration", waterMl: water?.ml ?? 0, goalMl: facts.goals.waterGoalMl });
 	}
 	if (mood && activityMin !== undefined && activityMin >= ACTIVE_MIN && !exceeds(GOOD_MOOD, mood)) {
 		notes.push({ kind: "active", activityMin, mood });

@@ -7,6 +7,15 @@ const between = (min, max) => fc.integer({ min, max });
 const maybe = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 3 });
 const anyKg = between(690, 730).map((tenths) => tenths / 10);
 
+const dayOf = ({ sleepMin, waterMl, activityMin, mood, ...rest }, goals) => ({
+	...rest,
+	goals,
+	mood: mood && { mean: mood },
+	sleep: sleepMin && { minutes: sleepMin },
+	activity: activityMin && { minutes: activityMin },
+	water: waterMl && { total: waterMl, goal: goals.waterGoalMl },
+});
+
 const anyFacts = fc.record({
 	sleepMin: maybe(between(60, 960)),
 	waterMl: maybe(between(50, 6000)),
@@ -32,7 +41,7 @@ test("the score is the nearest whole number to the mean of its parts, and their 
 			facts.mood ? (rounded(facts.mood, 12) - 1) / 4 : NaN,
 			facts.tasks.done / facts.tasks.due,
 		].filter((part) => !Number.isNaN(part));
-		const { score, shares } = scoreDay(facts, goals);
+		const { score, shares } = scoreDay(dayOf(facts, goals));
 		if (parts.length === 0) return expect(score).toBeNull();
 
 		const mean = (100 * parts.reduce((total, part) => total + Math.min(part, 1), 0)) / parts.length;
@@ -43,7 +52,7 @@ test("the score is the nearest whole number to the mean of its parts, and their 
 
 test("more of what is logged never lowers the score, and weight never moves it", () => {
 	holdsFor(anyFacts, anyGoals, fc.constantFrom("sleepMin", "waterMl", "activityMin"), (facts, goals, field) => {
-		const scoreWith = (patch) => scoreDay({ ...facts, ...patch }, goals).score;
+		const scoreWith = (patch) => scoreDay(dayOf({ ...facts, ...patch }, goals)).score;
 		expect(scoreWith({ [field]: 130 })).toBeGreaterThanOrEqual(scoreWith({ [field]: 100 }));
 		expect(scoreWith({ kg: 300, kgBefore: [50] })).toBe(scoreWith({}));
 	});
@@ -59,7 +68,7 @@ test("the notes are exactly those whose rule holds, in order", () => {
 			active: facts.activityMin >= 30 && twelfths >= 48,
 			weight: Math.abs(tenthsOff) > 10 * facts.kgBefore.length,
 		};
-		expect(notesFor(facts, goals, hasScore).map(({ kind }) => kind)).toEqual(
+		expect(notesFor(dayOf(facts, goals), hasScore, facts.isEveningOrPast).map(({ kind }) => kind)).toEqual(
 			Object.keys(rules).filter((kind) => rules[kind]),
 		);
 	});

@@ -1,5 +1,5 @@
 import { exceeds, fraction, meanOf, minus, rounded, times, type Fraction } from "@/utils/fraction";
-import type { DailyGoals, DayFacts } from "./facts";
+import type { DayFacts } from "./facts";
 
 export type Part = "mood" | "sleep" | "water" | "activity" | "tasks";
 
@@ -11,14 +11,15 @@ export type Score = { score: number | null; shares: Partial<Record<Part, Share>>
 const ONE = fraction(1);
 
 /** The mean of the parts that have data, each capped at 1, rounded once. */
-export function scoreDay(facts: DayFacts, goals: DailyGoals): Score {
+export function scoreDay(facts: DayFacts): Score {
+	const { goals, water } = facts;
 	const against = (amount: number | undefined, goal: number) =>
 		amount === undefined ? undefined : fraction(amount, goal);
 	const ratios: Record<Part, Fraction | undefined> = {
-		mood: facts.mood && times(minus(facts.mood, ONE), fraction(1, 4)),
-		sleep: against(facts.sleepMin, Math.round(goals.sleepGoalH * 60)),
-		water: against(facts.waterMl, goals.waterGoalMl),
-		activity: against(facts.activityMin, goals.activityGoalMin),
+		mood: facts.mood ? times(minus(facts.mood.mean, ONE), fraction(1, 4)) : undefined,
+		sleep: against(facts.sleep?.minutes, Math.round(goals.sleepGoalH * 60)),
+		water: water && fraction(water.total, water.goal),
+		activity: against(facts.activity?.minutes, goals.activityGoalMin),
 		tasks: facts.tasks.due > 0 ? fraction(facts.tasks.done, facts.tasks.due) : undefined,
 	};
 

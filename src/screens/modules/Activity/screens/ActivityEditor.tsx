@@ -1,8 +1,8 @@
-import { ChoiceField, EntryFrame, PickerField, TextField } from "@/components";
-import { commit, newId } from "@/database";
-import { useForm } from "@/hooks";
+import { ChoiceField, EntryFrame, PickerField, TextField, withRecord, type EditorProps } from "@/components";
+import { commit } from "@/database";
+import { placeOfEntry, useForm } from "@/hooks";
 import { showDuration, t } from "@/i18n";
-import type { ScreenProps } from "@/types/routes";
+import type { Routes } from "@/types/routes";
 import { activityOn, activityTable } from "../database";
 import { ACTIVITY_TYPES, type ActivityEntry } from "../types";
 import { checkActivity, type ActivityDraft } from "../utils/draft";
@@ -14,15 +14,15 @@ function describe({ type, minutes, steps }: ActivityEntry) {
 	};
 }
 
-export default function ActivityEditor({ route: { params } }: ScreenProps<"ActivityEditor">) {
-	const { date, entry } = params;
+function ActivityEditor({ date, saved: entry }: EditorProps<Routes["ActivityEditor"], ActivityEntry>) {
 	const form = useForm<ActivityDraft, ActivityEntry>({
-		initial: () =>
+		initial: ({ id }) =>
 			entry
 				? { ...entry, minutes: String(entry.minutes), steps: String(entry.steps ?? "") }
-				: { id: newId(), date, type: "walk", minutes: "", steps: "" },
+				: { id, date, type: "walk", minutes: "", steps: "" },
 		check: (draft, now) => checkActivity(draft, now, entry),
-		save: (activity) => commit(activityTable.put(activity)),
+		placeOf: (value) => placeOfEntry(value, date),
+		save: (activity) => commit(activityTable.put(activity, entry)),
 	});
 	const types = ACTIVITY_TYPES.map((value) => ({ value, label: t(`activity.types.${value}`) }));
 	return (
@@ -34,3 +34,5 @@ export default function ActivityEditor({ route: { params } }: ScreenProps<"Activ
 		</EntryFrame>
 	);
 }
+
+export default withRecord(activityTable, ActivityEditor);

@@ -4,7 +4,8 @@ import { readPastDay } from "@/utils/readMoment";
 import { isBlank, readNumber } from "@/utils/readNumber";
 import type { ActivityEntry } from "../types";
 
-export type ActivityDraft = Omit<ActivityEntry, "minutes" | "steps"> & { minutes: string; steps: string };
+export type ActivityDraft = Omit<ActivityEntry, "date" | "minutes" | "steps"> &
+	Record<"date" | "minutes" | "steps", string>;
 
 export function checkActivity(draft: ActivityDraft, now: Timestamp, saved?: ActivityEntry): Checked<ActivityEntry> {
 	return checkAll({

@@ -19,7 +19,7 @@ export default function EventRow({ occurrence }: { occurrence: Occurrence }) {
 			title={event.title}
 			detail={showSpan(occurrence) + repeat}
 			leading={<Icon name="calendar-outline" />}
-			onPress={() => router.navigate("EventEditor", { date: firstDay, event })}
+			onPress={() => router.navigate("EventEditor", { date: firstDay, id: event.id })}
 			testID="event-row"
 		/>
 	);

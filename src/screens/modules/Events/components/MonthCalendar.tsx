@@ -1,18 +1,19 @@
-import { EmptyNotice, Page, Section, Stepper } from "@/components";
-import { useQuery, useToday, useZoneOffset } from "@/hooks";
+import { Dot, EmptyNotice, MonthGrid, Page, Section, Stepper } from "@/components";
+import { useQuery, useToday, useZone } from "@/hooks";
 import { showDayHeading, t } from "@/i18n";
 import { useSettings } from "@/settings";
+import { useLook } from "@/theme";
 import type { Day } from "@/types/time";
 import { monthFirstDay, monthWeeks, shiftMonth } from "@/utils/days";
 import { eventsAround } from "../database";
 import { daysWithEvents, occurrencesOn } from "../utils/occurrences";
 import EventRow from "./EventRow";
-import MonthGrid from "./MonthGrid";
 
 type Props = { day: Day; onChange: (day: Day) => void };
 
 export default function MonthCalendar({ day, onChange }: Props) {
-	useZoneOffset();
+	const { colors } = useLook();
+	const zone = useZone();
 	const today = useToday();
 	const weeks = monthWeeks(day, useSettings().weekStart);
 	const month = monthFirstDay(day);
@@ -24,16 +25,23 @@ export default function MonthCalendar({ day, onChange }: Props) {
 		onChange(next === monthFirstDay(today) ? today : next);
 	}
 
-	const occurrences = occurrencesOn(events, day);
+	const marked = daysWithEvents(events, weeks.flat(), zone);
+	const occurrences = occurrencesOn(events, day, zone);
 	return (
 		<Page>
 			<Stepper unit="month" title={showDayHeading(day, "month")} onStep={stepMonth} />
 			<MonthGrid
-				weeks={weeks}
 				selected={day}
-				today={today}
-				marked={daysWithEvents(events, weeks.flat())}
 				onSelect={onChange}
+				testID="calendar"
+				markOf={(cell) =>
+					marked.has(cell)
+						? {
+								label: t("events.hasEvents"),
+								mark: <Dot color={cell === day ? colors.onFill : colors.bright} size={5} testID={`dot-${cell}`} />,
+							}
+						: undefined
+				}
 			/>
 			<Section title={showDayHeading(day, "full", today)}>
 				{occurrences.map((occurrence) => (

@@ -1,9 +1,17 @@
 import { useRef } from "react";
-import { ChoiceField, EditorFrame, MomentField, SwitchField, TextField } from "@/components";
-import { commit, newId } from "@/database";
+import {
+	ChoiceField,
+	EditorFrame,
+	MomentField,
+	SwitchField,
+	TextField,
+	withRecord,
+	type EditorProps,
+} from "@/components";
+import { commit } from "@/database";
 import { removeIfConfirmed, useForm } from "@/hooks";
 import { t } from "@/i18n";
-import type { ScreenProps } from "@/types/routes";
+import type { Routes } from "@/types/routes";
 import { daysBetween, isDay, shiftDay } from "@/utils/days";
 import type { Moment } from "@/utils/readMoment";
 import { NOTE_LIMIT, TITLE_LIMIT } from "@/utils/readText";
@@ -11,12 +19,11 @@ import { eventTable } from "../database";
 import { EVENT_REPEATS, type CalendarEvent } from "../types";
 import { checkEvent, eventDraftOf, newEventDraft } from "../utils/draft";
 
-export default function EventEditor({ route: { params } }: ScreenProps<"EventEditor">) {
-	const { date, event } = params;
+function EventEditor({ date, saved: event }: EditorProps<Routes["EventEditor"], CalendarEvent>) {
 	const form = useForm({
-		initial: (now) => (event ? eventDraftOf(event) : newEventDraft(newId(), date, now)),
+		initial: ({ now, id }) => (event ? eventDraftOf(event) : newEventDraft(id, date, now)),
 		check: checkEvent,
-		save: (checked: CalendarEvent) => commit(eventTable.put(checked)),
+		save: (checked: CalendarEvent) => commit(eventTable.put(checked, event)),
 	});
 	const { start, end, allDay } = form.draft;
 
@@ -24,8 +31,10 @@ export default function EventEditor({ route: { params } }: ScreenProps<"EventEdi
 
 	// Moving the start to another day takes the end along, until the user has set the end.
 	function moveStart(moved: Moment): void {
-		const canFollow = !isEndSet.current && [start, end, moved].every((moment) => isDay(moment.date));
-		const endDate = canFollow ? shiftDay(end.date, daysBetween(start.date, moved.date)) : end.date;
+		const endDate =
+			!isEndSet.current && isDay(start.date) && isDay(end.date) && isDay(moved.date)
+				? shiftDay(end.date, daysBetween(start.date, moved.date))
+				: end.date;
 		form.change({ start: moved, end: { ...end, date: endDate } });
 	}
 
@@ -47,3 +56,5 @@ export default function EventEditor({ route: { params } }: ScreenProps<"EventEdi
 		</EditorFrame>
 	);
 }
+
+export default withRecord(eventTable, EventEditor);

@@ -1,4 +1,4 @@
-import type { Day, Timestamp } from "@/types/time";
+import type { Day, Time, Timestamp } from "@/types/time";
 import { isDay } from "@/utils/days";
 import { andThen, checkAll, Problem, refuse, type Checked } from "@/utils/problems";
 import { momentOf, readMoment, type Moment } from "@/utils/readMoment";
@@ -11,7 +11,7 @@ export type EventDraft = Omit<CalendarEvent, "start" | "end" | "notes"> & { star
 
 /** An hour long, from the next full hour on today and from noon on any other day. */
 export function newEventDraft(id: string, date: Day, now: Timestamp): EventDraft {
-	const nextHour = stampAt(instantOf(stampOn(date, `${timeOf(now).slice(0, 2)}:00`)) + HOUR);
+	const nextHour = stampAt(instantOf(stampOn(date, `${timeOf(now).slice(0, 2)}:00` as Time)) + HOUR);
 	const start =
 		date !== dayOf(now) ? stampOn(date, "12:00") : dayOf(nextHour) === date ? nextHour : stampOn(date, timeOf(now));
 	const end = stampAt(instantOf(start) + HOUR);
@@ -27,7 +27,7 @@ export function eventDraftOf(event: CalendarEvent): EventDraft {
 }
 
 export function checkEvent(draft: EventDraft): Checked<CalendarEvent> {
-	const read = (moment: Moment, allDayTime: string): Timestamp | Problem =>
+	const read = (moment: Moment, allDayTime: Time): Timestamp | Problem =>
 		draft.allDay && isDay(moment.date) ? stampOn(moment.date, allDayTime) : readMoment(moment);
 	const fields = checkAll({
 		...draft,

@@ -1,6 +1,6 @@
 import { ActionButton, ChipGroup, SectionTitle } from "@/components";
 import { commit, newId } from "@/database";
-import { useSingleWrite } from "@/hooks";
+import { attempt } from "@/hooks";
 import { t } from "@/i18n";
 import { remember } from "@/settings";
 import { stampNow } from "@/utils/timestamps";
@@ -8,23 +8,30 @@ import { fastTable } from "../database";
 import type { FastProtocol } from "../types";
 import TimerRing from "./TimerRing";
 
-function startFast({ id: protocolId, fastHours }: FastProtocol): Promise<void> {
+function startFast({ id: protocolId, name, fastHours }: FastProtocol): Promise<void> {
 	return commit(
-		fastTable.put({ id: newId(), protocolId, targetHours: fastHours, start: stampNow(), end: null, status: "active" }),
+		fastTable.put({
+			id: newId(),
+			protocolId,
+			protocolName: name,
+			targetHours: fastHours,
+			start: stampNow(),
+			end: null,
+			status: "active",
+		}),
 	);
 }
 
 type Props = { offered: FastProtocol[]; chosen: FastProtocol };
 
 export default function IdleFast({ offered, chosen }: Props) {
-	const write = useSingleWrite();
 	return (
 		<>
 			<TimerRing elapsed={0} percent={0} targetHours={chosen.fastHours} />
 			<ActionButton
 				look="filled"
 				label={t("fasting.start")}
-				onPress={() => write(() => startFast(chosen))}
+				onPress={() => attempt(() => startFast(chosen))}
 				testID="fast-toggle"
 			/>
 			<SectionTitle title={t("fasting.protocol")} />

@@ -8,13 +8,13 @@ export default function TimerRing({ elapsed, percent, targetHours }: Props) {
 	return (
 		<ProgressRing size={264} percent={percent}>
 			<Stack accessible gap="hair">
-				<AppText kind="cell" tone="muted" centered>
+				<AppText kind="gridLabel" tone="muted" centered>
 					{t("fasting.targetOf", { target: showHours(targetHours) })}
 				</AppText>
 				<AppText kind="timer" centered testID="fast-elapsed">
 					{timerText(elapsed)}
 				</AppText>
-				<AppText kind="cell" tone="accent" centered testID="fast-percent">{`${percent}%`}</AppText>
+				<AppText kind="gridLabel" tone="accent" centered testID="fast-percent">{`${percent}%`}</AppText>
 			</Stack>
 		</ProgressRing>
 	);

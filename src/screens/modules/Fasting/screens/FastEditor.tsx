@@ -1,8 +1,8 @@
-import { EditorFrame, MomentField } from "@/components";
+import { EditorFrame, MomentField, withRecord, type EditorProps } from "@/components";
 import { commit } from "@/database";
 import { removeIfConfirmed, useForm } from "@/hooks";
 import { t } from "@/i18n";
-import type { ScreenProps } from "@/types/routes";
+import type { Routes } from "@/types/routes";
 import type { Timestamp } from "@/types/time";
 import { refuse, type Checked } from "@/utils/problems";
 import { momentOf } from "@/utils/readMoment";
@@ -11,8 +11,8 @@ import { fastTable, neighboursOf } from "../database";
 import type { Fast } from "../types";
 import { checkFastTimes, overlapsAny, type FastDraft } from "../utils/draft";
 
-export default function FastEditor({ route: { params } }: ScreenProps<"FastEditor">) {
-	const { fast } = params;
+function FastEditor({ saved }: EditorProps<Routes["FastEditor"], Fast>) {
+	const fast = saved as Fast;
 
 	async function check(draft: FastDraft, now: Timestamp): Promise<Checked<Fast>> {
 		const checked = checkFastTimes(draft, fast, now);
@@ -28,7 +28,7 @@ export default function FastEditor({ route: { params } }: ScreenProps<"FastEdito
 				? { start: momentOf(fast.start), end: momentOf(fast.end) }
 				: { start: momentOf(stampAt(instantOf(fast.start))), end: null },
 		check,
-		save: (checked) => commit(fastTable.put(checked)),
+		save: (checked) => commit(fastTable.put(checked, fast)),
 	});
 	const end = form.field("end");
 	return (
@@ -38,3 +38,5 @@ export default function FastEditor({ route: { params } }: ScreenProps<"FastEdito
 		</EditorFrame>
 	);
 }
+
+export default withRecord(fastTable, FastEditor);

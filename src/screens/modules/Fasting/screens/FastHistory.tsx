@@ -1,8 +1,8 @@
 import { AppText, EmptyNotice, Icon, ListRow, PagedList } from "@/components";
-import { usePages, useQuery, useRouter, useToday } from "@/hooks";
+import { usePages, useRouter, useToday } from "@/hooks";
 import { showDuration, showMoment, t } from "@/i18n";
 import { instantOf, MINUTE } from "@/utils/timestamps";
-import { allProtocols, pastFastsPage } from "../database";
+import { pastFastsPage } from "../database";
 import type { Fast } from "../types";
 import { elapsedAt } from "../utils/timer";
 
@@ -11,27 +11,25 @@ const FASTS_A_PAGE = 30;
 export default function FastHistory() {
 	const router = useRouter();
 	const today = useToday();
-	const protocols = useQuery(allProtocols());
 	const pages = usePages(pastFastsPage, FASTS_A_PAGE);
 
 	function drawFast(fast: Fast) {
 		const isCompleted = fast.status === "completed";
-		const protocol = protocols?.find(({ id }) => id === fast.protocolId)?.name ?? "";
 		const minutes = Math.floor(elapsedAt(fast, instantOf(fast.end ?? fast.start)) / MINUTE);
 		return (
 			<ListRow
 				title={showMoment(fast.start, today)}
-				detail={`${protocol} · ${t(isCompleted ? "fasting.completed" : "fasting.endedEarly")}`}
+				detail={`${fast.protocolName} · ${t(isCompleted ? "fasting.completed" : "fasting.endedEarly")}`}
 				leading={
 					<Icon
 						name={isCompleted ? "checkmark-circle" : "remove-circle-outline"}
 						tone={isCompleted ? "accent" : "muted"}
 					/>
 				}
-				onPress={() => router.navigate("FastEditor", { fast })}
+				onPress={() => router.navigate("FastEditor", { id: fast.id })}
 				testID="fast-row"
 			>
-				<AppText kind="number" tone="accent">
+				<AppText kind="buttonLabel" tone="accent">
 					{showDuration(minutes)}
 				</AppText>
 			</ListRow>

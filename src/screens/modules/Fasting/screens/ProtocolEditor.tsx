@@ -1,9 +1,9 @@
-import { EditorFrame, Icon, ListRow, Section, TextField } from "@/components";
-import { commit, newId } from "@/database";
-import { removeIfConfirmed, useForm } from "@/hooks";
+import { EditorFrame, Icon, ListRow, Section, TextField, withRecord, type EditorProps } from "@/components";
+import { commit } from "@/database";
+import { removeIfConfirmed, useForm, useRouter } from "@/hooks";
 import { showHours, showNumber, t } from "@/i18n";
 import { remember } from "@/settings";
-import type { ScreenProps } from "@/types/routes";
+import type { Routes } from "@/types/routes";
 import { checkAll } from "@/utils/problems";
 import { readNumber } from "@/utils/readNumber";
 import { NAME_LIMIT, readText } from "@/utils/readText";
@@ -11,12 +11,12 @@ import { protocolTable, retiringProtocol } from "../database";
 import type { FastProtocol } from "../types";
 import { useProtocols } from "../useProtocols";
 
-export default function ProtocolEditor({ navigation, route: { params } }: ScreenProps<"ProtocolEditor">) {
-	const { protocol } = params;
+function ProtocolEditor({ saved: protocol }: EditorProps<Routes["ProtocolEditor"], FastProtocol>) {
+	const router = useRouter();
 	const { offered } = useProtocols();
 	const form = useForm({
-		initial: () => ({
-			id: protocol?.id ?? newId(),
+		initial: ({ id }) => ({
+			id: protocol?.id ?? id,
 			name: protocol?.name ?? "",
 			fastHours: protocol ? showNumber(protocol.fastHours) : "",
 		}),
@@ -29,8 +29,8 @@ export default function ProtocolEditor({ navigation, route: { params } }: Screen
 				hidden: false,
 			}),
 		async save(checked: FastProtocol) {
-			await commit(protocolTable.put(checked));
-			if (!protocol) remember("protocolId", checked.id);
+			await commit(protocolTable.put(checked, protocol));
+			if (!protocol) await remember("protocolId", checked.id);
 		},
 	});
 
@@ -42,7 +42,7 @@ export default function ProtocolEditor({ navigation, route: { params } }: Screen
 					title={listed.name}
 					detail={t(listed.builtIn ? "fasting.builtInOf" : "fasting.customOf", { hours: showHours(listed.fastHours) })}
 					trailing={!listed.builtIn && <Icon name="chevron-forward" size={18} tone="muted" />}
-					onPress={listed.builtIn ? undefined : () => navigation.replace("ProtocolEditor", { protocol: listed })}
+					onPress={listed.builtIn ? undefined : () => router.replace("ProtocolEditor", { id: listed.id })}
 					testID="protocol-row"
 				/>
 			))}
@@ -51,9 +51,7 @@ export default function ProtocolEditor({ navigation, route: { params } }: Screen
 	return (
 		<EditorFrame
 			form={form}
-			onDelete={
-				protocol && (() => removeIfConfirmed(t("fasting.deleteProtocolTitle"), ...retiringProtocol(protocol.id)))
-			}
+			onDelete={protocol && (() => removeIfConfirmed(t("fasting.deleteProtocolTitle"), retiringProtocol(protocol.id)))}
 			footer={list}
 		>
 			<TextField {...form.field("name")} label={t("fasting.protocolName")} limit={NAME_LIMIT} />
@@ -61,3 +59,5 @@ export default function ProtocolEditor({ navigation, route: { params } }: Screen
 		</EditorFrame>
 	);
 }
+
+export default withRecord(protocolTable, ProtocolEditor);

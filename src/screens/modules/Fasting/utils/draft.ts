@@ -2,7 +2,7 @@ import { areIntervalsOverlapping } from "date-fns/areIntervalsOverlapping";
 import type { Timestamp } from "@/types/time";
 import { andThen, checkAll, refuse, type Checked } from "@/utils/problems";
 import { readPastMoment, type Moment } from "@/utils/readMoment";
-import { instantOf, MINUTE, offsetTextOf } from "@/utils/timestamps";
+import { dayOf, instantOf, MINUTE, offsetTextOf, timeOf } from "@/utils/timestamps";
 import type { Fast } from "../types";
 import { endedAt } from "./timer";
 
@@ -10,7 +10,7 @@ import { endedAt } from "./timer";
 export type FastDraft = { start: Moment; end: Moment | null };
 
 // The form shows minutes, so seconds that the user cannot see must not decide a status or an overlap.
-const wholeMinute = (stamp: Timestamp): Timestamp => `${stamp.slice(0, 16)}:00.000${offsetTextOf(stamp)}`;
+const wholeMinute = (stamp: Timestamp): Timestamp => `${dayOf(stamp)}T${timeOf(stamp)}:00.000${offsetTextOf(stamp)}`;
 
 export function checkFastTimes(draft: FastDraft, saved: Fast, now: Timestamp): Checked<Fast> {
 	const fields = checkAll({

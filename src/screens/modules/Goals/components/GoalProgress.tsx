@@ -10,7 +10,7 @@ export default function GoalProgress({ progress, target, unit }: Props) {
 	return (
 		<Stack gap="rows">
 			<ProgressBar percent={percent} label={t("goals.progress")} />
-			<AppText kind="number" tone="accent" testID="goal-progress">
+			<AppText kind="buttonLabel" tone="accent" testID="goal-progress">
 				{`${progress}/${target}${unit ? ` ${unit}` : ""} (${percent}%)`}
 			</AppText>
 		</Stack>

@@ -24,7 +24,7 @@ export default function WeekGoals({ day, onChange }: Props) {
 					<ListRow
 						key={goal.id}
 						title={goal.title}
-						onPress={() => router.navigate("GoalEditor", { date: day, goal })}
+						onPress={() => router.navigate("GoalEditor", { date: day, id: goal.id })}
 						testID="goal-row"
 					>
 						<GoalProgress {...goal} />

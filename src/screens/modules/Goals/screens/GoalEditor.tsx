@@ -1,9 +1,19 @@
-import { ActionButton, AppText, Card, EditorFrame, Field, Stack, TextField } from "@/components";
-import { commit, newId } from "@/database";
+import {
+	ActionButton,
+	AppText,
+	Card,
+	EditorFrame,
+	Field,
+	Stack,
+	TextField,
+	withRecord,
+	type EditorProps,
+} from "@/components";
+import { commit } from "@/database";
 import { removeIfConfirmed, useForm } from "@/hooks";
 import { t } from "@/i18n";
 import { useSettings } from "@/settings";
-import type { ScreenProps } from "@/types/routes";
+import type { Routes } from "@/types/routes";
 import { shiftDay, weekMonday } from "@/utils/days";
 import { Problem } from "@/utils/problems";
 import { NAME_LIMIT, TITLE_LIMIT } from "@/utils/readText";
@@ -13,15 +23,14 @@ import { goalTable } from "../database";
 import type { WeeklyGoal } from "../types";
 import { checkGoal, readTarget, type GoalDraft } from "../utils/draft";
 
-export default function GoalEditor({ route: { params } }: ScreenProps<"GoalEditor">) {
-	const { date, goal } = params;
+function GoalEditor({ date, saved: goal }: EditorProps<Routes["GoalEditor"], WeeklyGoal>) {
 	const settings = useSettings();
 	const form = useForm<GoalDraft, WeeklyGoal>({
-		initial: () =>
+		initial: ({ id }) =>
 			goal
 				? { ...goal, target: String(goal.target), unit: goal.unit ?? "" }
 				: {
-						id: newId(),
+						id,
 						title: "",
 						weekStart: weekMonday(date, settings.weekStart),
 						target: "",
@@ -29,7 +38,7 @@ export default function GoalEditor({ route: { params } }: ScreenProps<"GoalEdito
 						unit: "",
 					},
 		check: checkGoal,
-		save: (checked) => commit(goalTable.put(checked)),
+		save: (checked) => commit(goalTable.put(checked, goal)),
 	});
 	const { progress, weekStart, unit } = form.draft;
 	const target = readTarget(form.draft.target);
@@ -46,15 +55,15 @@ export default function GoalEditor({ route: { params } }: ScreenProps<"GoalEdito
 			<Field name="progress" label={t("goals.progress")}>
 				<Card>
 					{target instanceof Problem ? (
-						<AppText kind="number" tone="accent">
+						<AppText kind="buttonLabel" tone="accent">
 							{progress}
 						</AppText>
 					) : (
 						<GoalProgress progress={progress} target={target} unit={unit.trim()} />
 					)}
 					<Stack row>
-						<ActionButton grow label="−1" onPress={() => count(-1)} testID="goal-minus" />
-						<ActionButton grow label="+1" onPress={() => count(1)} testID="goal-plus" />
+						<ActionButton repeats grow label="−1" onPress={() => count(-1)} testID="goal-minus" />
+						<ActionButton repeats grow label="+1" onPress={() => count(1)} testID="goal-plus" />
 					</Stack>
 				</Card>
 			</Field>
@@ -64,3 +73,5 @@ export default function GoalEditor({ route: { params } }: ScreenProps<"GoalEdito
 		</EditorFrame>
 	);
 }
+
+export default withRecord(goalTable, GoalEditor);

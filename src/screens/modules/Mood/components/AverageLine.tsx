@@ -9,7 +9,7 @@ export default function AverageLine({ average, testID }: Props) {
 	return (
 		<Stack row gap="rows" style={sheet.shrinks} testID={testID}>
 			<Emoji symbol={faceOf(average)} size={17} />
-			<AppText kind="control" tone="accent" style={sheet.shrinks}>
+			<AppText kind="buttonLabel" tone="accent" style={sheet.shrinks}>
 				{describeAverage(average)}
 			</AppText>
 		</Stack>

@@ -12,7 +12,7 @@ export default function DraftLinks() {
 			key={draft.id}
 			icon="create-outline"
 			label={t("mood.resumeDraft")}
-			onPress={() => router.navigate("MoodEditor", { date: dayOf(draft.at.original), entry })}
+			onPress={() => router.navigate("MoodEditor", { date: dayOf(draft.at.original), id: entry?.id })}
 			testID="resume-draft"
 		/>
 	));

@@ -14,13 +14,13 @@ export default function MoodCard({ date }: { date: Day }) {
 			<Stack row gap="normal">
 				<Emoji symbol={faceOf(average)} size={44} />
 				<Stack fill gap="none">
-					<AppText kind="control">{t("mood.title")}</AppText>
+					<AppText kind="buttonLabel">{t("mood.title")}</AppText>
 					{average ? (
 						<Stack row wrap gap="none" testID="mood-average">
-							<AppText kind="figure" tone="accent">
+							<AppText kind="heroFigure" tone="accent">
 								{`${showMean(average.mean)} `}
 							</AppText>
-							<AppText kind="small">{`${moodWord(nearestScore(average.mean))} · ${t("mood.entries", { count: average.count })}`}</AppText>
+							<AppText kind="secondary">{`${moodWord(nearestScore(average.mean))} · ${t("mood.entries", { count: average.count })}`}</AppText>
 						</Stack>
 					) : (
 						<AppText tone="muted">{average === null ? t("common.notLogged") : " "}</AppText>

@@ -11,7 +11,7 @@ type Props = { entry: MoodEntry; opensBy?: "navigate" | "replace" };
 
 function MoodRow({ entry, opensBy = "navigate" }: Props) {
 	const router = useRouter();
-	const params = { date: entry.date, entry };
+	const params = { date: entry.date, id: entry.id };
 	return (
 		<ListRow
 			title={`${moodWord(entry.score)} · ${showTime(timeOf(entry.at))}`}
@@ -22,7 +22,7 @@ function MoodRow({ entry, opensBy = "navigate" }: Props) {
 			testID="mood-row"
 		>
 			{entry.note !== null && (
-				<AppText kind="small" tone="muted">
+				<AppText kind="secondary" tone="muted">
 					{entry.note}
 				</AppText>
 			)}

@@ -8,7 +8,7 @@ import { FACES, MOOD_SCORES, moodWord } from "../wording";
 type Props = {
 	/** The choice so far in a form. Without it each face is a button that acts at once. */
 	value?: MoodScore | null;
-	onPick: (score: MoodScore) => void;
+	onPick: (score: MoodScore) => unknown;
 	testID: string;
 };
 
@@ -35,7 +35,7 @@ export default function MoodScale({ value, onPick, testID }: Props) {
 					testID={`${testID}-${score}`}
 				>
 					<Emoji symbol={FACES[score]} size={30} />
-					<AppText kind={isStacked ? "body" : "face"} tone={score === value ? "accent" : "text"}>
+					<AppText kind={isStacked ? "body" : "tileLabel"} tone={score === value ? "accent" : "text"}>
 						{moodWord(score)}
 					</AppText>
 				</Touchable>
@@ -57,5 +57,5 @@ const useSheet = themedSheet((colors) => ({
 	},
 	square: { flex: 1, gap: 2 },
 	line: { flexDirection: "row", gap: SPACE.snug, paddingHorizontal: SPACE.normal },
-	chosen: { borderColor: colors.strong, backgroundColor: colors.tint },
+	chosen: { borderColor: colors.bright, backgroundColor: colors.tint },
 }));

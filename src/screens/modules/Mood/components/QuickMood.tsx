@@ -17,7 +17,7 @@ function TodayAverage() {
 	const average = useMoodAverage(useToday());
 	if (average) return <AverageLine average={average} testID="today-mood-average" />;
 	return (
-		<AppText kind="small" tone="muted">
+		<AppText kind="secondary" tone="muted">
 			{average === null ? t("mood.quickPrompt") : " "}
 		</AppText>
 	);
@@ -30,17 +30,18 @@ export default function QuickMood() {
 	function log(score: MoodScore): Promise<void> {
 		const at = stampNow();
 		const entry = { id: newId(), date: dayOf(at), at, score, note: null };
-		return addWithUndo(moodTable, entry, t("mood.saved", { word: moodWord(score) }), {
+		const addNote = {
 			label: t("mood.addNote"),
 			// The toast outlasts this screen, and must not reuse a form that is open by then.
-			run: () => router.push("MoodEditor", { date: entry.date, entry, startsInNote: true }),
+			run: () => router.push("MoodEditor", { date: entry.date, id: entry.id, startsInNote: true }),
 			testID: "add-note",
-		});
+		};
+		return addWithUndo(moodTable, entry, { message: t("mood.saved", { word: moodWord(score) }), actions: [addNote] });
 	}
 
 	return (
 		<Card style={sheet.card}>
-			<AppText role="heading" kind="bar">
+			<AppText role="heading" kind="barTitle">
 				{t("mood.question")}
 			</AppText>
 			<MoodScale onPick={(score) => attempt(() => log(score))} testID="quick-mood" />

@@ -24,11 +24,11 @@ export default function ReminderRow({ reminder, detail, isLive, testID }: Props)
 				/>
 			}
 			trailing={warning && <Icon name="warning" tone="danger" testID="reminder-warning" />}
-			onPress={() => router.navigate("ReminderEditor", { reminder })}
+			onPress={() => router.navigate("ReminderEditor", { id: reminder.id })}
 			testID={testID}
 		>
 			{warning && (
-				<AppText kind="detail" tone="danger">
+				<AppText kind="metaLine" tone="danger">
 					{t(`reminders.troubles.${warning}`)}
 				</AppText>
 			)}

@@ -11,7 +11,8 @@ export const NEW_CATEGORY = "new";
 
 const WORKING_DAYS = [1, 2, 3, 4, 5];
 
-export type ReminderDraft = Omit<Reminder, "date" | "notificationIds"> & { date: string; categoryName: string };
+export type ReminderDraft = Omit<Reminder, "date" | "time" | "notificationIds"> &
+	Record<"date" | "time" | "categoryName", string>;
 
 /** `categoryName` is set when the reminder is for a category that the user named. */
 export type CheckedReminder = { reminder: Reminder; categoryName: string | null };

@@ -1,8 +1,8 @@
-import { ChoiceField, EntryFrame, PickerField } from "@/components";
-import { commit, newId, replacingDay } from "@/database";
-import { askToConfirm, useForm } from "@/hooks";
+import { ChoiceField, EntryFrame, PickerField, withRecord, type EditorProps } from "@/components";
+import { commit, replacingDay } from "@/database";
+import { askToConfirm, placeOfEntry, useForm } from "@/hooks";
 import { showDuration, showTime, t } from "@/i18n";
-import type { ScreenProps } from "@/types/routes";
+import type { Routes } from "@/types/routes";
 import { timeOf } from "@/utils/timestamps";
 import { sleepOn, sleepTable } from "../database";
 import type { SleepEntry } from "../types";
@@ -10,13 +10,13 @@ import { checkSleep, newSleepDraft, sleepDraftOf } from "../utils/draft";
 
 const QUALITIES = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
 
-async function saveNight(night: SleepEntry): Promise<void | false> {
+async function saveNight(night: SleepEntry, from: SleepEntry | undefined): Promise<void | false> {
 	const [other] = await sleepOn(night.date).load();
 	if (other && other.id !== night.id) {
 		const message = t("sleep.replaceMessage", { duration: showDuration(other.durationMin) });
 		if (!(await askToConfirm({ title: t("sleep.replaceTitle"), message, action: t("sleep.replace") }))) return false;
 	}
-	await commit(...replacingDay(sleepTable, night));
+	await commit(replacingDay(sleepTable, night, from));
 }
 
 function describe({ bedtime, wakeTime, durationMin, quality }: SleepEntry) {
@@ -24,12 +24,12 @@ function describe({ bedtime, wakeTime, durationMin, quality }: SleepEntry) {
 	return { title: showDuration(durationMin), detail: `${times} · ${t("sleep.qualityOf", { quality })}` };
 }
 
-export default function SleepEditor({ route: { params } }: ScreenProps<"SleepEditor">) {
-	const { date, entry } = params;
+function SleepEditor({ date, saved: entry }: EditorProps<Routes["SleepEditor"], SleepEntry>) {
 	const form = useForm({
-		initial: (now) => (entry ? sleepDraftOf(entry) : newSleepDraft(newId(), date, now)),
+		initial: ({ now, id }) => (entry ? sleepDraftOf(entry) : newSleepDraft(id, date, now)),
 		check: (draft, now) => checkSleep(draft, now, entry),
-		save: saveNight,
+		placeOf: (value) => placeOfEntry(value, date),
+		save: (night: SleepEntry) => saveNight(night, entry),
 	});
 	return (
 		<EntryFrame form={form} table={sleepTable} query={sleepOn} date={form.draft.date} describe={describe}>
@@ -40,3 +40,5 @@ export default function SleepEditor({ route: { params } }: ScreenProps<"SleepEdi
 		</EntryFrame>
 	);
 }
+
+export default withRecord(sleepTable, SleepEditor);

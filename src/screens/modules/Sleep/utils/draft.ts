@@ -1,4 +1,4 @@
-import type { Day, Time, Timestamp } from "@/types/time";
+import type { Day, Timestamp } from "@/types/time";
 import { shiftDay } from "@/utils/days";
 import { andThen, checkAll, refuse, type Checked } from "@/utils/problems";
 import { readPastDay, readTime } from "@/utils/readMoment";
@@ -8,7 +8,7 @@ import type { SleepEntry } from "../types";
 const HOURS = { min: 1, max: 16 };
 const USUAL = { bedtime: "23:00", wakeTime: "07:00" };
 
-export type SleepDraft = { id: string; date: Day; bedtime: Time; wakeTime: Time; quality: number };
+export type SleepDraft = { id: string; date: string; bedtime: string; wakeTime: string; quality: number };
 
 export function newSleepDraft(id: string, date: Day, now: Timestamp): SleepDraft {
 	const isEarly = date === dayOf(now) && timeOf(now) < USUAL.wakeTime;

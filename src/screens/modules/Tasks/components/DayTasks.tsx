@@ -28,7 +28,11 @@ export default function DayTasks({ today }: { today: Day }) {
 				<Section
 					title={t("tasks.title")}
 					aside={
-						<AppText kind="number" tone="accent" testID="task-progress">{`${progress.done}/${progress.due}`}</AppText>
+						<AppText
+							kind="buttonLabel"
+							tone="accent"
+							testID="task-progress"
+						>{`${progress.done}/${progress.due}`}</AppText>
 					}
 				>
 					<ProgressBar percent={percentOf(progress.done, progress.due)} label={t("tasks.progress", progress)} />

@@ -9,7 +9,7 @@ import TaskRow from "./TaskRow";
 const TASKS_A_PAGE = 30;
 
 function deleteAtOnce(task: Task): Promise<boolean> {
-	return attempt(() => removeWithUndo(taskTable, task, t("tasks.deleted", { title: task.title })));
+	return attempt(() => removeWithUndo(taskTable, task.id, t("tasks.deleted", { title: task.title })));
 }
 
 export default function FilteredTasks({ filter }: { filter: TaskFilter }) {

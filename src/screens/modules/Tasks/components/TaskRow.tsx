@@ -37,7 +37,7 @@ function TaskRow({ task, onDelete }: Props) {
 				<Icon name={done ? "checkmark-circle" : "ellipse-outline"} size={28} tone={done ? "accent" : "muted"} />
 			</Touchable>
 			<Touchable
-				onPress={() => router.navigate("TaskEditor", { task })}
+				onPress={() => router.navigate("TaskEditor", { id })}
 				accessibilityActions={onDelete && [{ name: "delete", label: t("common.delete") }]}
 				onAccessibilityAction={() => onDelete?.(task)}
 				style={sheet.body}
@@ -47,7 +47,7 @@ function TaskRow({ task, onDelete }: Props) {
 					<AppText tone={done ? "muted" : "text"} style={done && sheet.struck}>
 						{title}
 					</AppText>
-					<AppText kind="detail" tone={isOverdue ? "danger" : "muted"}>
+					<AppText kind="metaLine" tone={isOverdue ? "danger" : "muted"}>
 						{meta.filter(Boolean).join(" · ")}
 					</AppText>
 				</Stack>

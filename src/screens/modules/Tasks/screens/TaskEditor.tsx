@@ -1,21 +1,20 @@
-import { ChoiceField, EditorFrame, PickerField, TextField } from "@/components";
-import { commit, newId } from "@/database";
+import { ChoiceField, EditorFrame, PickerField, TextField, withRecord, type EditorProps } from "@/components";
+import { commit } from "@/database";
 import { removeIfConfirmed, useForm } from "@/hooks";
 import { t } from "@/i18n";
 import { useLook } from "@/theme";
-import type { ScreenProps } from "@/types/routes";
+import type { Routes } from "@/types/routes";
 import { NOTE_LIMIT, TITLE_LIMIT } from "@/utils/readText";
 import { taskTable } from "../database";
 import { PRIORITIES, type Task } from "../types";
 import { checkTask, taskDraftOf } from "../utils/draft";
 
-export default function TaskEditor({ route: { params } }: ScreenProps<"TaskEditor">) {
-	const { task, dueDate } = params;
+function TaskEditor({ dueDate, saved: task }: EditorProps<Routes["TaskEditor"], Task>) {
 	const { colors } = useLook();
 	const form = useForm({
-		initial: () => taskDraftOf(task?.id ?? newId(), task ?? { dueDate }),
+		initial: ({ id }) => taskDraftOf(task?.id ?? id, task ?? { dueDate }),
 		check: (draft, now) => checkTask(draft, now, task),
-		save: (checked: Task) => commit(taskTable.put(checked)),
+		save: (checked: Task) => commit(taskTable.put(checked, task)),
 	});
 	const priorities = PRIORITIES.map((value) => ({
 		value,
@@ -35,3 +34,5 @@ export default function TaskEditor({ route: { params } }: ScreenProps<"TaskEdito
 		</EditorFrame>
 	);
 }
+
+export default withRecord(taskTable, TaskEditor);

@@ -2,13 +2,13 @@ import { ActionButton, Card, Stack, TitledProgress } from "@/components";
 import { newId } from "@/database";
 import { addWithUndo, attempt, useQuery, useToday } from "@/hooks";
 import { showAmount, showFigure, t } from "@/i18n";
-import { useSettings } from "@/settings";
+import { goalsOn, useSettings } from "@/settings";
 import { METRIC_EMOJI } from "@/theme";
 import type { Day } from "@/types/time";
-import { percentOf } from "@/utils/percent";
 import { dayOf, openingStamp, stampNow } from "@/utils/timestamps";
 import { VOLUME } from "@/utils/units";
-import { waterTable, waterTotals } from "../database";
+import { waterOn, waterTable } from "../database";
+import { hydrationOf } from "../utils/hydration";
 
 const QUICK_ML = [250, 500];
 
@@ -20,19 +20,19 @@ type Props = {
 
 /** The day's bar and the two quick buttons. */
 export default function Hydration({ date, onOpen }: Props) {
-	const { waterGoalMl, units } = useSettings();
-	const unit = VOLUME[units];
+	const settings = useSettings();
+	const unit = VOLUME[settings.units];
 	const today = useToday();
 	const day = date ?? today;
-	const totals = useQuery(waterTotals(day, day));
-	const total = totals?.[day] ?? 0;
-	const percent = percentOf(total, waterGoalMl);
+	const { waterGoalMl } = goalsOn(settings, day);
+	const entries = useQuery(waterOn(day));
+	const { ml: total, percent } = hydrationOf(entries?.map(({ ml }) => ml) ?? [], waterGoalMl, unit);
 
 	function add(ml: number): Promise<void> {
 		const now = stampNow();
 		const at = openingStamp(date ?? dayOf(now), now);
 		const message = t("water.added", { amount: showAmount(ml, unit) });
-		return addWithUndo(waterTable, { id: newId(), date: dayOf(at), at, ml }, message);
+		return addWithUndo(waterTable, { id: newId(), date: dayOf(at), at, ml }, { message });
 	}
 
 	return (
@@ -40,7 +40,7 @@ export default function Hydration({ date, onOpen }: Props) {
 			<TitledProgress
 				emoji={METRIC_EMOJI.water}
 				title={t("water.title")}
-				figure={totals ? `${showFigure(total, unit)}/${showAmount(waterGoalMl, unit)} (${percent}%)` : ""}
+				figure={entries ? `${showFigure(total, unit)}/${showAmount(waterGoalMl, unit)} (${percent}%)` : ""}
 				percent={percent}
 				testID="water-total"
 			/>
@@ -48,6 +48,7 @@ export default function Hydration({ date, onOpen }: Props) {
 				{QUICK_ML.map((ml) => (
 					<ActionButton
 						key={ml}
+						repeats
 						grow
 						label={`+${showAmount(ml, unit)}`}
 						onPress={() => attempt(() => add(ml))}

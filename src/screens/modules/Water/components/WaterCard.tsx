@@ -1,17 +1,19 @@
 import { MetricCard } from "@/components";
 import { useQuery, useRouter } from "@/hooks";
 import { showAmount, t } from "@/i18n";
-import { useSettings } from "@/settings";
+import { goalsOn, useSettings } from "@/settings";
 import type { Day } from "@/types/time";
-import { sum } from "@/utils/sum";
 import { VOLUME } from "@/utils/units";
 import { waterOn } from "../database";
+import { hydrationOf } from "../utils/hydration";
 
 export default function WaterCard({ date }: { date: Day }) {
 	const router = useRouter();
-	const { waterGoalMl, units } = useSettings();
+	const settings = useSettings();
+	const { units } = settings;
+	const { waterGoalMl } = goalsOn(settings, date);
 	const entries = useQuery(waterOn(date));
-	const total = sum(entries?.map(({ ml }) => ml) ?? []);
+	const total = hydrationOf(entries?.map(({ ml }) => ml) ?? [], waterGoalMl, VOLUME[units]).ml;
 	return (
 		<MetricCard
 			metric="water"

@@ -1,9 +1,9 @@
-import { EntryFrame, MomentField, TextField } from "@/components";
-import { commit, newId } from "@/database";
-import { useForm, useToday } from "@/hooks";
+import { EntryFrame, MomentField, TextField, withRecord, type EditorProps } from "@/components";
+import { commit } from "@/database";
+import { placeOfEntry, useForm, useToday } from "@/hooks";
 import { showAmount, showFigure, showTime, t } from "@/i18n";
 import { useSettings } from "@/settings";
-import type { ScreenProps } from "@/types/routes";
+import type { Routes } from "@/types/routes";
 import { isDay } from "@/utils/days";
 import { momentOf } from "@/utils/readMoment";
 import { openingStamp, timeOf } from "@/utils/timestamps";
@@ -13,18 +13,18 @@ import { waterOn, waterTable } from "../database";
 import type { WaterEntry } from "../types";
 import { checkWater } from "../utils/draft";
 
-export default function WaterEditor({ route: { params } }: ScreenProps<"WaterEditor">) {
-	const { date, entry } = params;
+function WaterEditor({ date, saved: entry }: EditorProps<Routes["WaterEditor"], WaterEntry>) {
 	const unit = VOLUME[useSettings().units];
 	const today = useToday();
 	const form = useForm({
-		initial: (now) => ({
-			id: entry?.id ?? newId(),
+		initial: ({ now, id }) => ({
+			id: entry?.id ?? id,
 			ml: entry ? showFigure(entry.ml, unit) : "",
 			at: momentOf(entry?.at ?? openingStamp(date, now)),
 		}),
 		check: (draft, now) => checkWater(draft, now, unit, entry),
-		save: (water: WaterEntry) => commit(waterTable.put(water)),
+		placeOf: (value) => placeOfEntry(value, date),
+		save: (water: WaterEntry) => commit(waterTable.put(water, entry)),
 	});
 	const picked = form.draft.at.date;
 	const describe = ({ ml, at }: WaterEntry) => ({ title: showAmount(ml, unit), detail: showTime(timeOf(at)) });
@@ -40,3 +40,5 @@ export default function WaterEditor({ route: { params } }: ScreenProps<"WaterEdi
 		</EntryFrame>
 	);
 }
+
+export default withRecord(waterTable, WaterEditor);

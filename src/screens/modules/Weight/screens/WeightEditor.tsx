@@ -1,27 +1,31 @@
-import { EntryFrame, PickerField, TextField } from "@/components";
-import { commit, newId, replacingDay } from "@/database";
-import { useForm } from "@/hooks";
+import { EntryFrame, PickerField, TextField, withRecord, type EditorProps } from "@/components";
+import { commit, replacingDay } from "@/database";
+import { placeOfEntry, useForm } from "@/hooks";
 import { showAmount, showFigure, t } from "@/i18n";
 import { useSettings } from "@/settings";
-import type { ScreenProps } from "@/types/routes";
+import type { Routes } from "@/types/routes";
 import { checkAll } from "@/utils/problems";
 import { readPastDay } from "@/utils/readMoment";
 import { MASS, readAmount, WEIGHT_KG } from "@/utils/units";
 import { weightOn, weightTable } from "../database";
 import type { WeightEntry } from "../types";
 
-export default function WeightEditor({ route: { params } }: ScreenProps<"WeightEditor">) {
-	const { date, entry } = params;
+function WeightEditor({ date, saved: entry }: EditorProps<Routes["WeightEditor"], WeightEntry>) {
 	const unit = MASS[useSettings().units];
 	const form = useForm({
-		initial: () => ({ id: entry?.id ?? newId(), date, kg: entry ? showFigure(entry.kg, unit) : "" }),
+		initial: ({ id }) => ({
+			id: entry?.id ?? id,
+			date: (entry?.date ?? date) as string,
+			kg: entry ? showFigure(entry.kg, unit) : "",
+		}),
 		check: (draft, now) =>
 			checkAll({
 				id: draft.id,
 				date: readPastDay(draft.date, now, entry?.date),
 				kg: readAmount(draft.kg, unit, WEIGHT_KG, entry?.kg),
 			}),
-		save: (weight: WeightEntry) => commit(...replacingDay(weightTable, weight)),
+		placeOf: (value) => placeOfEntry(value, date),
+		save: (weight: WeightEntry) => commit(replacingDay(weightTable, weight, entry)),
 	});
 	const describe = ({ kg }: WeightEntry) => ({ title: showAmount(kg, unit) });
 	return (
@@ -31,3 +35,5 @@ export default function WeightEditor({ route: { params } }: ScreenProps<"WeightE
 		</EntryFrame>
 	);
 }
+
+export default withRecord(weightTable, WeightEditor);

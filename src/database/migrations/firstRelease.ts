@@ -1,8 +1,5 @@
-/**
- * Step N takes the database from format version N − 1 to N. A released step is never edited: add another.
- * Columns are named as the records' fields are.
- */
-export const MIGRATIONS: readonly string[] = [
+/** Steps 1 to 3, as release 1.0.0 has them. Never edit them. */
+export const FIRST_RELEASE: readonly string[] = [
 	`
 	CREATE TABLE settings (
 		id TEXT PRIMARY KEY CHECK (id = 'settings'),

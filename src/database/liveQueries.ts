@@ -1,34 +1,28 @@
 import { create } from "zustand";
-import { shallow } from "zustand/shallow";
-import { onCommit, type Query } from "@/database";
+import { reportFault } from "@/utils/faults";
 import { createQueue } from "@/utils/queue";
+import { reusing } from "@/utils/reusing";
+import type { HasChanged } from "./changes";
+import type { Query } from "./query";
 
-type Outcome = { value: unknown } | { error: unknown };
+/** After a failed read, `value` is still the last one that this same query gave. */
+type Outcome = { value: unknown; hasFailed?: boolean };
 
-/** What the mounted screens show, by query key: today's data, the active fast and the rest. SQLite is the truth. */
+/** What the mounted screens show, by query key: the settings, today's data, the active fast. SQLite is the truth. */
 export const useOutcomes = create<Partial<Record<string, Outcome>>>(() => ({}));
 
 const followed = new Map<string, { query: Query<unknown>; readers: number }>();
 const inOrder = createQueue();
 let isSettling = false;
 
-/** Keeps the objects that a reload did not change, so that only what changed draws again. */
-function reusing(before: unknown, after: unknown): unknown {
-	if (!Array.isArray(before) || !Array.isArray(after)) return shallow(before, after) ? before : after;
-	const known = new Map(before.map((item: { id?: string }) => [item.id, item]));
-	const items = after.map((item: { id?: string }) => reusing(known.get(item.id), item));
-	return shallow(before, items) ? before : items;
-}
-
-async function outcomeOf(query: Query<unknown>): Promise<[string, Outcome]> {
+async function outcomeOf({ key, load }: Query<unknown>): Promise<[string, Outcome]> {
+	const before = useOutcomes.getState()[key];
 	try {
-		const loaded = await query.load();
-		const before = useOutcomes.getState()[query.key];
-		if (!before || "error" in before) return [query.key, { value: loaded }];
-		const value = reusing(before.value, loaded);
-		return [query.key, value === before.value ? before : { value }];
+		const value = reusing(before?.value, await load());
+		return [key, before && !before.hasFailed && value === before.value ? before : { value }];
 	} catch (error) {
-		return [query.key, { error }];
+		reportFault(error);
+		return [key, { value: before?.value, hasFailed: true }];
 	}
 }
 
@@ -39,6 +33,18 @@ function reload(isWanted: (query: Query<unknown>) => boolean): Promise<void> {
 		const loaded = await Promise.all(wanted.map(outcomeOf));
 		if (loaded.length > 0) useOutcomes.setState(Object.fromEntries(loaded.filter(([key]) => followed.has(key))));
 	});
+}
+
+export function reloadChanged(hasChanged: HasChanged): Promise<void> {
+	return reload(({ tables }) => tables.some(hasChanged));
+}
+
+export function reloadFailed(): Promise<void> {
+	return reload(({ key }) => useOutcomes.getState()[key]?.hasFailed === true);
+}
+
+export function useHasFailedRead(): boolean {
+	return useOutcomes((outcomes) => Object.values(outcomes).some((outcome) => outcome?.hasFailed));
 }
 
 // Waits for the current render, so that a query that is dropped and followed again keeps its result.
@@ -66,4 +72,9 @@ export function follow(query: Query<unknown>): () => void {
 	};
 }
 
-onCommit((hasChanged) => reload(({ tables }) => tables.some(hasChanged)));
+/** Loads a query that the app cannot do without, and follows it from then on. */
+export async function pin(query: Query<unknown>): Promise<void> {
+	const value = await query.load();
+	followed.set(query.key, { query, readers: Infinity });
+	useOutcomes.setState({ [query.key]: { value } });
+}

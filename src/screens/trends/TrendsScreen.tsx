@@ -1,24 +1,13 @@
-import { useState, type ComponentType } from "react";
-import { ChipGroup, Page, Segmented, Stepper, type Period } from "@/components";
+import { useState } from "react";
+import { ChipGroup, Page, Segmented, Stepper } from "@/components";
 import { useToday } from "@/hooks";
 import { showDayRange, t } from "@/i18n";
-import { ActivityTrend } from "@/screens/modules/Activity";
-import { MoodTrend } from "@/screens/modules/Mood";
-import { SleepTrend } from "@/screens/modules/Sleep";
-import { WaterTrend } from "@/screens/modules/Water";
-import { WeightTrend } from "@/screens/modules/Weight";
 import { daysFrom, shiftDay } from "@/utils/days";
-import { METRICS, type Metric } from "./metrics";
+import { METRICS, type Metric } from "@/screens/health/metrics";
+import MoodTrend from "./MoodTrend";
+import PlainTrend from "./PlainTrend";
 
 const LENGTHS = [7, 30];
-
-const TRENDS: Record<Metric, ComponentType<{ period: Period }>> = {
-	mood: MoodTrend,
-	sleep: SleepTrend,
-	activity: ActivityTrend,
-	weight: WeightTrend,
-	water: WaterTrend,
-};
 
 export default function TrendsScreen() {
 	const today = useToday();
@@ -26,7 +15,7 @@ export default function TrendsScreen() {
 	const [{ length, stepsBack }, setView] = useState({ length: 7, stepsBack: 0 });
 	const last = shiftDay(today, -length * stepsBack);
 	const first = shiftDay(last, 1 - length);
-	const Trend = TRENDS[metric];
+	const period = { days: daysFrom(first, length), first, last };
 	return (
 		<Page>
 			<ChipGroup
@@ -50,7 +39,11 @@ export default function TrendsScreen() {
 				onStep={(step) => setView({ length, stepsBack: stepsBack - step })}
 				isLast={stepsBack === 0}
 			/>
-			<Trend key={first + last} period={{ days: daysFrom(first, length), first, last }} />
+			{metric === "mood" ? (
+				<MoodTrend key={first + last} period={period} />
+			) : (
+				<PlainTrend key={metric + first + last} metric={metric} period={period} />
+			)}
 		</Page>
 	);
 }

@@ -4,10 +4,16 @@ import { showChange, t } from "@/i18n";
 import type { Day } from "@/types/time";
 import { daysFrom, shiftDay } from "@/utils/days";
 import { rounded } from "@/utils/fraction";
-import { scoresBetween } from "../database";
-import type { MoodScore } from "../types";
-import { dailyAverage, periodStats, type DailyAverage } from "../utils/average";
-import { describeAverage, FACES, showMean } from "../wording";
+import {
+	dailyAverage,
+	describeAverage,
+	FACES,
+	periodStats,
+	scoresBetween,
+	showMean,
+	type DailyAverage,
+	type MoodScore,
+} from "@/screens/modules/Mood";
 import SelectedDay from "./SelectedDay";
 
 const MOOD_AXIS = { min: 1, max: 5 };
@@ -15,8 +21,8 @@ const MOOD_AXIS = { min: 1, max: 5 };
 export default function MoodTrend({ period }: { period: Period }) {
 	const { days, first, last } = period;
 	const firstBefore = shiftDay(first, -days.length);
-	const scores = useQuery(scoresBetween(firstBefore, last));
-	const averageOn = (day: Day): DailyAverage | null => dailyAverage(scores?.get(day) ?? []);
+	const scores = useQuery(scoresBetween(firstBefore, last))?.scores;
+	const averageOn = (day: Day): DailyAverage | null => dailyAverage(scores?.[day] ?? []);
 	const averages = days.map(averageOn);
 	const values = averages.map((average) => (average ? rounded(average.mean, 3) : undefined));
 	const [selected, select] = useSelectedDay(period, values);

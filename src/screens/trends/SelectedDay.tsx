@@ -2,10 +2,7 @@ import { AppText, Stack } from "@/components";
 import { useQuery } from "@/hooks";
 import { t } from "@/i18n";
 import type { Day } from "@/types/time";
-import { moodsOn } from "../database";
-import type { DailyAverage } from "../utils/average";
-import AverageLine from "./AverageLine";
-import MoodRow from "./MoodRow";
+import { AverageLine, MoodRow, moodsOn, type DailyAverage } from "@/screens/modules/Mood";
 
 type Props = { date: Day; average: DailyAverage | null };
 
@@ -18,7 +15,7 @@ export default function SelectedDay({ date, average }: Props) {
 				{average ? (
 					<AverageLine average={average} testID="trend-value" />
 				) : (
-					<AppText kind="small" tone="muted" testID="trend-value">
+					<AppText kind="secondary" tone="muted" testID="trend-value">
 						{t("common.notLogged")}
 					</AppText>
 				)}

@@ -1,0 +1,8 @@
+import { FIRST_RELEASE } from "./firstRelease";
+import { KEPT_HISTORY } from "./keptHistory";
+
+/**
+ * Step N takes the database from format version N − 1 to N. A released step is never edited: add another.
+ * Columns are named as the records' fields are. Steps run with foreign keys off, so one may rebuild a table.
+ */
+export const MIGRATIONS: readonly string[] = [...FIRST_RELEASE, KEPT_HISTORY];

@@ -1,0 +1,8 @@
+import TrendsScreen from "@/screens/trends/TrendsScreen";
+import SummaryScreen from "@/screens/summary/SummaryScreen";
+import type { Pushed } from "./pushed";
+
+export const review = {
+	Trends: { title: "trends.title", area: "health", screen: () => TrendsScreen },
+	Summary: { title: "summary.title", area: "health", screen: () => SummaryScreen },
+} satisfies Partial<Pushed>;
