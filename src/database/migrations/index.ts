@@ -1,8 +1,21 @@
 import { FIRST_RELEASE } from "./firstRelease";
 import { KEPT_HISTORY } from "./keptHistory";
+import { BACKUPS } from "./backups";
+import { REMINDER_TICKS } from "./reminderTicks";
+import { REPEATING_EVENTS } from "./repeatingEvents";
+import { REPEATING_TASKS } from "./repeatingTasks";
+import { MOOD_TAGS } from "./moodTags";
 
 /**
  * Step N takes the database from format version N − 1 to N. A released step is never edited: add another.
  * Columns are named as the records' fields are. Steps run with foreign keys off, so one may rebuild a table.
  */
-export const MIGRATIONS: readonly string[] = [...FIRST_RELEASE, KEPT_HISTORY];
+export const MIGRATIONS: readonly string[] = [
+	...FIRST_RELEASE,
+	KEPT_HISTORY,
+	MOOD_TAGS,
+	REPEATING_TASKS,
+	REPEATING_EVENTS,
+	REMINDER_TICKS,
+	BACKUPS,
+];
