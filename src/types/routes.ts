@@ -9,6 +9,8 @@ export interface Routes {
 	Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 	Summary: { date?: Day };
 	Trends: undefined;
+	/** `date` is any day of the week to show. */
+	Week: { date?: Day };
 	Settings: undefined;
 	DeleteAll: undefined;
 }

@@ -79,3 +79,5 @@ export const summary = bilingual(
 		weightReason: "%{weight} fica a mais de %{limit} da média de %{average}.",
 	},
 );
+
+export const week = bilingual({ title: "The week", open: "See the week" }, { title: "A semana", open: "Ver a semana" });

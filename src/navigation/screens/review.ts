@@ -1,8 +1,10 @@
 import TrendsScreen from "@/screens/trends/TrendsScreen";
 import SummaryScreen from "@/screens/summary/SummaryScreen";
+import WeekScreen from "@/screens/week/WeekScreen";
 import type { Pushed } from "./pushed";
 
 export const review = {
 	Trends: { title: "trends.title", area: "health", screen: () => TrendsScreen },
 	Summary: { title: "summary.title", area: "health", screen: () => SummaryScreen },
+	Week: { title: "week.title", area: "health", screen: () => WeekScreen },
 } satisfies Partial<Pushed>;
