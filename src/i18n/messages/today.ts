@@ -7,6 +7,7 @@ export const today = bilingual(
 		empty: "Nothing planned today",
 		emptyHint: "Start with something small.",
 		logWater: "Log water",
+		reached: "Goal reached",
 	},
 	{
 		add: "Adicionar",
@@ -14,5 +15,6 @@ export const today = bilingual(
 		empty: "Nada planejado para hoje",
 		emptyHint: "Comece com algo simples.",
 		logWater: "Registrar água",
+		reached: "Meta alcançada",
 	},
 );
