@@ -1,0 +1,31 @@
+import type { FieldProps } from "@/hooks";
+import { showTime, t } from "@/i18n";
+import { ALERT_MINUTES, UNTIMED, type Alert } from "@/utils/alerts";
+import AppText from "../AppText";
+import ChipGroup from "../ChipGroup";
+import Field from "./Field";
+
+const CHOICES = ["none", ...ALERT_MINUTES] as const;
+
+/** Without `hasTime`, it says which time the alert counts from. */
+type Props = FieldProps<Alert> & { hasTime: boolean };
+
+export default function AlertField({ name, value, onChange, problem, hasTime }: Props) {
+	const label = t("alertChoice.title");
+	return (
+		<Field name={name} label={label} problem={problem}>
+			<ChipGroup
+				label={label}
+				choices={CHOICES.map((choice) => ({ value: choice, label: t(`alertChoice.${choice}`) }))}
+				value={value ?? "none"}
+				onChange={(choice) => onChange(choice === "none" ? null : choice)}
+				testID={`field-${name}`}
+			/>
+			{value !== null && !hasTime && (
+				<AppText kind="metaLine" tone="muted" testID="alert-hint">
+					{t("alertChoice.untimed", { time: showTime(UNTIMED) })}
+				</AppText>
+			)}
+		</Field>
+	);
+}
