@@ -16,13 +16,6 @@ export const reminders = bilingual(
 		newCategory: "New…",
 		categoryName: "Category name",
 		categories: { medicine: "Medicine", health: "Health", work: "Work", personal: "Personal" },
-		troubles: {
-			denied: "Won't ring: notifications are off.",
-			failed: "Won't ring: it couldn't be scheduled.",
-			overLimit: "Not scheduled: iPhone holds 64 notifications, and sooner ones fill them.",
-		},
-		deniedBanner: "Notifications are off for this app, so reminders won't ring.",
-		failedBanner: "Some notifications couldn't be scheduled. Check that they are allowed.",
 		empty: "No reminders yet",
 		emptyHint: "Tap + to add one.",
 		deleteTitle: "Delete this reminder?",
@@ -42,15 +35,33 @@ export const reminders = bilingual(
 		newCategory: "Nova…",
 		categoryName: "Nome da categoria",
 		categories: { medicine: "Remédio", health: "Saúde", work: "Trabalho", personal: "Pessoal" },
-		troubles: {
-			denied: "Não vai tocar: as notificações estão desativadas.",
-			failed: "Não vai tocar: não foi possível agendar.",
-			overLimit: "Não agendado: o iPhone guarda 64 notificações, e outras vêm antes.",
-		},
-		deniedBanner: "As notificações deste app estão desativadas, então os lembretes não vão tocar.",
-		failedBanner: "Algumas notificações não foram agendadas. Veja se estão permitidas.",
 		empty: "Nenhum lembrete ainda",
 		emptyHint: "Toque em + para adicionar um.",
 		deleteTitle: "Apagar este lembrete?",
+	},
+);
+
+export const notifications = bilingual(
+	{
+		troubles: {
+			denied: "Won't ring: notifications are off.",
+			failed: "May not ring: it couldn't be scheduled.",
+			overLimit: "Not scheduled: iPhone holds 64 notifications, and others come first.",
+		},
+		banners: {
+			denied: "Notifications are off for this app, so nothing will ring.",
+			failed: "Some notifications couldn't be scheduled. Check that they are allowed.",
+		},
+	},
+	{
+		troubles: {
+			denied: "Não vai tocar: as notificações estão desativadas.",
+			failed: "Pode não tocar: não foi possível agendar.",
+			overLimit: "Não agendado: o iPhone guarda 64 notificações, e outras vêm antes.",
+		},
+		banners: {
+			denied: "As notificações deste app estão desativadas, então nada vai tocar.",
+			failed: "Algumas notificações não foram agendadas. Veja se estão permitidas.",
+		},
 	},
 );

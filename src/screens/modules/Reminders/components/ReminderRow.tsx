@@ -1,7 +1,6 @@
-import { AppText, Icon, ListRow } from "@/components";
+import { Icon, ListRow } from "@/components";
+import ScheduleWarning from "@/components/ScheduleWarning";
 import { useRouter } from "@/hooks";
-import { t } from "@/i18n";
-import { useScheduleStatus } from "@/notifications";
 import type { Reminder } from "../types";
 
 /** `isLive` is false for one that is off or past: it needs no notification, so it gets no warning. */
@@ -9,10 +8,6 @@ type Props = { reminder: Reminder; detail: string; isLive: boolean; testID: stri
 
 export default function ReminderRow({ reminder, detail, isLive, testID }: Props) {
 	const router = useRouter();
-	const trouble = useScheduleStatus(({ permission, troubles }) =>
-		permission === "denied" ? permission : troubles[reminder.id],
-	);
-	const warning = isLive && trouble;
 	return (
 		<ListRow
 			title={reminder.title}
@@ -23,15 +18,10 @@ export default function ReminderRow({ reminder, detail, isLive, testID }: Props)
 					tone={isLive ? "accent" : "muted"}
 				/>
 			}
-			trailing={warning && <Icon name="warning" tone="danger" testID="reminder-warning" />}
 			onPress={() => router.navigate("ReminderEditor", { id: reminder.id })}
 			testID={testID}
 		>
-			{warning && (
-				<AppText kind="metaLine" tone="danger">
-					{t(`reminders.troubles.${warning}`)}
-				</AppText>
-			)}
+			{isLive && <ScheduleWarning id={reminder.id} testID="reminder-warning" />}
 		</ListRow>
 	);
 }

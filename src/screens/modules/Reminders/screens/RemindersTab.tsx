@@ -1,7 +1,7 @@
-import { Banner, Dot, EmptyNotice, IconButton, PagedList, SectionTitle, TabFrame } from "@/components";
+import { Dot, EmptyNotice, IconButton, PagedList, SectionTitle, TabFrame } from "@/components";
+import PermissionBanner from "@/components/PermissionBanner";
 import { useClock, usePages, useQuery, useRouter } from "@/hooks";
 import { showNearDay, showTime, showWeekday, t } from "@/i18n";
-import { openSystemSettings, useScheduleStatus } from "@/notifications";
 import type { Day } from "@/types/time";
 import { dayOf, instantOf } from "@/utils/timestamps";
 import { categoryLabel } from "../categories";
@@ -27,7 +27,6 @@ export default function RemindersTab() {
 	const categories = useQuery(allCategories());
 	const current = useQuery(currentReminders(today));
 	const past = usePages((limit, offset) => pastRemindersPage(today, limit, offset), PAST_A_PAGE, PAST_AT_FIRST);
-	const { permission, troubles } = useScheduleStatus();
 
 	// Earlier days' reminders pile up with the years, so they follow the categories as a group that loads in pages.
 	const grouped = categories?.flatMap(({ id }) => current?.filter(({ categoryId }) => categoryId === id) ?? []);
@@ -56,17 +55,6 @@ export default function RemindersTab() {
 		);
 	}
 
-	const isBlocked = permission === "denied" || Object.values(troubles).includes("failed");
-	const banner = isBlocked ? (
-		<Banner
-			icon="notifications-off-outline"
-			message={t(permission === "denied" ? "reminders.deniedBanner" : "reminders.failedBanner")}
-			action={t("settings.openSystem")}
-			onAction={openSystemSettings}
-			testID="permission-banner"
-		/>
-	) : undefined;
-
 	const add = (
 		<IconButton
 			look="filled"
@@ -82,7 +70,7 @@ export default function RemindersTab() {
 				items={grouped && past.items && [...grouped, ...past.items]}
 				loadMore={past.loadMore}
 				asksForMore
-				header={banner}
+				header={<PermissionBanner />}
 				heading={heading}
 				draw={drawReminder}
 				empty={<EmptyNotice emoji="🔔" title={t("reminders.empty")} hint={t("reminders.emptyHint")} />}
