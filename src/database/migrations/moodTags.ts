@@ -1,1 +1,12 @@
-export const MOOD_TAGS = ``;
+/** Tags on moods. The starter tags need no rows, so a new database has none that a backup could disagree with. */
+export const MOOD_TAGS = `
+	-- The user's own tags, and the starters that were renamed or, with no name, removed.
+	CREATE TABLE moodTags (
+		id TEXT PRIMARY KEY,
+		name TEXT UNIQUE COLLATE NOCASE CHECK (length(name) BETWEEN 1 AND 30)
+	) STRICT;
+
+	-- An id that names no tag is passed over, so removing a tag rewrites no entry.
+	ALTER TABLE moodEntries ADD COLUMN tagIds TEXT NOT NULL DEFAULT '[]'
+		CHECK (json_valid(tagIds) AND tagIds GLOB '[[]*]');
+`;

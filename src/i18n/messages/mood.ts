@@ -54,3 +54,46 @@ export const mood = bilingual(
 		noChange: "Nada para comparar",
 	},
 );
+
+export const moodTags = bilingual(
+	{
+		title: "Tags",
+		one: "Tag",
+		name: "Name",
+		add: "New tag",
+		edit: "Edit tags",
+		hint: "Tag what a moment was about. Patterns then compares the days with and without each tag.",
+		removeTitle: "Delete “%{name}”?",
+		removeMessage: "Your moods and notes stay. Only this tag goes from them.",
+		starter: {
+			work: "Work",
+			family: "Family",
+			friends: "Friends",
+			outdoors: "Outdoors",
+			exercise: "Exercise",
+			rest: "Rest",
+			stress: "Stress",
+			unwell: "Unwell",
+		},
+	},
+	{
+		title: "Etiquetas",
+		one: "Etiqueta",
+		name: "Nome",
+		add: "Nova etiqueta",
+		edit: "Editar etiquetas",
+		hint: "Marque o que fez parte do momento. Em Padrões, você compara os dias com e sem cada etiqueta.",
+		removeTitle: "Apagar “%{name}”?",
+		removeMessage: "Seus humores e notas continuam. Só esta etiqueta sai deles.",
+		starter: {
+			work: "Trabalho",
+			family: "Família",
+			friends: "Amigos",
+			outdoors: "Ar livre",
+			exercise: "Exercício",
+			rest: "Descanso",
+			stress: "Estresse",
+			unwell: "Mal-estar",
+		},
+	},
+);

@@ -1,5 +1,5 @@
 import { commit, dayQuery, defineQuery, dailyLogQuery, defineTable, perDay } from "@/database";
-import type { MoodDraft, MoodEntry, MoodScore } from "./types";
+import type { MoodDraft, MoodEntry, MoodScore, StoredTag } from "./types";
 
 export const moodTable = defineTable<MoodEntry>("moodEntries", {
 	id: "plain",
@@ -11,6 +11,10 @@ export const moodTable = defineTable<MoodEntry>("moodEntries", {
 
 /** A draft has the id of the entry that it corrects or will become. */
 const draftTable = defineTable<{ id: string; draft: MoodDraft }>("moodDrafts", { id: "plain", draft: "json" });
+
+const tagTable = defineTable<StoredTag>("moodTags", { id: "plain", name: "plain" });
+
+export const STORED_TAGS = defineQuery([tagTable], () => tagTable.select("ORDER BY rowid"))();
 
 export const moodsOn = dayQuery(moodTable, "julianday(at)");
 

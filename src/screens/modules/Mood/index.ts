@@ -10,3 +10,7 @@ export { default as MoodHistory } from "./screens/MoodHistory";
 export type { MoodScore } from "./types";
 export { dailyAverage, nearestScore, periodStats, type DailyAverage } from "./utils/average";
 export { describeAverage, faceOf, FACES, moodWord, showMean } from "./wording";
+export { useMoodColors } from "./colors";
+export { default as MoodFace } from "./components/MoodFace";
+export { loadMoodTags, useMoodTags } from "./tags";
+export { tagNamesOf } from "./utils/tags";

@@ -3,12 +3,22 @@ import { useRouter } from "@/hooks";
 import { t } from "@/i18n";
 import type { Day } from "@/types/time";
 import { useMoodAverage } from "../useMoodAverage";
-import { nearestScore } from "../utils/average";
+import { nearestScore, type DailyAverage } from "../utils/average";
 import { faceOf, moodWord, showMean } from "../wording";
 
-export default function MoodCard({ date }: { date: Day }) {
+type Props = { date: Day; average?: DailyAverage | null };
+
+function OwnAverage({ date }: Props) {
+	return <AverageCard date={date} average={useMoodAverage(date)} />;
+}
+
+/** It reads the day's average itself only if it is given no `average` prop. */
+export default function MoodCard(props: Props) {
+	return "average" in props ? <AverageCard {...props} /> : <OwnAverage {...props} />;
+}
+
+function AverageCard({ date, average }: Props) {
 	const router = useRouter();
-	const average = useMoodAverage(date);
 	return (
 		<Card onPress={() => router.navigate("MoodEditor", { date })} testID="card-mood">
 			<Stack row gap="normal">

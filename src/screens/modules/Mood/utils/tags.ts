@@ -1,0 +1,18 @@
+import type { MoodTag, StoredTag } from "../types";
+
+export const STARTER_TAGS = ["work", "family", "friends", "outdoors", "exercise", "rest", "stress", "unwell"] as const;
+
+type Starter = (typeof STARTER_TAGS)[number];
+
+export const isStarter = (id: string): id is Starter => STARTER_TAGS.some((starter) => starter === id);
+
+/** The starters that are left, in the reader's language unless renamed, and then the user's own. */
+export function tagsFrom(stored: readonly StoredTag[], wordFor: (id: Starter) => string): MoodTag[] {
+	const starters = STARTER_TAGS.map((id) => stored.find((tag) => tag.id === id) ?? { id, name: wordFor(id) });
+	return [...starters, ...stored.filter(({ id }) => !isStarter(id))].filter((tag): tag is MoodTag => tag.name !== null);
+}
+
+/** In the order of the chips. The id of a removed tag gives nothing. */
+export function tagNamesOf(tagIds: readonly string[], tags: readonly MoodTag[]): string[] {
+	return tags.filter(({ id }) => tagIds.includes(id)).map(({ name }) => name);
+}
