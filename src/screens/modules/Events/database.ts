@@ -23,9 +23,9 @@ const ZONE_DAYS = 2;
 export const eventsAround = defineQuery([eventTable], (first: Day, last: Day) =>
 	eventTable.select(
 		`WHERE rowid IN (
-			SELECT rowid FROM events WHERE isLasting = 0 AND start >= ?1 AND start < ?2
+			SELECT rowid FROM events WHERE NOT isLasting AND start >= ?1 AND start < ?2
 			UNION ALL
-			SELECT rowid FROM events WHERE isLasting = 1 AND start < ?2 AND (repeat <> 'none' OR end >= ?1)
+			SELECT rowid FROM events WHERE isLasting AND reach >= ?1 AND start < ?2
 		) ORDER BY rowid`,
 		shiftDay(first, -SHORT_EVENT_DAYS - ZONE_DAYS),
 		shiftDay(last, ZONE_DAYS + 1),
