@@ -1,6 +1,8 @@
 import {
+	backupDatabaseAsync,
 	defaultDatabaseDirectory,
 	deleteDatabaseAsync,
+	deserializeDatabaseAsync,
 	openDatabaseAsync,
 	type SQLiteDatabase,
 	type SQLiteStatement,
@@ -9,9 +11,10 @@ import { create } from "zustand";
 import { createQueue } from "@/utils/queue";
 import { storageFailureOf } from "./failures";
 import type { Handle, SqlValue } from "./handle";
+import { liveFile } from "./liveFile";
 import { prepareSchema } from "./schema";
 
-const FILE = "organizer.db";
+export type Connection = Handle & { database: SQLiteDatabase };
 
 export const DATABASE_FOLDER: string = defaultDatabaseDirectory;
 
@@ -20,13 +23,14 @@ export const useDamage = create<{ damage?: unknown }>(() => ({}));
 
 // Everything takes turns on one connection, so no statement can land inside another's transaction.
 const inTurn = createQueue();
-let connection: Handle | undefined;
+let connection: Connection | undefined;
 const CLOSED = new Error("The database is not open");
 let refusal: unknown = CLOSED;
 
-function connect(database: SQLiteDatabase): Handle {
+function connect(database: SQLiteDatabase): Connection {
 	const statements = new Map<string, SQLiteStatement>();
 	return {
+		database,
 		exec: (sql) => database.execAsync(sql),
 		// Closing also finalizes the statements.
 		close: () => database.closeAsync(),
@@ -43,6 +47,11 @@ function refuse(error: unknown): void {
 	if (storageFailureOf(error) === "damaged") useDamage.setState({ damage: error });
 }
 
+function startAfresh(): void {
+	refusal = CLOSED;
+	useDamage.setState({ damage: undefined });
+}
+
 async function close(): Promise<void> {
 	await connection?.close();
 	connection = undefined;
@@ -50,7 +59,7 @@ async function close(): Promise<void> {
 
 async function open(isSuspect: boolean): Promise<void> {
 	try {
-		connection = connect(await openDatabaseAsync(FILE));
+		connection = connect(await openDatabaseAsync(liveFile()));
 		await prepareSchema(connection, isSuspect);
 	} catch (error) {
 		refuse(error);
@@ -68,6 +77,8 @@ export function openDatabase(isSuspect = false): Promise<void> {
 	});
 }
 
+export const eraseFile = (name: string): Promise<void> => deleteDatabaseAsync(name);
+
 /**
  * Deletes the file with its log, and leaves the database closed. Unlike dropping tables, that takes one step, needs no free
  * space, leaves no old page behind and works on a damaged file.
@@ -76,17 +87,25 @@ export function eraseDatabase(): Promise<void> {
 	return inTurn(async () => {
 		await close();
 		try {
-			await deleteDatabaseAsync(FILE);
+			await eraseFile(liveFile());
 		} catch (error) {
 			await open(true);
 			throw error;
 		}
-		refusal = CLOSED;
-		useDamage.setState({ damage: undefined });
+		startAfresh();
 	});
 }
 
-export function withConnection<Result>(work: (connection: Handle) => Promise<Result>): Promise<Result> {
+/** Closes the database for `swapFiles` to put another in its place, and leaves it closed. */
+export function replaceDatabase(swapFiles: () => void): Promise<void> {
+	return inTurn(async () => {
+		await close();
+		swapFiles();
+		startAfresh();
+	});
+}
+
+export function withConnection<Result>(work: (connection: Connection) => Promise<Result>): Promise<Result> {
 	return inTurn(async () => {
 		if (refusal || !connection) throw refusal;
 		try {
@@ -97,4 +116,26 @@ export function withConnection<Result>(work: (connection: Handle) => Promise<Res
 			throw error;
 		}
 	});
+}
+
+/** A database apart from the app's own, so its damage is never taken for theirs. It is in memory unless it has a name. */
+export async function openApart(source: string | Uint8Array = ":memory:"): Promise<Connection> {
+	const options = { useNewConnection: true };
+	return connect(
+		await (typeof source === "string" ? openDatabaseAsync(source, options) : deserializeDatabaseAsync(source, options)),
+	);
+}
+
+/** Moves a database page by page into memory, as `schema` of `target`, so that SQL can read both. It closes `source`. */
+export async function attach(source: Connection, target: Connection, schema: string): Promise<void> {
+	try {
+		await target.exec(`ATTACH ':memory:' AS ${schema}`);
+		await backupDatabaseAsync({
+			sourceDatabase: source.database,
+			destDatabase: target.database,
+			destDatabaseName: schema,
+		});
+	} finally {
+		await source.close();
+	}
 }

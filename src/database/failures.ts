@@ -2,6 +2,8 @@ export class NewerFormatError extends Error {}
 
 export class DamagedError extends Error {}
 
+export class OrphanError extends Error {}
+
 export type StorageFailure = "newer" | "damaged";
 
 const DAMAGE = /image is malformed|malformed database schema|not a database/;

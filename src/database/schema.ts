@@ -1,22 +1,24 @@
 import { deviceZone } from "@/utils/zone";
-import { DamagedError, NewerFormatError } from "./failures";
+import { DamagedError, NewerFormatError, OrphanError } from "./failures";
 import { inTransaction, type Handle } from "./handle";
 import { MIGRATIONS } from "./migrations";
 
-async function refuseDamage({ rows }: Handle, check: "quick_check" | "integrity_check"): Promise<void> {
-	const [verdict = {}] = await rows<Record<string, string>>(`PRAGMA ${check}(1)`);
-	if (verdict[check] !== "ok") throw new DamagedError(verdict[check]);
+/** `check` is a quick_check or an integrity_check. */
+export async function refuseDamage({ rows }: Handle, check: string): Promise<void> {
+	const [row = {}] = await rows<Record<string, string>>(`PRAGMA ${check}`);
+	const [verdict] = Object.values(row);
+	if (verdict !== "ok") throw new DamagedError(verdict);
 }
 
 /** SQLite's procedure for changing tables. With foreign keys on, rebuilding a parent would fail or delete its children. */
-async function migrate(handle: Handle, version: number): Promise<void> {
+export async function migrate(handle: Handle, version: number): Promise<void> {
 	const { exec, rows } = handle;
 	await exec("PRAGMA foreign_keys = OFF");
 	await inTransaction(handle, async () => {
 		await exec(`${MIGRATIONS.slice(version).join("")} PRAGMA user_version = ${MIGRATIONS.length};`);
 		await rows("UPDATE events SET zone = ? WHERE zone = ''", [deviceZone()]);
 		const [orphan] = await rows<{ table: string }>("PRAGMA foreign_key_check");
-		if (orphan) throw new Error(`A row of ${orphan.table} has lost its parent`);
+		if (orphan) throw new OrphanError(`A row of ${orphan.table} has lost its parent`);
 	});
 }
 
@@ -33,7 +35,7 @@ export async function prepareSchema(handle: Handle, isSuspect: boolean): Promise
 	if (version > MIGRATIONS.length) throw new NewerFormatError(`The database has format ${version}`);
 
 	const isBehind = version < MIGRATIONS.length;
-	if (isSuspect || isBehind) await refuseDamage(handle, isSuspect ? "integrity_check" : "quick_check");
+	if (isSuspect || isBehind) await refuseDamage(handle, isSuspect ? "integrity_check(1)" : "quick_check(1)");
 
 	// Without fullfsync, iOS's sync can still be undone by a power cut.
 	await exec(`

@@ -3,7 +3,15 @@ import { create } from "zustand";
 import { reportFault } from "@/utils/faults";
 
 /** `isDamaged` and `isWiping` are set while the next launch has something to check or finish. */
-const NAMES = ["tab", "protocolId", "isDamaged", "isWiping"] as const;
+const NAMES = [
+	"tab",
+	"protocolId",
+	"isDamaged",
+	"isWiping",
+	"changedSettings",
+	"backupSavedOn",
+	"backupPutOffOn",
+] as const;
 
 type Name = (typeof NAMES)[number];
 

@@ -2,6 +2,7 @@ import { commit, defineQuery, defineTable, selectRows, useOutcomes, type Change 
 import type { Day } from "@/types/time";
 import { shiftDay } from "@/utils/days";
 import { goalsOn } from "./goals";
+import { remember, usePreferences } from "./preferences";
 import type { PastGoals, Settings, SettingsHistory } from "./types";
 
 const GOAL_COLUMNS = { id: "plain", waterGoalMl: "plain", sleepGoalH: "plain", activityGoalMin: "plain" } as const;
@@ -49,6 +50,13 @@ async function keepingPastGoals(next: Settings, today: Day): Promise<Change[]> {
 	return [dropAhead, pastGoalsTable.put({ id: today, ...goalsOn(stored, shiftDay(today, -1)) })];
 }
 
-export function saveSettings(next: Settings, from: Settings, today: Day): Promise<void> {
-	return commit(async () => [...(await keepingPastGoals(next, today)), settingsTable.put(next, from)]);
+/** The fields that were ever changed on this phone, also if they were changed back. A restore leaves them alone. */
+export function changedSettings(): string[] {
+	return usePreferences.getState().changedSettings?.split(",") ?? [];
+}
+
+export async function saveSettings(next: Settings, from: Settings, today: Day): Promise<void> {
+	await commit(async () => [...(await keepingPastGoals(next, today)), settingsTable.put(next, from)]);
+	const changed = (Object.keys(next) as (keyof Settings)[]).filter((field) => next[field] !== from[field]);
+	if (changed.length > 0) void remember("changedSettings", [...new Set([...changedSettings(), ...changed])].join());
 }

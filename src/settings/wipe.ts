@@ -1,4 +1,5 @@
 import { betweenWrites, eraseDatabase } from "@/database";
+import { erasePickedCopies, eraseSetAside } from "@/database/otherFiles";
 import { withDeadline } from "@/utils/deadline";
 import { reportFault } from "@/utils/faults";
 import { forgetChoices, remember } from "./preferences";
@@ -6,7 +7,10 @@ import { forgetChoices, remember } from "./preferences";
 /** Traces outside the database. */
 export type Leftover = "choices" | "notifications" | "files";
 
-const cleaners = new Map<Leftover, () => Promise<void>>([["choices", forgetChoices]]);
+const cleaners = new Map<Leftover, () => Promise<void>>([
+	["choices", forgetChoices],
+	["files", erasePickedCopies],
+]);
 
 /** A cleaner may also run at a later launch, so it must do no harm to records made since. */
 export function onWipe(leftover: Leftover, clean: () => Promise<void>): () => void {
@@ -32,7 +36,7 @@ export async function clearLeftovers(): Promise<Leftover[]> {
 /** "Delete all data", which the relaunch after it finishes. If it fails, the records are all still there. */
 export async function wipeRecords(): Promise<void> {
 	await remember("isWiping", "yes");
-	await betweenWrites(eraseDatabase).catch(async (error: unknown) => {
+	await betweenWrites(() => eraseSetAside().then(eraseDatabase)).catch(async (error: unknown) => {
 		await remember("isWiping", null);
 		throw error;
 	});

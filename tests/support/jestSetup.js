@@ -7,7 +7,15 @@ jest.mock("expo-haptics", () => ({
 	impactAsync: jest.fn(async () => {}),
 	notificationAsync: jest.fn(async () => {}),
 }));
-jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("../../node_modules/expo-file-system/src/ExpoFileSystem", () => require("./nodeFiles").fileSystem);
+jest.mock("../../node_modules/expo-file-system/build/ExpoFileSystem", () => require("./nodeFiles").fileSystem);
+jest.mock("../../node_modules/expo-document-picker/src/ExpoDocumentPicker", () => require("./nodeFiles").picker);
+jest.mock("../../node_modules/expo-document-picker/build/ExpoDocumentPicker", () => require("./nodeFiles").picker);
+jest.mock("expo-crypto", () => ({
+	...jest.requireActual("../../node_modules/expo-crypto/build/Crypto.types"),
+	randomUUID: require("node:crypto").randomUUID,
+	digest: async (algorithm, bytes) => new Uint8Array(require("node:crypto").hash(algorithm, bytes, "buffer")).buffer,
+}));
 jest.mock("@react-native-async-storage/async-storage", () =>
 	require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );

@@ -1,5 +1,6 @@
 // Stands in for expo-sqlite's native module with real SQLite, under the library's real JavaScript.
 const fs = require("node:fs");
+const path = require("node:path");
 const { DatabaseSync } = require("node:sqlite");
 
 const sqlite = {
@@ -9,13 +10,40 @@ const sqlite = {
 	database: undefined,
 	/** Called with each statement before it runs. It may throw. */
 	beforeStatement: undefined,
+	/** Called with each database as it is opened. */
+	onOpen: undefined,
 	/** How long each statement takes, for a slow phone. */
 	delayMs: 0,
 };
 
+const FOLDER = "/Documents/SQLite";
+const LIVE = "organizer.db";
+
+/** Where a file of the database's folder really is: all their names start with the live one's. */
+const realPath = (name) => sqlite.file + (name.startsWith(LIVE) ? name.slice(LIVE.length) : `+${name}`);
+
+function folderNames() {
+	const start = path.basename(sqlite.file);
+	return fs
+		.readdirSync(path.dirname(sqlite.file))
+		.filter((name) => name.startsWith(start))
+		.map((name) => name.slice(start.length))
+		.map((rest) => (rest.startsWith("+") ? rest.slice(1) : LIVE + rest));
+}
+
 class NativeDatabase {
+	constructor(file, _options, bytes) {
+		Object.assign(this, { name: path.basename(file), bytes });
+	}
 	async initAsync() {
-		sqlite.database = this.database = new DatabaseSync(sqlite.file, { enableForeignKeyConstraints: false });
+		const file = this.name === ":memory:" ? this.name : realPath(this.name);
+		this.database = new DatabaseSync(file, { enableForeignKeyConstraints: false });
+		if (this.bytes) this.database.deserialize(this.bytes);
+		if (this.name === LIVE) sqlite.database = this.database;
+		sqlite.onOpen?.(this.database);
+	}
+	async serializeAsync(dbName) {
+		return new Uint8Array(this.database.serialize(dbName));
 	}
 	async execAsync(sql) {
 		sqlite.beforeStatement?.(sql, []);
@@ -62,13 +90,19 @@ module.exports = {
 	default: {
 		NativeDatabase,
 		NativeStatement,
-		defaultDatabaseDirectory: "/Documents/SQLite",
+		defaultDatabaseDirectory: FOLDER,
 		async ensureDatabasePathExistsAsync() {},
-		async deleteDatabaseAsync() {
+		async backupDatabaseAsync(target, dbName, source, sourceName) {
+			target.database.deserialize(source.database.serialize(sourceName), { dbName });
+		},
+		async deleteDatabaseAsync(file) {
+			const real = realPath(path.basename(file));
+			if (!fs.existsSync(real)) throw new Error(`Database ${file} not found`);
 			sqlite.beforeStatement?.("DELETE the file", []);
-			for (const ending of ["", "-wal", "-shm", "-journal"]) fs.rmSync(sqlite.file + ending, { force: true });
+			for (const ending of ["", "-wal", "-shm", "-journal"]) fs.rmSync(real + ending, { force: true });
 		},
 	},
 	sqlite,
 	bindings,
+	sqliteFolder: { path: FOLDER, realPath, names: folderNames },
 };

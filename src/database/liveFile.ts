@@ -1,0 +1,1 @@
+export const liveFile = (): string => "organizer.db";
