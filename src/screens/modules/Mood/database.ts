@@ -1,5 +1,6 @@
-import { commit, dayQuery, defineQuery, dailyLogQuery, defineTable, perDay } from "@/database";
-import type { MoodDraft, MoodEntry, MoodScore, StoredTag } from "./types";
+import { commit, dayQuery, defineQuery, dailyLogQuery, defineTable, perDay, selectRows } from "@/database";
+import type { Day } from "@/types/time";
+import type { KeptDraft, MoodEntry, MoodScore, StoredTag, UnsavedMood } from "./types";
 
 export const moodTable = defineTable<MoodEntry>("moodEntries", {
 	id: "plain",
@@ -10,13 +11,23 @@ export const moodTable = defineTable<MoodEntry>("moodEntries", {
 });
 
 /** A draft has the id of the entry that it corrects or will become. */
-const draftTable = defineTable<{ id: string; draft: MoodDraft }>("moodDrafts", { id: "plain", draft: "json" });
+const draftTable = defineTable<{ id: string; draft: KeptDraft }>("moodDrafts", { id: "plain", draft: "json" });
 
 const tagTable = defineTable<StoredTag>("moodTags", { id: "plain", name: "plain" });
 
 export const STORED_TAGS = defineQuery([tagTable], () => tagTable.select("ORDER BY rowid"))();
 
 export const moodsOn = dayQuery(moodTable, "julianday(at)");
+
+export const moodPageOn = defineQuery([moodTable], (date: Day, notesOnly: number, limit: number, offset: number) =>
+	moodTable.select(
+		"WHERE date = ? AND (NOT ? OR note IS NOT NULL) ORDER BY julianday(at), rowid LIMIT ? OFFSET ?",
+		date,
+		notesOnly,
+		limit,
+		offset,
+	),
+);
 
 export const DAILY_MOODS = perDay<MoodScore[]>(moodTable, "json_group_array(score)");
 
@@ -34,14 +45,14 @@ export const moodHistoryPage = defineQuery([moodTable], async (dayCount: number,
 	return days.map((day) => entries.filter(({ date }) => date === day));
 });
 
-/** Every unsaved draft, with the entry that it corrects, if any. */
-export const unsavedMoods = defineQuery([draftTable], async () => {
-	const drafts = await draftTable.select("");
-	const entries = drafts.length > 0 ? await moodTable.select("WHERE id IN (SELECT id FROM moodDrafts)") : [];
-	return drafts.map(({ id, draft }) => ({ draft, entry: entries.find((entry) => entry.id === id) }));
-});
+export const UNSAVED_MOODS = defineQuery([draftTable, moodTable], async (): Promise<UnsavedMood[]> => {
+	const rows = await selectRows<{ draft: string; hasEntry: number }>(
+		"SELECT draft, EXISTS (SELECT 1 FROM moodEntries WHERE id = moodDrafts.id) AS hasEntry FROM moodDrafts",
+	);
+	return rows.map(({ draft, hasEntry }) => ({ draft: JSON.parse(draft) as KeptDraft, isCorrection: hasEntry === 1 }));
+})();
 
-export function keepMoodDraft(id: string, draft: MoodDraft | null): Promise<void> {
+export function keepMoodDraft(id: string, draft: KeptDraft | null): Promise<void> {
 	return commit(draft ? draftTable.put({ id, draft }) : draftTable.remove(id));
 }
 

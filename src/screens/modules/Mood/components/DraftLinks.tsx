@@ -1,19 +1,25 @@
 import { ActionButton } from "@/components";
-import { useQuery, useRouter } from "@/hooks";
-import { t } from "@/i18n";
+import { useQuery, useRouter, useToday } from "@/hooks";
+import { showMoment, t } from "@/i18n";
 import { dayOf } from "@/utils/timestamps";
-import { unsavedMoods } from "../database";
+import { UNSAVED_MOODS } from "../database";
+import { stampOfDraft } from "../utils/draft";
 
 /** The way back to what was being written when the app was closed. */
 export default function DraftLinks() {
 	const router = useRouter();
-	return useQuery(unsavedMoods())?.map(({ draft, entry }) => (
-		<ActionButton
-			key={draft.id}
-			icon="create-outline"
-			label={t("mood.resumeDraft")}
-			onPress={() => router.navigate("MoodEditor", { date: dayOf(draft.at.original), id: entry?.id })}
-			testID="resume-draft"
-		/>
-	));
+	const today = useToday();
+	return useQuery(UNSAVED_MOODS)?.map(({ draft, isCorrection }) => {
+		const stamp = stampOfDraft(draft);
+		const params = { date: dayOf(stamp), ...(isCorrection ? { id: draft.id } : { draftId: draft.id }) };
+		return (
+			<ActionButton
+				key={draft.id}
+				icon="create-outline"
+				label={t("mood.resumeDraft", { when: showMoment(stamp, today) })}
+				onPress={() => router.navigate("MoodEditor", params)}
+				testID="resume-draft"
+			/>
+		);
+	});
 }

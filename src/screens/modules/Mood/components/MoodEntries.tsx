@@ -1,21 +1,41 @@
-import { memo } from "react";
-import { DayEntries } from "@/components";
-import { t } from "@/i18n";
+import { memo, type ReactNode } from "react";
+import { SectionTitle, ShowMore, Stack } from "@/components";
+import { usePages, useToday } from "@/hooks";
+import { showNearDay, t } from "@/i18n";
 import type { Day } from "@/types/time";
-import { moodsOn } from "../database";
+import { moodPageOn } from "../database";
+import type { MoodEntry } from "../types";
 import MoodRow from "./MoodRow";
 
-type Props = { date: Day; opensBy?: "navigate" | "replace" };
+const FIRST_PAGE = 10;
+const PAGE = 30;
 
-function MoodEntries({ date, opensBy }: Props) {
+type Props = {
+	date: Day;
+	/** In place of the day's own title. */
+	heading?: ReactNode;
+	notesOnly?: boolean;
+	onOpen?: (entry: MoodEntry) => unknown;
+};
+
+function DayPages({ date, heading, notesOnly = false, onOpen }: Props) {
+	const today = useToday();
+	const { items, loadMore } = usePages((...page) => moodPageOn(date, Number(notesOnly), ...page), PAGE, FIRST_PAGE);
+	if (!items?.length) return null;
 	return (
-		<DayEntries
-			title={t("mood.title")}
-			date={date}
-			query={moodsOn}
-			draw={(entry) => <MoodRow entry={entry} opensBy={opensBy} />}
-		/>
+		<Stack gap="rows">
+			{heading === undefined ? <SectionTitle title={`${t("mood.title")} · ${showNearDay(date, today)}`} /> : heading}
+			{items.map((entry) => (
+				<MoodRow key={entry.id} entry={entry} onOpen={onOpen} />
+			))}
+			{loadMore && <ShowMore onPress={loadMore} testID="more-moods" />}
+		</Stack>
 	);
+}
+
+/** A day's moods as they happened, a page at a time. Another day starts from its first page. */
+function MoodEntries(props: Props) {
+	return <DayPages key={props.date} {...props} />;
 }
 
 export default memo(MoodEntries);

@@ -6,19 +6,16 @@ import { timeOf } from "@/utils/timestamps";
 import type { MoodEntry } from "../types";
 import { FACES, moodWord } from "../wording";
 
-/** `opensBy` is "replace" inside the form, so that forms do not pile up. */
-type Props = { entry: MoodEntry; opensBy?: "navigate" | "replace" };
+/** Without `onOpen`, a tap opens the entry's form over the screen. */
+type Props = { entry: MoodEntry; onOpen?: (entry: MoodEntry) => unknown };
 
-function MoodRow({ entry, opensBy = "navigate" }: Props) {
+function MoodRow({ entry, onOpen }: Props) {
 	const router = useRouter();
-	const params = { date: entry.date, id: entry.id };
 	return (
 		<ListRow
 			title={`${moodWord(entry.score)} · ${showTime(timeOf(entry.at))}`}
 			leading={<Emoji symbol={FACES[entry.score]} size={26} />}
-			onPress={() =>
-				opensBy === "replace" ? router.replace("MoodEditor", params) : router.navigate("MoodEditor", params)
-			}
+			onPress={() => (onOpen ? onOpen(entry) : router.navigate("MoodEditor", { date: entry.date, id: entry.id }))}
 			testID="mood-row"
 		>
 			{entry.note !== null && (

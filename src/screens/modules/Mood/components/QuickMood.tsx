@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { AppText, Card } from "@/components";
 import { newId } from "@/database";
-import { addWithUndo, attempt, useRouter, useToday } from "@/hooks";
+import { addWithUndo, attempt, feelTap, useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
 import { SPACE } from "@/theme";
 import { dayOf, stampNow } from "@/utils/timestamps";
@@ -27,7 +27,7 @@ function TodayAverage() {
 export default function QuickMood() {
 	const router = useRouter();
 
-	function log(score: MoodScore): Promise<void> {
+	async function log(score: MoodScore): Promise<void> {
 		const at = stampNow();
 		const entry = { id: newId(), date: dayOf(at), at, score, note: null };
 		const addNote = {
@@ -36,7 +36,8 @@ export default function QuickMood() {
 			run: () => router.push("MoodEditor", { date: entry.date, id: entry.id, startsInNote: true }),
 			testID: "add-note",
 		};
-		return addWithUndo(moodTable, entry, { message: t("mood.saved", { word: moodWord(score) }), actions: [addNote] });
+		await addWithUndo(moodTable, entry, { message: t("mood.saved", { word: moodWord(score) }), actions: [addNote] });
+		feelTap();
 	}
 
 	return (

@@ -1,59 +1,87 @@
-import { useState } from "react";
+import { useCallback, useLayoutEffect, useRef, useState } from "react";
 import { Banner, EditorFrame, Field, MomentField, TextField, withRecord, type EditorProps } from "@/components";
 import { newId } from "@/database";
-import { placeOfEntry, removeWithUndo, useForm, useQuery, type Form } from "@/hooks";
+import { feelTap, placeOfEntry, removeWithUndo, useForm, useQuery, useRouter, useZone, type Form } from "@/hooks";
 import { t } from "@/i18n";
 import type { Routes } from "@/types/routes";
 import { isDay } from "@/utils/days";
-import { inBackground } from "@/utils/faults";
 import { momentOf } from "@/utils/readMoment";
 import { NOTE_LIMIT } from "@/utils/readText";
 import { openingStamp } from "@/utils/timestamps";
-import { keepMoodDraft, moodTable, saveMood, unsavedMoods } from "../database";
-import type { MoodDraft, MoodEntry } from "../types";
-import { checkMood, moodDraftOf } from "../utils/draft";
 import MoodEntries from "../components/MoodEntries";
 import MoodScale from "../components/MoodScale";
+import { moodTable, saveMood, UNSAVED_MOODS } from "../database";
+import { isHeld } from "../draftKeeper";
+import type { MoodDraft, MoodEntry, MoodScore, UnsavedMood } from "../types";
+import { useDraftKeeper } from "../useDraftKeeper";
+import { checkMood, draftFor, editsOf, moodDraftOf, pickedIn } from "../utils/draft";
 
 type Props = EditorProps<Routes["MoodEditor"], MoodEntry>;
 
-function MoodForm({ date, saved: entry, startsInNote, restored }: Props & { restored: MoodDraft | undefined }) {
-	const [isRestored, setIsRestored] = useState(restored !== undefined);
-	const [id] = useState(() => entry?.id ?? restored?.id ?? newId());
+function MoodForm({ date, saved, draftId, startsInNote, unsaved }: Props & { unsaved: UnsavedMood[] }) {
+	const router = useRouter();
+	const zone = useZone();
+	const [resumed, setResumed] = useState(() => {
+		const free = unsaved.filter(({ draft }) => !isHeld(draft.id));
+		return draftFor(free, date, saved?.id ?? draftId);
+	});
+	const [id] = useState(() => saved?.id ?? resumed?.draft.id ?? newId());
+	const keeper = useDraftKeeper(id);
 	const form: Form<MoodDraft> = useForm<MoodDraft, MoodEntry>({
 		initial: ({ now }) =>
-			entry ? moodDraftOf(entry) : { id, score: null, note: "", at: momentOf(openingStamp(date, now)) },
-		restored,
+			saved ? moodDraftOf(saved) : { id, score: null, note: "", at: momentOf(openingStamp(date, now)) },
+		restored: resumed && editsOf(resumed),
 		check: checkMood,
-		save: (mood) => saveMood(mood, entry),
+		save: (mood) => keeper.replaceBy(() => saveMood(mood, saved)),
 		placeOf: (mood) => placeOfEntry(mood, date),
-		// If a draft cannot be kept the form still holds the text, and Save reports the failure.
-		onUnsaved: (edits) => inBackground(keepMoodDraft(id, edits && { ...form.draft, ...edits })),
+		onUnsaved: (edits) => keeper.keep(edits && { ...form.draft, ...edits, touched: Object.keys(edits) }),
 	});
 	const score = form.field("score");
-	const pickedDate = form.draft.at.date;
+	const at = form.field("at");
 
-	async function discardDraft(): Promise<void> {
-		if (await form.discard()) setIsRestored(false);
+	function pickScore(picked: MoodScore): void {
+		feelTap();
+		score.onChange(picked);
 	}
+
+	async function startOver(): Promise<void> {
+		if (await form.discard()) setResumed(undefined);
+	}
+
+	async function remove(): Promise<void | false> {
+		if (!(await form.mayDiscard())) return false;
+		await removeWithUndo(moodTable, id, t("mood.deleted"));
+		if (form.isChanged || resumed) keeper.keep(null);
+	}
+
+	// The rows keep one handler, so that typing does not draw them again.
+	const latestStartOver = useRef(startOver);
+	useLayoutEffect(() => {
+		latestStartOver.current = startOver;
+	});
+	const openInPlace = useCallback(
+		(entry: MoodEntry) =>
+			entry.id === id ? latestStartOver.current() : router.replace("MoodEditor", { date: entry.date, id: entry.id }),
+		[id, router],
+	);
 
 	return (
 		<EditorFrame
 			form={form}
-			onDelete={entry && (() => keepMoodDraft(id, null).then(() => removeWithUndo(moodTable, id, t("mood.deleted"))))}
-			footer={<MoodEntries date={isDay(pickedDate) ? pickedDate : date} opensBy="replace" />}
+			onDelete={saved && remove}
+			footer={<MoodEntries date={isDay(at.value.date) ? at.value.date : date} onOpen={openInPlace} />}
 		>
-			{isRestored && (
+			{resumed && (
 				<Banner
 					icon="create-outline"
 					message={t("mood.draftRestored")}
 					action={t("mood.discardDraft")}
-					onAction={discardDraft}
+					onAction={startOver}
 					testID="draft"
 				/>
 			)}
 			<Field name="score" label={t("mood.title")} problem={score.problem}>
-				<MoodScale value={score.value} onPick={score.onChange} testID="field-score" />
+				<MoodScale value={score.value} onPick={pickScore} testID="field-score" />
 			</Field>
 			<TextField
 				{...form.field("note")}
@@ -64,14 +92,18 @@ function MoodForm({ date, saved: entry, startsInNote, restored }: Props & { rest
 				limit={NOTE_LIMIT}
 				autoFocus={startsInNote}
 			/>
-			<MomentField {...form.field("at")} label={t("form.when")} />
+			<MomentField
+				{...at}
+				onChange={(moment) => at.onChange(saved ? moment : pickedIn(zone, moment))}
+				label={t("form.when")}
+			/>
 		</EditorFrame>
 	);
 }
 
-function MoodEditor(props: EditorProps<Routes["MoodEditor"], MoodEntry>) {
-	const unsaved = useQuery(unsavedMoods());
-	return unsaved && <MoodForm {...props} restored={unsaved.find(({ entry }) => entry?.id === props.id)?.draft} />;
+function MoodEditor(props: Props) {
+	const unsaved = useQuery(UNSAVED_MOODS);
+	return unsaved && <MoodForm {...props} unsaved={unsaved} />;
 }
 
-export default withRecord(moodTable, MoodEditor);
+export default withRecord<MoodEntry, Routes["MoodEditor"]>(moodTable, MoodEditor);

@@ -1,9 +1,9 @@
-import type { Timestamp } from "@/types/time";
+import type { Day, Timestamp, Zone } from "@/types/time";
 import { andThen, checkAll, Problem, type Checked } from "@/utils/problems";
-import { momentOf, readPastMoment } from "@/utils/readMoment";
+import { momentOf, readMoment, readPastMoment, type Moment } from "@/utils/readMoment";
 import { NOTE_LIMIT, readOptionalText } from "@/utils/readText";
-import { dayOf } from "@/utils/timestamps";
-import type { MoodDraft, MoodEntry } from "../types";
+import { dayOf, instantOf, stampAt } from "@/utils/timestamps";
+import type { MoodDraft, MoodEntry, UnsavedMood } from "../types";
 
 export function moodDraftOf(entry: MoodEntry): MoodDraft {
 	return { id: entry.id, score: entry.score, note: entry.note ?? "", at: momentOf(entry.at) };
@@ -17,4 +17,28 @@ export function checkMood(draft: MoodDraft, now: Timestamp): Checked<MoodEntry> 
 		at: readPastMoment(draft.at, now),
 	});
 	return andThen(fields, (entry) => ({ value: { ...entry, date: dayOf(entry.at) } }));
+}
+
+/** When a draft's mood would be filed, passing over a date or a time that is half typed. */
+export function stampOfDraft({ at }: MoodDraft): Timestamp {
+	const stamp = readMoment(at);
+	return stamp instanceof Problem ? at.original : stamp;
+}
+
+/** The draft that a form starts from: the one that it was opened on by id, or else a new mood left on its day. */
+export function draftFor(unsaved: readonly UnsavedMood[], date: Day, id?: string): UnsavedMood | undefined {
+	return unsaved.find(({ draft, isCorrection }) =>
+		id === undefined ? !isCorrection && dayOf(stampOfDraft(draft)) === date : draft.id === id,
+	);
+}
+
+/** A correction brings back only what was touched. Any other draft has no entry to take the rest from. */
+export function editsOf({ draft: { touched, ...contents }, isCorrection }: UnsavedMood): Partial<MoodDraft> {
+	if (!isCorrection || !touched) return contents;
+	return Object.fromEntries(Object.entries(contents).filter(([field]) => touched.includes(field)));
+}
+
+/** A time picked for an unsaved mood means that time in `zone`, wherever its draft was begun. */
+export function pickedIn(zone: Zone, moment: Moment): Moment {
+	return { ...moment, original: stampAt(instantOf(moment.original), zone) };
 }
