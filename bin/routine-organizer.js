@@ -3,6 +3,7 @@
 const { spawnSync } = require("node:child_process");
 const fs = require("node:fs");
 const path = require("node:path");
+const { ensurePhoneTools } = require("./phone");
 const { ensureDependencies, ensureNode, ensureWorkspace } = require("./setup");
 
 /** @type {Record<string, string[][]>} The steps of each command; extra arguments go to its last step. */
@@ -13,6 +14,11 @@ const COMMANDS = {
 	bench: [exportTo("web"), ["playwright", "test", "--project=bench", "--workers=1"]],
 	"build:web": [exportTo("web")],
 	"build:ios": [exportTo("ios")],
+	// An old ios/ ignores edits of app.json, and skips the pods although `npm ci` has removed files that they made.
+	phone: [
+		["expo", "prebuild", "--platform", "ios", "--clean"],
+		["expo", "run:ios", "--device", "--configuration", "Release"],
+	],
 };
 
 /** @param {"web" | "ios"} platform */
@@ -45,10 +51,11 @@ function main(args) {
 	}
 
 	const { extra, output } = splitOutput(name, given);
+	if (name === "phone") ensurePhoneTools(process.env);
 	const nodeFolder = ensureNode();
 	const cwd = ensureWorkspace(path.dirname(__dirname));
 	const PATH = [path.join(cwd, "node_modules", ".bin"), nodeFolder, process.env.PATH].join(path.delimiter);
-	const env = { ...process.env, PATH, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+	const env = { ...process.env, PATH, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_NO_GIT_STATUS: "1" };
 	ensureDependencies(cwd, env);
 
 	for (const step of steps) {
