@@ -4,6 +4,7 @@ export { readClock, useClock, useToday, useZone } from "./clock";
 export { feelReached, feelTap } from "./haptics";
 export { DOUBLE_TAP_MS, noteTap, useLastTap } from "./lastTap";
 export { placeOfEntry } from "./placeOfEntry";
+export { createRedrawGate, ScreenGate } from "./redrawGate";
 export { relaunch, useLaunchCount } from "./relaunch";
 export { speak } from "./speak";
 export { dismissAllToasts, runToastAction, showToast, useToasts, type ToastAction } from "./toasts";

@@ -1,6 +1,9 @@
-import { useEffectEvent, useLayoutEffect, useState } from "react";
+import { use, useCallback, useEffectEvent, useLayoutEffect, useState, useSyncExternalStore } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { follow, useOutcomes, type Query } from "@/database";
+import { ScreenGate } from "./redrawGate";
+
+type Outcomes = ReturnType<typeof useOutcomes.getState>;
 
 /** Each query's own current result, or undefined until it has loaded. A failed read raises the app's notice. */
 export function useQueries<Result>(queries: Query<Result>[]): (Result | undefined)[] {
@@ -11,7 +14,10 @@ export function useQueries<Result>(queries: Query<Result>[]): (Result | undefine
 		return () => stops.forEach((stop) => stop());
 	}, [keys]);
 
-	return useOutcomes(useShallow((all) => queries.map(({ key }) => all[key]?.value as Result | undefined)));
+	const gate = use(ScreenGate);
+	const subscribe = useCallback((redraw: () => void) => useOutcomes.subscribe(() => gate.pass(redraw)), [gate]);
+	const pick = useShallow((all: Outcomes) => queries.map(({ key }) => all[key]?.value as Result | undefined));
+	return useSyncExternalStore(subscribe, () => pick(useOutcomes.getState()));
 }
 
 /** One query's result. It is never that of other arguments: until its own has loaded, it is undefined. */
