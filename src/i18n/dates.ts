@@ -10,6 +10,7 @@ const DAY_STYLES = {
 	short: { day: "numeric", month: "short" },
 	numeric: { day: "numeric", month: "numeric" },
 	month: { month: "long", year: "numeric" },
+	monthName: { month: "long" },
 	weekday: { weekday: "short" },
 	weekdayFull: { weekday: "long" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

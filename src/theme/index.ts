@@ -5,7 +5,7 @@ import { styledSize, useTextScale } from "./textScale";
 export { AreaTheme, LOOKS, SystemTheme, themedSheet, useLook } from "./context";
 export { FONT, FONT_FILES, TEXT_KINDS, type TextKind } from "./fonts";
 export { METRIC_EMOJI, type PlainMetric } from "./metrics";
-export type { Area } from "./palette";
+export { tintOf, type Area, type Scheme } from "./palette";
 export { FAINT_SHADOW, RADIUS, SPACE, TAB_BAR, TARGET } from "./scale";
 
 export function textStyle(kind: TextKind): Pick<TextStyle, "fontFamily" | "fontSize"> {

@@ -1,6 +1,6 @@
 import { fc, holdsFor } from "../../tests/support/property";
 import { dayFrom } from "../../tests/support/rows";
-import { daysBetween, isDay, isoWeekday, monthWeeks, shiftDay, weekFirstDay, weekMonday } from "./days";
+import { daysBetween, isDay, isoWeekday, monthWeeks, shiftDay, shiftMonth, weekFirstDay, weekMonday } from "./days";
 
 const anyDay = fc.integer({ min: -9000, max: 9000 }).map((offset) => dayFrom("2027-01-06", offset));
 const anyWeekStart = fc.constantFrom("mon", "sun");
@@ -38,4 +38,16 @@ test("only real days are days", () => {
 		false,
 		false,
 	]);
+});
+
+test("day arithmetic never asks Date for a local time, which Hermes gets wrong after a move", () => {
+	const local = ["getFullYear", "getMonth", "getDate", "getDay", "getHours", "setDate", "setMonth", "setHours"];
+	const spies = local.map((name) => jest.spyOn(Date.prototype, name));
+	expect([shiftDay("2027-01-24", 1), shiftMonth("2027-01-31", 1), weekMonday("2027-01-24", "mon")]).toEqual([
+		"2027-01-25",
+		"2027-02-28",
+		"2027-01-18",
+	]);
+	expect(spies.flatMap(({ mock }) => mock.calls)).toEqual([]);
+	jest.restoreAllMocks();
 });

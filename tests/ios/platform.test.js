@@ -1,8 +1,8 @@
-import { screen } from "@testing-library/react-native";
-import { AccessibilityInfo, Animated, Keyboard, Linking, StyleSheet } from "react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, Animated, Keyboard, Linking, ScrollView, StyleSheet } from "react-native";
 import * as timer from "@/screens/modules/Fasting/utils/timer";
 import { device } from "../support/device";
-import { all, launch, one } from "../support/iosUser";
+import { all, launch, one, settle, textOf } from "../support/iosUser";
 import { saveWith, tapAll } from "../support/journey";
 import { sqlite } from "../support/nodeSqlite";
 import { fast, stamp, TODAY } from "../support/rows";
@@ -116,4 +116,51 @@ test("a change to the 24-hour clock shows on return to the app", async () => {
 	device.uses24hourClock = true;
 	await user.foreground();
 	await user.seesAll("mood-row", ["Good · 14:00"]);
+});
+
+test("VoiceOver hears a switch's name, a picker's label and value, and buttons in a tab bar", async () => {
+	const user = await launch();
+	expect([one("tab-today").props.role, one("tab-today").parent.props.accessibilityRole]).toEqual(["button", "tabbar"]);
+	await tapAll(user, "tab-plan", "plan-calendar", "new-in-plan");
+	expect(one("field-allDay").props.accessibilityLabel).toBe("All day");
+	expect(one("field-start-date").parent.props).toMatchObject({
+		accessible: true,
+		accessibilityLabel: "Start: Date",
+		accessibilityValue: { text: "Wednesday, January 6" },
+	});
+});
+
+test("a note grows and never scrolls itself, so the form keeps its caret above the keyboard", async () => {
+	const user = await launch();
+	await tapAll(user, "tab-plan", "new-in-plan");
+	expect([one("field-notes").props.scrollEnabled, styleOf(one("field-notes")).maxHeight]).toEqual([false, undefined]);
+});
+
+test("the year 99 in a picker is refused, not saved as 1999", async () => {
+	const user = await launch();
+	await tapAll(user, "tab-health", "card-mood", "field-score-3");
+	await settle(() => one("field-date").props.onChange({ nativeEvent: { timestamp: Date.parse("0099-01-06T15:00Z") } }));
+	await user.tap("save");
+	await user.sees("problem-at", "valid date");
+});
+
+test("a tap on the open tab scrolls it to the top", async () => {
+	const user = await launch();
+	await user.tap("tab-health");
+	ScrollView.prototype.scrollTo.mockClear();
+	await user.tap("tab-today");
+	expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+	await user.tap("tab-today");
+	expect(ScrollView.prototype.scrollTo.mock.calls).toEqual([[{ y: 0 }]]);
+});
+
+test("a hidden tab does not redraw, and is current the moment it shows", async () => {
+	const user = await launch();
+	await user.tap("tab-health");
+	const card = one("card-mood");
+	await tapAll(user, "tab-today", "quick-mood-4");
+	expect(textOf(card)).toContain("Not logged");
+	await fireEvent.press(one("tab-health"));
+	expect(textOf(card)).toContain("4.0");
+	await settle();
 });

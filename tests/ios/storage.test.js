@@ -4,7 +4,7 @@ import { DatabaseSync } from "node:sqlite";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { MIGRATIONS } from "@/database/migrations";
 import { useOutcomes } from "@/database";
-import { dump, writeDatabase } from "../support/databaseFile";
+import { damageTable, dump, overwrite, writeDatabase } from "../support/databaseFile";
 import { device } from "../support/device";
 import { expectFaults } from "../support/faults";
 import { launch } from "../support/iosUser";
@@ -18,18 +18,6 @@ const withSql = (sql) => (file) => {
 	database.exec(sql);
 	database.close();
 };
-
-function overwrite(file, position, length) {
-	const bytes = fs.readFileSync(file);
-	fs.writeFileSync(file, bytes.fill(0xab, position, position + length));
-}
-
-function damageTable(file, table) {
-	const database = new DatabaseSync(file);
-	const { rootpage } = database.prepare("SELECT rootpage FROM sqlite_schema WHERE name = ?").get(table);
-	database.close();
-	overwrite(file, (rootpage - 1) * 4096, 4096);
-}
 
 describe("a database that cannot be used is explained and left untouched", () => {
 	beforeEach(() => expectFaults(/malformed|not a database|format 99|unable to open|disk I.O|in database main/));

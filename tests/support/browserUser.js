@@ -102,6 +102,7 @@ async function launch(page, options) {
 		holds: (id, value) => expect(one(id)).toHaveValue(value),
 		hears: (id, label) => expect(one(id)).toHaveAttribute("aria-label", label),
 		isNotified: (body) => expect(all("toast").filter({ hasText: body })).toHaveCount(1),
+		respond: (action) => all(`notification-${action}`).last().tap(),
 		async isNotNotified() {
 			// The preview looks for due notifications once a second.
 			await page.clock.runFor(1100);

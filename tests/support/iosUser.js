@@ -84,6 +84,7 @@ async function pick(id, value) {
 }
 
 async function open() {
+	useDamage.setState({ damage: undefined });
 	dismissAllToasts();
 	useScheduleStatus.setState(useScheduleStatus.getInitialState());
 	await render(<App />);
@@ -157,8 +158,9 @@ const user = {
 	},
 	async wait(milliseconds) {
 		await settle(undefined, milliseconds);
-		device.notifier.advance(0);
+		await settle(() => device.notifier.advance(0), 0);
 	},
+	respond: (action) => settle(() => device.notifier.respond(device.notifier.delivered.at(-1), action)),
 	async returnAt(time) {
 		jest.setSystemTime(new Date(time));
 		await foreground();
@@ -203,7 +205,6 @@ export async function launch(options) {
 	prepareFile?.(sqlite.file);
 	question = undefined;
 	await AsyncStorage.clear();
-	useDamage.setState({ damage: undefined });
 	await open();
 	return user;
 }

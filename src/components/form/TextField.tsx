@@ -16,7 +16,17 @@ const PASTE_REFUSED = new Problem("pasteTooLong");
 
 type Props = FieldProps<string> &
 	Labelled &
-	Pick<TextInputProps, "multiline" | "inputMode" | "placeholder" | "autoFocus" | "autoCapitalize" | "autoCorrect"> & {
+	Pick<
+		TextInputProps,
+		| "multiline"
+		| "inputMode"
+		| "placeholder"
+		| "autoFocus"
+		| "autoCapitalize"
+		| "autoCorrect"
+		| "selection"
+		| "onPressIn"
+	> & {
 		/** Shows a counter near this length. Typing is never cut off: saving names the excess. */
 		limit?: number;
 	};

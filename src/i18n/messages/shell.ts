@@ -65,12 +65,14 @@ export const stepper = bilingual(
 		day: { previous: "Previous day", next: "Next day" },
 		week: { previous: "Previous week", next: "Next week" },
 		month: { previous: "Previous month", next: "Next month" },
+		year: { previous: "Previous year", next: "Next year" },
 		period: { previous: "Previous period", next: "Next period" },
 	},
 	{
 		day: { previous: "Dia anterior", next: "Próximo dia" },
 		week: { previous: "Semana anterior", next: "Próxima semana" },
 		month: { previous: "Mês anterior", next: "Próximo mês" },
+		year: { previous: "Ano anterior", next: "Próximo ano" },
 		period: { previous: "Período anterior", next: "Próximo período" },
 	},
 );
