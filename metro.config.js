@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require("expo/metro-config");
+const { trimFonts } = require("./bin/trimFonts");
 
 const config = getDefaultConfig(__dirname);
 
@@ -10,4 +11,14 @@ config.transformer.getTransformOptions = async () => ({
 	transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-module.exports = config;
+// Development keeps the whole fonts, so that a new icon shows without a restart.
+module.exports = trimFonts().then((trimmed) => {
+	const trim = (file) => trimmed.get(file) ?? file;
+	config.resolver.resolveRequest = (context, name, platform) => {
+		const found = context.resolveRequest(context, name, platform);
+		if (context.dev) return found;
+		if (found.type === "assetFiles") return { ...found, filePaths: found.filePaths.map(trim) };
+		return found.type === "sourceFile" ? { ...found, filePath: trim(found.filePath) } : found;
+	};
+	return config;
+});
