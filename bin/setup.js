@@ -57,4 +57,4 @@ function ensureDependencies(cwd, env) {
 	fs.writeFileSync(stamp, wanted);
 }
 
-module.exports = { ensureDependencies, ensureNode, ensureWorkspace };
+module.exports = { CACHE, ensureDependencies, ensureNode, ensureWorkspace };

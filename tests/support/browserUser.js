@@ -5,10 +5,10 @@ import { scratchFolder, writeDatabase } from "./databaseFile";
 import { START } from "./start";
 
 /** Replaces the preview's database. Its file system keeps each file behind a 4,096-byte header that names it. */
-export async function installRecords(page, records) {
+export async function installRecords(page, records, version) {
 	const folder = scratchFolder();
 	const file = path.join(folder, "seed.db");
-	writeDatabase(file, records);
+	writeDatabase(file, records, version);
 	await page.goto("/");
 	await page.getByTestId("tab-today").waitFor();
 	await page.goto("/blank");
