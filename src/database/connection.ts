@@ -29,11 +29,15 @@ let refusal: unknown = CLOSED;
 
 function connect(database: SQLiteDatabase): Connection {
 	const statements = new Map<string, SQLiteStatement>();
+	let isOpen = true;
 	return {
 		database,
 		exec: (sql) => database.execAsync(sql),
 		// Closing also finalizes the statements.
-		close: () => database.closeAsync(),
+		async close() {
+			if (isOpen) await database.closeAsync();
+			isOpen = false;
+		},
 		async rows<Row>(sql: string, params: SqlValue[] = []) {
 			const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
 			statements.set(sql, statement);

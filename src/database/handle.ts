@@ -7,11 +7,12 @@ export type Handle = {
 	close: () => Promise<void>;
 };
 
-export async function inTransaction({ exec }: Handle, work: () => Promise<void>): Promise<void> {
+export async function inTransaction<Result>({ exec }: Handle, work: () => Promise<Result>): Promise<Result> {
 	await exec("BEGIN");
 	try {
-		await work();
+		const result = await work();
 		await exec("COMMIT");
+		return result;
 	} catch (error) {
 		// On a full disk SQLite has rolled back already, and its complaint about that must not hide the cause.
 		await Promise.allSettled([exec("ROLLBACK")]);

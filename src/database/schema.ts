@@ -10,6 +10,11 @@ export async function refuseDamage({ rows }: Handle, check: string): Promise<voi
 	if (verdict !== "ok") throw new DamagedError(verdict);
 }
 
+export async function refuseOrphans({ rows }: Handle): Promise<void> {
+	const [orphan] = await rows<{ table: string }>("PRAGMA main.foreign_key_check");
+	if (orphan) throw new OrphanError(`A row of ${orphan.table} has lost its parent`);
+}
+
 /** SQLite's procedure for changing tables. With foreign keys on, rebuilding a parent would fail or delete its children. */
 export async function migrate(handle: Handle, version: number): Promise<void> {
 	const { exec, rows } = handle;
@@ -17,8 +22,7 @@ export async function migrate(handle: Handle, version: number): Promise<void> {
 	await inTransaction(handle, async () => {
 		await exec(`${MIGRATIONS.slice(version).join("")} PRAGMA user_version = ${MIGRATIONS.length};`);
 		await rows("UPDATE events SET zone = ? WHERE zone = ''", [deviceZone()]);
-		const [orphan] = await rows<{ table: string }>("PRAGMA foreign_key_check");
-		if (orphan) throw new OrphanError(`A row of ${orphan.table} has lost its parent`);
+		await refuseOrphans(handle);
 	});
 }
 

@@ -4,6 +4,7 @@ import { ActionButton, EmptyNotice } from "@/components";
 import { storageFailureOf } from "@/database";
 import { relaunch } from "@/hooks";
 import { t } from "@/i18n";
+import RestoreOverDamage from "@/screens/backup/RestoreOverDamage";
 import DeleteAllForm from "@/screens/settings/DeleteAllForm";
 import { SPACE } from "@/theme";
 
@@ -22,6 +23,7 @@ export default function FailureScreen({ error, otherwise }: Props) {
 		>
 			<EmptyNotice emoji="🧰" title={t(`failure.${kind}.title`)} hint={t(`failure.${kind}.hint`)} />
 			<ActionButton look="filled" label={t("failure.retry")} onPress={relaunch} testID="retry" />
+			{kind === "damaged" && !isDeleting && <RestoreOverDamage />}
 			{isDeleting && <DeleteAllForm />}
 			{kind === "damaged" && !isDeleting && (
 				<ActionButton

@@ -42,7 +42,7 @@ jest.mock("expo-localization", () => ({
 	getLocales() {
 		const languageTag = require("./device").device.locale;
 		const [languageCode, regionCode] = languageTag.split("-");
-		const [digitGroupingSeparator, decimalSeparator] = (10000.5).toLocaleString(languageTag).match(/\D/g);
+		const [digitGroupingSeparator, decimalSeparator] = (10000.5).toLocaleString(languageTag).match(/\P{Nd}/gu);
 		return [{ languageTag, languageCode, regionCode, decimalSeparator, digitGroupingSeparator }];
 	},
 }));

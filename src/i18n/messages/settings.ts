@@ -19,12 +19,13 @@ export const settings = bilingual(
 		language: "Language",
 		languageFollows: "English, following the device",
 		privacy: "Your data",
-		backupExcluded: "It stays on this phone and is left out of iCloud backup, so a lost phone means lost data.",
+		backupExcluded:
+			"It stays on this phone and is left out of iCloud backup, so only a backup that you save outlives the phone.",
 		backupNotExcluded:
-			"The app sends nothing, but this copy of it couldn't leave your data out of backups, so a backup may hold it. Without one, a lost phone means lost data.",
+			"The app sends nothing, but it couldn't leave your data out of the phone's own backups, so a backup may hold it. Save your own to be sure that it outlives the phone.",
 		deleteAll: "Delete all data",
 		deleteWarning:
-			"This deletes every task, event, goal, health entry, fast and reminder, resets your settings and cancels all notifications. It can't be undone.",
+			"This deletes every task, event, goal, health entry, fast and reminder, resets your settings and cancels all notifications. It can't be undone. It can't reach backups or spreadsheets that you saved: delete those in Files.",
 		leftovers: {
 			notifications:
 				"Your records are deleted, but some notifications are left. The app tries again when it next starts.",
@@ -58,12 +59,13 @@ export const settings = bilingual(
 		language: "Idioma",
 		languageFollows: "Português, conforme o aparelho",
 		privacy: "Seus dados",
-		backupExcluded: "Ficam neste celular e fora do backup do iCloud, então perder o celular é perder os dados.",
+		backupExcluded:
+			"Ficam neste celular e fora do backup do iCloud, então só um backup salvo por você os protege se o celular se perder.",
 		backupNotExcluded:
-			"O app não envia nada, mas esta cópia dele não conseguiu deixar seus dados fora dos backups, então um backup pode contê-los. Sem backup, perder o celular é perder os dados.",
+			"O app não envia nada, mas não conseguiu deixar seus dados fora dos backups do celular, que podem contê-los. Salve o seu para não perdê-los com o celular.",
 		deleteAll: "Apagar todos os dados",
 		deleteWarning:
-			"Isto apaga todas as tarefas, eventos, metas, registros de saúde, jejuns e lembretes, redefine seus ajustes e cancela todas as notificações. Não é possível desfazer.",
+			"Isto apaga todas as tarefas, eventos, metas, registros de saúde, jejuns e lembretes, redefine seus ajustes e cancela todas as notificações. Não é possível desfazer. Os backups e as planilhas que você salvou não são apagados: apague-os no app Arquivos.",
 		leftovers: {
 			notifications: "Seus registros foram apagados, mas restam algumas notificações. O app tenta de novo ao reabrir.",
 			files: "Seus registros foram apagados, mas resta uma cópia nas pastas do app. Ele tenta de novo ao reabrir.",

@@ -1,14 +1,12 @@
 import { ActionButton, Icon, ListRow, Section } from "@/components";
-import { useBackupExcluded } from "@/database/backupExclusion";
 import { useRouter } from "@/hooks";
 import { t } from "@/i18n";
 import { openSystemSettings, useScheduleStatus } from "@/notifications";
 
-/** What the phone allows and where the data is, with the way to delete it all. */
+/** What the phone allows, with the way to delete all that it holds. */
 export default function DeviceFacts() {
 	const router = useRouter();
 	const { permission } = useScheduleStatus();
-	const isExcluded = useBackupExcluded();
 	return (
 		<Section title={t("settings.onThisPhone")}>
 			<ListRow
@@ -24,12 +22,6 @@ export default function DeviceFacts() {
 				title={t("settings.language")}
 				detail={t("settings.languageFollows")}
 				leading={<Icon name="language-outline" />}
-			/>
-			<ListRow
-				title={t("settings.privacy")}
-				detail={t(isExcluded ? "settings.backupExcluded" : "settings.backupNotExcluded")}
-				leading={<Icon name="lock-closed-outline" />}
-				testID="backup-status"
 			/>
 			<ActionButton
 				look="danger"

@@ -4,22 +4,34 @@ import { showWeekday, t } from "@/i18n";
 import { saveSettings, useSettings } from "@/settings";
 import { dayOf, stampNow } from "@/utils/timestamps";
 import { MASS, VOLUME } from "@/utils/units";
+import DataSection from "./DataSection";
 import DeviceFacts from "./DeviceFacts";
-import { checkSettings, settingsDraftOf, withUnits } from "./draft";
+import { amountText, checkSettings, settingsDraftOf, typedAmount, type Amount } from "./draft";
+
+const FOOTER = (
+	<>
+		<DataSection />
+		<DeviceFacts />
+	</>
+);
 
 export default function SettingsScreen() {
 	const settings = useSettings();
 	const form = useForm({
 		initial: () => settingsDraftOf(settings),
-		check: checkSettings,
+		check: (draft) => checkSettings(draft, settings),
 		save: (checked) => saveSettings(checked, settings, dayOf(stampNow())),
 	});
 	const { units } = form.draft;
+	const amountField = (name: Amount) => ({
+		...form.field(name),
+		value: amountText(name, form.draft, settings),
+		onChange: (text: string) => form.change({ [name]: typedAmount(name, text, form.draft, settings) }),
+	});
 	return (
-		<EditorFrame form={form} footer={<DeviceFacts />}>
+		<EditorFrame form={form} footer={FOOTER}>
 			<ChoiceField
 				{...form.field("units")}
-				onChange={(chosen) => form.change(withUnits(form.draft, chosen))}
 				label={t("settings.units")}
 				choices={[
 					{ value: "metric", label: t("settings.metric") },
@@ -27,14 +39,14 @@ export default function SettingsScreen() {
 				]}
 			/>
 			<TextField
-				{...form.field("waterGoalMl")}
+				{...amountField("waterGoalMl")}
 				label={t("settings.waterGoal", { unit: VOLUME[units].symbol })}
 				inputMode="decimal"
 			/>
 			<TextField {...form.field("sleepGoalH")} label={t("settings.sleepGoal")} inputMode="decimal" />
 			<TextField {...form.field("activityGoalMin")} label={t("settings.activityGoal")} inputMode="numeric" />
 			<TextField
-				{...form.field("targetKg")}
+				{...amountField("targetKg")}
 				label={t("settings.targetWeight", { unit: MASS[units].symbol })}
 				inputMode="decimal"
 				optional

@@ -6,60 +6,66 @@ import { MASS, readAmount, VOLUME, WEIGHT_KG, type Units } from "@/utils/units";
 
 const WATER_GOAL_ML: NumberRange = { min: 250, max: 10_000 };
 
-type Amounts = Pick<Settings, "waterGoalMl" | "targetKg">;
+/** An amount as it was typed, in the units that were chosen then. Null while it is untouched. */
+type Typed = { text: string; units: Units } | null;
 
+export type Amount = "waterGoalMl" | "targetKg";
+
+/** Each field stands alone, so a change of units, here or by a restore, neither rounds an amount nor misreads it. */
 export type SettingsDraft = Pick<Settings, "id" | "weekStart" | "units"> &
-	Record<"waterGoalMl" | "sleepGoalH" | "activityGoalMin" | "targetKg", string> & {
-		/** The ml and kg behind the two converted fields, so that switching units never rounds them. */
-		exact: Amounts;
-	};
+	Record<"sleepGoalH" | "activityGoalMin", string> &
+	Record<Amount, Typed>;
 
-const showWater = (ml: number, units: Units): string => showFigure(ml, VOLUME[units]);
-const showTarget = (kg: number | null, units: Units): string => (kg === null ? "" : showFigure(kg, MASS[units]));
+const MEASURES = { waterGoalMl: VOLUME, targetKg: MASS };
+const RANGES = { waterGoalMl: WATER_GOAL_ML, targetKg: WEIGHT_KG };
 
-export function settingsDraftOf(settings: Settings): SettingsDraft {
-	const { id, weekStart, waterGoalMl, targetKg, units } = settings;
+export function settingsDraftOf({ id, weekStart, units, sleepGoalH, activityGoalMin }: Settings): SettingsDraft {
 	return {
 		id,
 		weekStart,
 		units,
-		waterGoalMl: showWater(waterGoalMl, units),
-		sleepGoalH: showNumber(settings.sleepGoalH),
-		activityGoalMin: String(settings.activityGoalMin),
-		targetKg: showTarget(targetKg, units),
-		exact: { waterGoalMl, targetKg },
+		waterGoalMl: null,
+		sleepGoalH: showNumber(sleepGoalH),
+		activityGoalMin: String(activityGoalMin),
+		targetKg: null,
 	};
 }
 
-function readAmounts({ waterGoalMl, targetKg, units, exact }: SettingsDraft) {
-	return {
-		waterGoalMl: readAmount(waterGoalMl, VOLUME[units], WATER_GOAL_ML, exact.waterGoalMl),
-		targetKg: isBlank(targetKg) ? null : readAmount(targetKg, MASS[units], WEIGHT_KG, exact.targetKg),
-	};
+const figureOf = (name: Amount, amount: number | null, units: Units): string =>
+	amount === null ? "" : showFigure(amount, MEASURES[name][units]);
+
+function readIn(units: Units, name: Amount, text: string, saved: Settings): number | null | Problem {
+	if (name === "targetKg" && isBlank(text)) return null;
+	return readAmount(text, MEASURES[name][units], RANGES[name], saved[name]);
 }
 
-/** Converts the amounts that can be read, and leaves the others as typed. */
-export function withUnits(draft: SettingsDraft, units: Units): SettingsDraft {
-	const { waterGoalMl, targetKg } = readAmounts(draft);
-	const next = { ...draft, units, exact: { ...draft.exact } };
-	if (!(waterGoalMl instanceof Problem)) {
-		next.exact.waterGoalMl = waterGoalMl;
-		next.waterGoalMl = showWater(waterGoalMl, units);
-	}
-	if (!(targetKg instanceof Problem)) {
-		next.exact.targetKg = targetKg;
-		next.targetKg = showTarget(targetKg, units);
-	}
-	return next;
+/** What cannot be read in the units that it was typed in is taken to be in the chosen ones. */
+function amountOf(name: Amount, draft: SettingsDraft, saved: Settings): number | null | Problem {
+	const typed = draft[name];
+	if (!typed) return saved[name];
+	const amount = readIn(typed.units, name, typed.text, saved);
+	return amount instanceof Problem ? readIn(draft.units, name, typed.text, saved) : amount;
 }
 
-export function checkSettings(draft: SettingsDraft): Checked<Settings> {
+export function amountText(name: Amount, draft: SettingsDraft, saved: Settings): string {
+	const typed = draft[name];
+	if (!typed) return figureOf(name, saved[name], draft.units);
+	const amount = readIn(typed.units, name, typed.text, saved);
+	return typed.units === draft.units || amount instanceof Problem ? typed.text : figureOf(name, amount, draft.units);
+}
+
+export function typedAmount(name: Amount, text: string, { units }: SettingsDraft, saved: Settings): Typed {
+	return text === figureOf(name, saved[name], units) ? null : { text, units };
+}
+
+export function checkSettings(draft: SettingsDraft, saved: Settings): Checked<Settings> {
 	const { id, weekStart, units } = draft;
 	return checkAll({
 		id,
 		weekStart,
 		units,
-		...readAmounts(draft),
+		waterGoalMl: amountOf("waterGoalMl", draft, saved) ?? saved.waterGoalMl,
+		targetKg: amountOf("targetKg", draft, saved),
 		sleepGoalH: readNumber(draft.sleepGoalH, { min: 1, max: 16, decimals: 1 }),
 		activityGoalMin: readNumber(draft.activityGoalMin, { min: 1, max: 600 }),
 	});

@@ -1,0 +1,56 @@
+import type { Connection } from "@/database/connection";
+import { ask, relaunch, showToast } from "@/hooks";
+import { t } from "@/i18n";
+import { loadMoodTags } from "@/screens/modules/Mood";
+import { changedSettings } from "@/settings";
+import { dayOf, stampNow } from "@/utils/timestamps";
+import { pickFile } from "./files";
+import { runJob } from "./jobs";
+import { addBackup } from "./restore/addBackup";
+import { contentsOf } from "./restore/contents";
+import { readBackup } from "./restore/readBackup";
+import { replaceDamaged } from "./restore/replaceDamaged";
+import type { OnProgress } from "./types";
+import { describeContents, describeRestored } from "./wording";
+
+// Apart from the rest, so that the file's bytes are let go before the question.
+async function pickAndRead(onProgress: OnProgress): Promise<Connection | null> {
+	const bytes = await pickFile();
+	if (!bytes) return null;
+	onProgress(0);
+	return readBackup(bytes, onProgress);
+}
+
+/** Checks a picked file, shows what it holds with `promise`, and has `bringIn` restore it if the user agrees. */
+function restoreBy(promise: string, bringIn: (backup: Connection, onProgress: OnProgress) => Promise<string | null>) {
+	return runJob("restore", async (onProgress) => {
+		const backup = await pickAndRead((fraction) => onProgress(fraction / 2));
+		if (!backup) return null;
+		try {
+			const answer = await ask({
+				title: t("backup.restore.question"),
+				message: `${describeContents(await contentsOf(backup))}\n\n${promise}`,
+				answers: [{ id: "confirm", label: t("backup.restore.action") }],
+			});
+			return answer && (await bringIn(backup, (fraction) => onProgress(0.5 + fraction * 0.45)));
+		} finally {
+			await backup.close();
+		}
+	});
+}
+
+export function restoreBackup(): Promise<void> {
+	return restoreBy(t("backup.restore.onlyAdds"), async (backup, onProgress) => {
+		const phone = { today: dayOf(stampNow()), changedSettings: changedSettings(), tags: await loadMoodTags() };
+		return describeRestored(await addBackup(backup, phone, onProgress));
+	});
+}
+
+export function restoreOverDamage(): Promise<void> {
+	return restoreBy(t("backup.restore.setsAside"), async (backup, onProgress) => {
+		const restored = await replaceDamaged(backup, dayOf(stampNow()), onProgress);
+		relaunch();
+		showToast({ about: "backup", message: describeRestored(restored) });
+		return null;
+	});
+}

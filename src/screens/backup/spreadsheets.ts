@@ -1,0 +1,90 @@
+import { selectRows } from "@/database";
+import { t } from "@/i18n";
+import { loadMoodTags, moodWord, tagNamesOf, type MoodScore } from "@/screens/modules/Mood";
+import { dailyFacts, factsBetween } from "@/screens/summary/factsBetween";
+import type { DayFacts } from "@/screens/summary/utils/facts";
+import { scoreDay } from "@/screens/summary/utils/score";
+import { SETTINGS } from "@/settings";
+import type { Day, Timestamp } from "@/types/time";
+import { daysBetween, shiftDay } from "@/utils/days";
+import { fraction, rounded } from "@/utils/fraction";
+import { sum } from "@/utils/sum";
+import { timeOf } from "@/utils/timestamps";
+import { inUnit, MASS, VOLUME, type Units } from "@/utils/units";
+import type { OnProgress } from "./types";
+import type { Cell } from "./utils/csv";
+
+const DAYS_PER_READ = 730;
+
+type StoredMood = { date: Day; at: Timestamp; score: MoodScore; note: string | null; tagIds: string };
+
+export async function moodRows(): Promise<Cell[][]> {
+	const tags = await loadMoodTags();
+	const moods = await selectRows<StoredMood>(
+		"SELECT date, at, score, note, tagIds FROM moodEntries ORDER BY date, julianday(at), rowid",
+	);
+	return [
+		(["date", "time", "moodScore", "moodWord", "tags", "note"] as const).map((name) => t(`backup.columns.${name}`)),
+		...moods.map(({ date, at, score, note, tagIds }) => {
+			const names = tagNamesOf(JSON.parse(tagIds) as string[], tags);
+			return [date, timeOf(at), score, moodWord(score), names.join(", "), note];
+		}),
+	];
+}
+
+const inHours = (minutes: number): number => rounded(fraction(minutes, 60), 2);
+
+/** Each column's heading and its figure. What was not logged is left blank, never zero. */
+function dayColumns(units: Units): [string, (facts: DayFacts) => Cell][] {
+	const [volume, mass] = [VOLUME[units], MASS[units]];
+	return [
+		[t("backup.columns.score"), (facts) => scoreDay(facts).score],
+		[t("backup.columns.moodAverage"), ({ mood }) => mood && rounded(mood.mean, 1)],
+		[t("backup.columns.moodCount"), ({ mood }) => mood?.count],
+		[t("backup.columns.sleep"), ({ sleep }) => sleep && inHours(sleep.minutes)],
+		[t("backup.columns.quality"), ({ sleep }) => sleep?.quality],
+		[t("backup.columns.water", { unit: volume.symbol }), ({ water }) => water && inUnit(water.ml, volume)],
+		[t("backup.columns.activity"), ({ activity }) => activity?.minutes],
+		[t("backup.columns.steps"), ({ activity }) => activity?.steps || null],
+		[t("backup.columns.weight", { unit: mass.symbol }), ({ kg }) => kg && inUnit(kg, mass)],
+		[t("backup.columns.tasksDone"), ({ tasks }) => (tasks.due > 0 ? tasks.done : null)],
+		[t("backup.columns.tasksDue"), ({ tasks }) => tasks.due || null],
+		[t("backup.columns.fasting"), ({ fasts }) => fasts[0] && inHours(sum(fasts.map(({ minutes }) => minutes)))],
+	];
+}
+
+/** From the first record to today, or to an entry that a flight west has left ahead of it. */
+async function loggedRange(today: Day): Promise<{ first: Day; last: Day }> {
+	const ofEntries = (edge: string): string[] =>
+		["mood", "sleep", "activity", "weight", "water"].map((kind) => `SELECT ${edge}(date) FROM ${kind}Entries`);
+	const edges = [
+		"SELECT ?1 AS day",
+		...ofEntries("min"),
+		...ofEntries("max"),
+		"SELECT min(dueDate) FROM tasks WHERE dueDate < ?1",
+		"SELECT date(min(endRank) - 1) FROM fasts",
+	];
+	const [range = { first: today, last: today }] = await selectRows<{ first: Day; last: Day }>(
+		`SELECT min(day) AS first, max(day) AS last FROM (${edges.join(" UNION ALL ")})`,
+		today,
+	);
+	return range;
+}
+
+/** A row for each day that has anything, with the figures of its Daily Summary. */
+export async function dayRows(today: Day, onProgress: OnProgress): Promise<Cell[][]> {
+	const settings = await SETTINGS.load();
+	const columns = dayColumns(settings.units);
+	const { first, last } = await loggedRange(today);
+	const dayCount = daysBetween(first, last) + 1;
+	const rows: Cell[][] = [[t("backup.columns.date"), ...columns.map(([heading]) => heading)]];
+	for (let done = 0; done < dayCount; done += DAYS_PER_READ) {
+		onProgress(done / dayCount);
+		const end = shiftDay(first, Math.min(done + DAYS_PER_READ, dayCount) - 1);
+		for (const facts of dailyFacts(await factsBetween(shiftDay(first, done), end).load(), settings)) {
+			const figures = columns.map(([, figureOf]) => figureOf(facts));
+			if (figures.some((figure) => typeof figure === "number")) rows.push([facts.date, ...figures]);
+		}
+	}
+	return rows;
+}
