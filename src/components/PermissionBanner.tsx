@@ -1,11 +1,11 @@
 import { t } from "@/i18n";
-import { openSystemSettings, useScheduleStatus } from "@/notifications";
+import { isFailing, openSystemSettings, useScheduleStatus } from "@/notifications";
 import Banner from "./Banner";
 
 /** Leads to the system settings while notifications are denied or failing. Otherwise it draws nothing. */
 export default function PermissionBanner() {
-	const cause = useScheduleStatus(({ permission, troubles }) =>
-		permission === "denied" ? permission : Object.values(troubles).find((trouble) => trouble === "failed"),
+	const cause = useScheduleStatus((status) =>
+		status.permission === "denied" ? "denied" : isFailing(status) && "failed",
 	);
 	if (!cause) return null;
 	return (

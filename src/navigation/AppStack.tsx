@@ -1,7 +1,10 @@
 import { PortalProvider } from "@gorhom/portal";
-import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect } from "react";
 import { t } from "@/i18n";
+import { chooseNotifier } from "@/startup/chooseNotifier";
+import { followResponses } from "@/startup/followResponses";
 import { AreaTheme, FONT, LOOKS, useLook } from "@/theme";
 import type { StackRoutes } from "@/types/routes";
 import { BACK_CONTROL } from "./backControl";
@@ -11,6 +14,9 @@ import { PUSHED_SCREENS, type PushedName } from "./pushedScreens";
 const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
 
 export default function AppStack() {
+	const navigation = useNavigationContainerRef<StackRoutes>();
+	useEffect(() => followResponses(chooseNotifier(), navigation), [navigation]);
+
 	const { scheme, colors } = useLook();
 	const theme: Theme = {
 		...DefaultTheme,
@@ -32,7 +38,7 @@ export default function AppStack() {
 	}
 
 	return (
-		<NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+		<NavigationContainer ref={navigation} theme={theme} documentTitle={{ enabled: false }}>
 			<PortalProvider>
 				<Navigator
 					screenOptions={{

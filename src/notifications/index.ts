@@ -1,3 +1,14 @@
-export { PENDING_LIMIT, type Notifier } from "./notifier";
+export { nextFiring, wallTrigger } from "./nextFiring";
+export {
+	PENDING_LIMIT,
+	REMINDER_ACTIONS,
+	type NotificationRequest,
+	type Notifier,
+	type ReminderAction,
+	type ReminderSubject,
+	type Subject,
+	type UserResponse,
+} from "./notifier";
 export { openSystemSettings } from "./openSystemSettings";
-export { applySchedule, useScheduleStatus, type RequestGroup, type ScheduleTrouble } from "./schedule";
+export { applySchedule, cancelEverything, isPending, onLateAnswer, readPending, type RequestGroup } from "./schedule";
+export { isFailing, useScheduleStatus, type ScheduleTrouble } from "./status";

@@ -1,5 +1,6 @@
 import { Linking } from "react-native";
+import { inBackground } from "@/utils/faults";
 
 export function openSystemSettings(): void {
-	void Linking.openSettings();
+	inBackground(Linking.openSettings());
 }

@@ -1,48 +1,56 @@
+import { t } from "@/i18n";
 import {
 	applySchedule,
-	PENDING_LIMIT,
+	isPending,
+	readPending,
 	useScheduleStatus,
 	type Notifier,
 	type RequestGroup,
 	type ScheduleTrouble,
 } from "@/notifications";
-import { planFastNotification } from "@/screens/modules/Fasting";
-import { planReminderNotifications, recordNotificationIds } from "@/screens/modules/Reminders";
+import { recordNotificationIds, ringSkippedReminders } from "@/screens/modules/Reminders";
+import { withDeadline } from "@/utils/deadline";
+import { reportFault } from "@/utils/faults";
+import { planNotifications, type NotificationPlan } from "./planNotifications";
 
-/** One place is always kept for a fast. */
-const REMINDER_SLOTS = PENDING_LIMIT - 1;
+/** A thorough round asks the system for its state and hands everything over anew. Any other makes only the changes. */
+type Round = { isThorough: boolean; signal: AbortSignal };
 
-async function plan(): Promise<{ groups: RequestGroup[]; overLimit: string[] }> {
-	const now = Date.now();
-	const [fast, reminders] = await Promise.all([
-		planFastNotification(now),
-		planReminderNotifications(now, REMINDER_SLOTS),
-	]);
-	return { groups: [...fast, ...reminders.groups], overLimit: reminders.overLimit };
+/** Each part goes ahead whatever becomes of the others. */
+async function readSystem(notifier: Notifier, signal: AbortSignal): Promise<void> {
+	const parts = [
+		withDeadline(notifier.getPermission()).then((permission) => useScheduleStatus.setState({ permission })),
+		withDeadline(notifier.labelActions((action) => t(`notifications.actions.${action}`))),
+		readPending(notifier).then((ids) => (signal.aborted ? undefined : ringSkippedReminders(ids, Date.now()))),
+	];
+	const outcomes = await Promise.all(parts.map((part) => part.then(() => true, reportFault)));
+	if (!signal.aborted) useScheduleStatus.setState({ isUnread: !outcomes.every(Boolean) });
 }
 
-const troublesOf = (owners: string[], trouble: ScheduleTrouble) =>
-	Object.fromEntries(owners.map((owner) => [owner, trouble]));
+function troublesOf({ overLimit }: NotificationPlan, tried: RequestGroup[]): Record<string, ScheduleTrouble> {
+	const failed = tried.filter(({ requests }) => !requests.every(isPending));
+	return Object.fromEntries([
+		...overLimit.map(({ id }) => [id, "overLimit"] as const),
+		...failed.map(({ owner }) => [owner, "failed"] as const),
+	]);
+}
 
-/** Makes the pending notifications exactly those that the records call for. Nothing else schedules or cancels. */
-export async function reconcileNotifications(notifier: Notifier): Promise<void> {
-	let { groups, overLimit } = await plan();
-	let { permission } = useScheduleStatus.getState();
-	let scheduled: RequestGroup[] = [];
-	try {
-		permission = await notifier.getPermission();
-		if (permission === "undetermined" && groups.length > 0) {
-			permission = await notifier.requestPermission();
-			// The question may have stood for minutes.
-			({ groups, overLimit } = await plan());
-		}
-		scheduled = await applySchedule(notifier, permission === "granted" ? groups : []);
-	} finally {
-		const failed = groups.filter((group) => !scheduled.includes(group)).map(({ owner }) => owner);
-		useScheduleStatus.setState({
-			permission,
-			troubles: { ...troublesOf(failed, "failed"), ...troublesOf(overLimit, "overLimit") },
-		});
-	}
-	await recordNotificationIds(new Map(scheduled.map(({ owner, requests }) => [owner, requests.map(({ id }) => id)])));
+/**
+ * Makes the pending notifications those that the records call for. Nothing else schedules or cancels.
+ * Gives the plan that it followed, or nothing if it was stopped.
+ */
+export async function reconcileNotifications(notifier: Notifier, round: Round): Promise<NotificationPlan | undefined> {
+	const { isThorough, signal } = round;
+	if (isThorough) await readSystem(notifier, signal);
+	if (signal.aborted) return;
+
+	const plan = await planNotifications(Date.now());
+	const allowed = useScheduleStatus.getState().permission === "granted" ? plan.groups : [];
+	const requests = allowed.flatMap((group) => group.requests);
+	const isTidy = await applySchedule(notifier, requests, { renews: isThorough, signal });
+	if (signal.aborted) return;
+
+	useScheduleStatus.setState({ troubles: troublesOf(plan, allowed), hasStrays: !isTidy });
+	await recordNotificationIds(requests.filter(isPending));
+	return plan;
 }

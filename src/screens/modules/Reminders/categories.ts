@@ -3,19 +3,21 @@ import { t, type MessageKey } from "@/i18n";
 import { isSameText } from "@/utils/readText";
 import type { ReminderCategory } from "./types";
 
-/** The categories that the format seeds. They are stored in English and shown in the device's language. */
+export const HEALTH_CATEGORY_ID = "00000000-0000-4000-8000-00000000c002";
+
+/** The categories that the format seeds. Until renamed, they are stored in English and shown in the device's language. */
 const BUILT_IN_NAMES: Partial<Record<string, MessageKey>> = {
 	"00000000-0000-4000-8000-00000000c001": "reminders.categories.medicine",
-	"00000000-0000-4000-8000-00000000c002": "reminders.categories.health",
+	[HEALTH_CATEGORY_ID]: "reminders.categories.health",
 	"00000000-0000-4000-8000-00000000c003": "reminders.categories.work",
 	"00000000-0000-4000-8000-00000000c004": "reminders.categories.personal",
 };
 
 const NEW_COLORS = ["#8E4EC6", "#12A594", "#D6409F", "#978365"] as const;
 
-export function categoryLabel({ id, name }: ReminderCategory): string {
+export function categoryLabel({ id, name, isRenamed }: ReminderCategory): string {
 	const key = BUILT_IN_NAMES[id];
-	return key ? t(key) : name;
+	return key && !isRenamed ? t(key) : name;
 }
 
 export function labelOfCategory(categories: readonly ReminderCategory[], id: string): string {
@@ -23,10 +25,13 @@ export function labelOfCategory(categories: readonly ReminderCategory[], id: str
 	return category ? categoryLabel(category) : "";
 }
 
-/** The category with this name, ignoring case, or else a new one. */
+/** The category that is stored or shown under this name, ignoring case. */
+export function findCategory(categories: readonly ReminderCategory[], name: string): ReminderCategory | undefined {
+	return categories.find((category) => isSameText(category.name, name) || isSameText(categoryLabel(category), name));
+}
+
+/** The category with this name, or else a new one. */
 export function categoryNamed(categories: readonly ReminderCategory[], name: string): ReminderCategory {
-	const known = categories.find(
-		(category) => isSameText(category.name, name) || isSameText(categoryLabel(category), name),
-	);
-	return known ?? { id: newId(), name, color: NEW_COLORS[categories.length % NEW_COLORS.length] ?? NEW_COLORS[0] };
+	const color = NEW_COLORS[categories.length % NEW_COLORS.length] ?? NEW_COLORS[0];
+	return findCategory(categories, name) ?? { id: newId(), name, color, isRenamed: false };
 }

@@ -1,6 +1,10 @@
-export { default as NextReminders } from "./components/NextReminders";
-export { recordNotificationIds, reminderTable } from "./database";
-export { planReminderNotifications } from "./notifications";
+export { actOnReminder } from "./actOnReminder";
+export { default as CheckInOffer } from "./components/CheckInOffer";
+export { default as NextReminders, default as TodayReminders } from "./components/TodayReminders";
+export { recordNotificationIds, REMINDER_TABLES, reminderTable } from "./database";
+export { planReminderNotifications, planSnoozes, ringSkippedReminders } from "./notifications";
+export { default as Categories } from "./screens/Categories";
+export { default as CategoryEditor } from "./screens/CategoryEditor";
 export { default as ReminderEditor } from "./screens/ReminderEditor";
 export { default as RemindersTab } from "./screens/RemindersTab";
 export { useHasReminders } from "./useHasReminders";

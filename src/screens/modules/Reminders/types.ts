@@ -1,8 +1,9 @@
-import type { Day, Time } from "@/types/time";
+import type { Day, Instant, Time, Timestamp } from "@/types/time";
 
 export const REMINDER_REPEATS = ["once", "daily", "weekdays", "custom"] as const;
 
-export type ReminderCategory = { id: string; name: string; color: string };
+/** `isRenamed` is true once the user has given it another name, which no language then changes. */
+export type ReminderCategory = { id: string; name: string; color: string; isRenamed: boolean };
 
 export type Reminder = {
 	id: string;
@@ -16,10 +17,23 @@ export type Reminder = {
 	categoryId: string;
 	enabled: boolean;
 	notificationIds: string[];
+	/** When it was made, moved or switched on: it never came due before that. Null if that is not known. */
+	setAt: Timestamp | null;
+	/** Its notification opens the mood form. */
+	isCheckIn: boolean;
 };
+
+/** `date` is the day that it came due on, which `at` can be later than. */
+export type ReminderTick = { id: string; reminderId: string; date: Day; at: Timestamp };
+
+/** `id` is the reminder's, and `date` the day that it came due on. */
+export type Snooze = { id: string; date: Day; until: Instant };
 
 declare module "@/types/routes" {
 	interface Routes {
-		ReminderEditor: { id?: string };
+		/** With `isListed`, the screen behind shows the reminder however it is changed. */
+		ReminderEditor: { id?: string; isListed?: boolean };
+		Categories: undefined;
+		CategoryEditor: { id: string };
 	}
 }

@@ -1,27 +1,38 @@
-import { Icon, ListRow } from "@/components";
+import { AppText, Icon, ListRow } from "@/components";
 import ScheduleWarning from "@/components/ScheduleWarning";
 import { useRouter } from "@/hooks";
 import type { Reminder } from "../types";
 
-/** `isLive` is false for one that is off or past: it needs no notification, so it gets no warning. */
-type Props = { reminder: Reminder; detail: string; isLive: boolean; testID: string };
+const LOOKS = {
+	next: { icon: "notifications", tone: "accent" },
+	live: { icon: "notifications-outline", tone: "muted" },
+	silent: { icon: "notifications-off-outline", tone: "muted" },
+} as const;
 
-export default function ReminderRow({ reminder, detail, isLive, testID }: Props) {
+type Props = {
+	reminder: Reminder;
+	detail: string;
+	/** "silent" is off or past: it needs no notification, so it gets no warning. "next" is the first that will ring. */
+	state: keyof typeof LOOKS;
+	/** The row stays on its screen however the reminder is changed. */
+	isListed?: boolean;
+	testID: string;
+};
+
+export default function ReminderRow({ reminder: { id, title }, detail, state, isListed, testID }: Props) {
 	const router = useRouter();
+	const { icon, tone } = LOOKS[state];
 	return (
 		<ListRow
-			title={reminder.title}
-			detail={detail}
-			leading={
-				<Icon
-					name={isLive ? "notifications-outline" : "notifications-off-outline"}
-					tone={isLive ? "accent" : "muted"}
-				/>
-			}
-			onPress={() => router.navigate("ReminderEditor", { id: reminder.id })}
+			title={title}
+			leading={<Icon name={icon} tone={state === "silent" ? "muted" : "accent"} />}
+			onPress={() => router.navigate("ReminderEditor", { id, isListed })}
 			testID={testID}
 		>
-			{isLive && <ScheduleWarning id={reminder.id} testID="reminder-warning" />}
+			<AppText kind={state === "next" ? "buttonLabel" : "metaLine"} tone={tone}>
+				{detail}
+			</AppText>
+			{state !== "silent" && <ScheduleWarning id={id} testID="reminder-warning" />}
 		</ListRow>
 	);
 }

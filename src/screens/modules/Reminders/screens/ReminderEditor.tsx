@@ -8,31 +8,42 @@ import {
 	type EditorProps,
 } from "@/components";
 import { commit } from "@/database";
-import { removeIfConfirmed, useForm, useQuery } from "@/hooks";
+import { removeIfConfirmed, useForm, useQuery, useToday } from "@/hooks";
 import { t } from "@/i18n";
 import type { Routes } from "@/types/routes";
 import { NAME_LIMIT, TITLE_LIMIT } from "@/utils/readText";
+import { stampNow } from "@/utils/timestamps";
 import { categoryLabel, categoryNamed } from "../categories";
-import { allCategories, categoryTable, reminderTable } from "../database";
-import { REMINDER_REPEATS, type Reminder, type ReminderCategory } from "../types";
-import { checkReminder, NEW_CATEGORY, newReminderDraft, reminderDraftOf, type CheckedReminder } from "../utils/draft";
+import TickHistory from "../components/TickHistory";
 import WeekdaysField from "../components/WeekdaysField";
+import { allCategories, categoryTable, currentReminders, reminderTable, ticksOn } from "../database";
+import { REMINDER_REPEATS, type Reminder } from "../types";
+import { checkReminder, NEW_CATEGORY, newReminderDraft, reminderDraftOf, type CheckedReminder } from "../utils/draft";
+import { isOnToday } from "../utils/due";
 
-type Props = { saved: Reminder | undefined; categories: ReminderCategory[] };
+function saveReminder({ reminder, categoryName }: CheckedReminder, saved: Reminder | undefined): Promise<void> {
+	return commit(async () => {
+		if (categoryName === null) return reminderTable.put(reminder, saved);
+		const category = categoryNamed(await allCategories().load(), categoryName);
+		return [categoryTable.put(category), reminderTable.put({ ...reminder, categoryId: category.id }, saved)];
+	});
+}
 
-function ReminderForm({ saved, categories }: Props) {
-	function save({ reminder, categoryName }: CheckedReminder): Promise<void> {
-		if (categoryName === null) return commit(reminderTable.put(reminder, saved));
-		const category = categoryNamed(categories, categoryName);
-		return commit([categoryTable.put(category), reminderTable.put({ ...reminder, categoryId: category.id }, saved)]);
-	}
-
+function ReminderEditor({ saved, isListed }: EditorProps<Routes["ReminderEditor"], Reminder>) {
+	const today = useToday();
+	const categories = useQuery(allCategories());
+	const current = useQuery(currentReminders(today)) ?? [];
+	const ticks = useQuery(ticksOn(today)) ?? [];
 	const form = useForm({
 		initial: ({ now, id }) =>
-			saved ? reminderDraftOf(saved, now) : newReminderDraft(id, categories[0]?.id ?? NEW_CATEGORY, now),
+			saved ? reminderDraftOf(saved, now) : newReminderDraft(id, categories?.[0]?.id ?? NEW_CATEGORY, now),
 		check: (draft, now) => checkReminder(draft, now, saved),
-		save,
+		save: (checked) => saveReminder(checked, saved),
+		placeOf: ({ reminder }) =>
+			isListed || isOnToday(reminder, current, ticks, stampNow()) ? undefined : t("reminders.title"),
 	});
+	if (!categories) return null;
+
 	const { repeat, categoryId } = form.draft;
 	const repeats = REMINDER_REPEATS.map((value) => ({ value, label: t(`reminders.repeats.${value}`) }));
 	const choices = [
@@ -52,16 +63,17 @@ function ReminderForm({ saved, categories }: Props) {
 			{repeat === "custom" && <WeekdaysField {...form.field("weekdays")} />}
 			<ChoiceField {...form.field("categoryId")} label={t("reminders.category")} choices={choices} />
 			{categoryId === NEW_CATEGORY && (
-				<TextField {...form.field("categoryName")} label={t("reminders.categoryName")} limit={NAME_LIMIT} autoFocus />
+				<TextField
+					{...form.field("categoryName")}
+					label={t("reminders.categoryName")}
+					limit={NAME_LIMIT}
+					autoFocus={categories.length > 0}
+				/>
 			)}
 			<SwitchField {...form.field("enabled")} label={t("reminders.enabled")} />
+			{saved && <TickHistory reminder={saved} />}
 		</EditorFrame>
 	);
-}
-
-function ReminderEditor({ saved }: EditorProps<Routes["ReminderEditor"], Reminder>) {
-	const categories = useQuery(allCategories());
-	return categories && <ReminderForm saved={saved} categories={categories} />;
 }
 
 export default withRecord(reminderTable, ReminderEditor);

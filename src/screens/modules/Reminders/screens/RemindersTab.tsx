@@ -1,24 +1,17 @@
 import { Dot, EmptyNotice, IconButton, PagedList, SectionTitle, TabFrame } from "@/components";
 import PermissionBanner from "@/components/PermissionBanner";
 import { useClock, usePages, useQuery, useRouter } from "@/hooks";
-import { showNearDay, showTime, showWeekday, t } from "@/i18n";
-import type { Day } from "@/types/time";
+import { showTime, t } from "@/i18n";
 import { dayOf, instantOf } from "@/utils/timestamps";
 import { categoryLabel } from "../categories";
 import ReminderRow from "../components/ReminderRow";
 import { allCategories, currentReminders, pastRemindersPage } from "../database";
 import type { Reminder } from "../types";
 import { nextDue } from "../utils/firings";
+import { showRepeat } from "../wording";
 
 const PAST_AT_FIRST = 3;
 const PAST_A_PAGE = 20;
-
-function showRepeat({ repeat, date, weekdays }: Reminder, today: Day): string {
-	if (date !== null) return showNearDay(date, today);
-	return repeat === "custom"
-		? weekdays.map((day) => showWeekday(day, "weekday")).join(", ")
-		: t(`reminders.repeats.${repeat}`);
-}
 
 export default function RemindersTab() {
 	const router = useRouter();
@@ -49,23 +42,32 @@ export default function RemindersTab() {
 			<ReminderRow
 				reminder={reminder}
 				detail={detail.filter(Boolean).join(" · ")}
-				isLive={!state}
+				state={state ? "silent" : "live"}
+				isListed
 				testID="reminder-row"
 			/>
 		);
 	}
 
-	const add = (
-		<IconButton
-			look="filled"
-			icon="add"
-			label={t("reminders.add")}
-			onPress={() => router.navigate("ReminderEditor", {})}
-			testID="new-reminder"
-		/>
+	const actions = (
+		<>
+			<IconButton
+				icon="pricetags-outline"
+				label={t("categories.title")}
+				onPress={() => router.navigate("Categories")}
+				testID="open-categories"
+			/>
+			<IconButton
+				look="filled"
+				icon="add"
+				label={t("reminders.add")}
+				onPress={() => router.navigate("ReminderEditor", { isListed: true })}
+				testID="new-reminder"
+			/>
+		</>
 	);
 	return (
-		<TabFrame title={t("reminders.title")} actions={add}>
+		<TabFrame title={t("reminders.title")} actions={actions}>
 			<PagedList
 				items={grouped && past.items && [...grouped, ...past.items]}
 				loadMore={past.loadMore}

@@ -4,6 +4,7 @@ import { readDay, readTime } from "@/utils/readMoment";
 import { NAME_LIMIT, readText, TITLE_LIMIT } from "@/utils/readText";
 import { dayOf, HOUR, instantOf, stampAt, timeOf } from "@/utils/timestamps";
 import type { Reminder } from "../types";
+import { setAtAfterEdit } from "./due";
 import { nextDue } from "./firings";
 
 /** Stands for the category's id while a new one is being named. */
@@ -11,7 +12,7 @@ export const NEW_CATEGORY = "new";
 
 const WORKING_DAYS = [1, 2, 3, 4, 5];
 
-export type ReminderDraft = Omit<Reminder, "date" | "time" | "notificationIds"> &
+export type ReminderDraft = Omit<Reminder, "date" | "time" | "notificationIds" | "setAt"> &
 	Record<"date" | "time" | "categoryName", string>;
 
 /** `categoryName` is set when the reminder is for a category that the user named. */
@@ -20,7 +21,8 @@ export type CheckedReminder = { reminder: Reminder; categoryName: string | null 
 export function newReminderDraft(id: string, categoryId: string, now: Timestamp): ReminderDraft {
 	const inAnHour = stampAt(instantOf(now) + HOUR);
 	const when = { date: dayOf(inAnHour), time: `${timeOf(inAnHour).slice(0, 2)}:00` };
-	return { id, title: "", ...when, repeat: "daily", weekdays: [], categoryId, categoryName: "", enabled: true };
+	const category = { categoryId, categoryName: "" };
+	return { id, title: "", ...when, repeat: "daily", weekdays: [], ...category, enabled: true, isCheckIn: false };
 }
 
 export function reminderDraftOf(reminder: Reminder, now: Timestamp): ReminderDraft {
@@ -41,12 +43,13 @@ export function checkReminder(draft: ReminderDraft, now: Timestamp, saved?: Remi
 		weekdays: readWeekdays(draft),
 		categoryName: draft.categoryId === NEW_CATEGORY ? readText(draft.categoryName, NAME_LIMIT) : null,
 		notificationIds: saved?.notificationIds ?? [],
+		setAt: now,
 	});
 	return andThen(fields, ({ categoryName, ...reminder }) => {
 		// One that has fired can still be renamed; only setting it in the past is refused.
 		const isAsSaved =
 			saved?.date === reminder.date && saved.time === reminder.time && (saved.enabled || !reminder.enabled);
 		if (!isAsSaved && nextDue(reminder, instantOf(now)) === null) return refuse("time", "past");
-		return { value: { reminder, categoryName } };
+		return { value: { reminder: { ...reminder, setAt: setAtAfterEdit(saved, reminder, now) }, categoryName } };
 	});
 }

@@ -1,29 +1,29 @@
-import { nextFiring } from "@/notifications/nextFiring";
+import { nextFiring, wallTrigger } from "@/notifications/nextFiring";
 import type { Trigger } from "@/notifications/notifier";
-import type { Instant } from "@/types/time";
+import type { Instant, Zone } from "@/types/time";
 import { instantOf, stampOn } from "@/utils/timestamps";
 import type { Reminder } from "../types";
 
 export function triggersOf({ repeat, date, time, weekdays }: Reminder): Trigger[] {
-	if (date !== null) return [{ type: "date", at: instantOf(stampOn(date, time)) }];
+	if (date !== null) return [wallTrigger(instantOf(stampOn(date, time)))];
 	return repeat === "daily"
 		? [{ type: "daily", time }]
 		: weekdays.map((weekday) => ({ type: "weekly", weekday, time }));
 }
 
 /** When it is next due, whether enabled or not; null for a "once" that has passed. */
-export function nextDue(reminder: Reminder, now: Instant): Instant | null {
-	const firings = triggersOf(reminder).flatMap((trigger) => nextFiring(trigger, now) ?? []);
+export function nextDue(reminder: Reminder, now: Instant, zone?: Zone): Instant | null {
+	const firings = triggersOf(reminder).flatMap((trigger) => nextFiring(trigger, now, zone) ?? []);
 	return firings.length > 0 ? Math.min(...firings) : null;
 }
 
 export type Upcoming = { reminder: Reminder; due: Instant };
 
 /** The enabled reminders that will still fire, soonest first. */
-export function upcomingOf(reminders: readonly Reminder[], now: Instant): Upcoming[] {
+export function upcomingOf(reminders: readonly Reminder[], now: Instant, zone?: Zone): Upcoming[] {
 	return reminders
 		.flatMap((reminder) => {
-			const due = reminder.enabled ? nextDue(reminder, now) : null;
+			const due = reminder.enabled ? nextDue(reminder, now, zone) : null;
 			return due === null ? [] : { reminder, due };
 		})
 		.sort((a, b) => a.due - b.due);

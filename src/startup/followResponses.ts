@@ -1,0 +1,50 @@
+import { StackActions, type NavigationContainerRef } from "@react-navigation/native";
+import { readClock, showToast } from "@/hooks";
+import { t } from "@/i18n";
+import type { Notifier, Subject, UserResponse } from "@/notifications";
+import { actOnReminder, reminderTable } from "@/screens/modules/Reminders";
+import type { StackRoutes } from "@/types/routes";
+import { inBackground } from "@/utils/faults";
+import { dayOf, stampNow } from "@/utils/timestamps";
+
+type Navigation = NavigationContainerRef<StackRoutes>;
+
+type Destination = { [Name in keyof StackRoutes]: [Name, StackRoutes[Name]] }[keyof StackRoutes];
+
+/** Null if the record is gone. */
+async function destinationOf(subject: Subject): Promise<Destination | null> {
+	if (subject.kind === "fast") return ["Tabs", { screen: "Fasting" }];
+	const { id } = subject;
+	const reminder = await reminderTable.byId(id).load();
+	return reminder && (reminder.isCheckIn ? ["MoodEditor", { date: dayOf(stampNow()) }] : ["ReminderEditor", { id }]);
+}
+
+/** An editor opens over whatever is open. Going back to a tab closes forms, and each asks before it loses anything. */
+function go(navigation: Navigation, [name, params]: Destination): void {
+	if (name === "Tabs") return navigation.dispatch(StackActions.popTo(name, params));
+	const open = navigation.getCurrentRoute();
+	const openParams: Record<string, unknown> = { ...open?.params };
+	const isThere =
+		open?.name === name &&
+		Object.entries({ id: undefined, ...params }).every(([key, value]) => openParams[key] === value);
+	if (!isThere) navigation.dispatch(StackActions.push(name, params));
+}
+
+async function handle({ subject, action, deliveredAt }: UserResponse, navigation: Navigation): Promise<void> {
+	// A response can come before the news that the app is in the foreground.
+	readClock();
+	if (subject.kind === "reminder" && action !== "open") return actOnReminder(action, subject, deliveredAt);
+	const destination = await destinationOf(subject);
+	if (destination) go(navigation, destination);
+	else showToast({ about: "gone", message: t("notifications.gone") });
+}
+
+/** Acts on tapped notifications and their buttons, each once, until the returned function is called. */
+export function followResponses(notifier: Notifier, navigation: Navigation): () => void {
+	const handled = new Set<string>();
+	return notifier.onResponse((response) => {
+		const key = JSON.stringify([response.id, response.deliveredAt, response.action]);
+		if (!handled.has(key)) inBackground(handle(response, navigation));
+		handled.add(key);
+	});
+}
