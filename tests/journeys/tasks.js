@@ -27,7 +27,8 @@ export const plan = [
 		await user.tap("tab-plan");
 		await user.sees("empty");
 		await user.tap("filter-done");
-		await user.seesAll("task-row", [/Pay rent.*High priority/]);
+		await user.seesAll("task-row", [/Pay rent.*Today/]);
+		await user.hears("task-priority", "High priority");
 		await tapAll(user, "task-checkbox", "filter-today");
 		await user.seesAll("task-row", ["Pay rent"]);
 	}),
@@ -103,7 +104,7 @@ export const plan = [
 		await user.sees("problem-dueTime", "A time needs a due date.");
 		await user.tap("clear-dueTime");
 		await saveWith(user, { title: "Fix %{title} <b>" });
-		await user.seesAll("task-row", ["Fix %{title} <b>Medium priority"]);
+		await user.seesAll("task-row", ["Fix %{title} <b>"]);
 		await tapAll(user, "task-open", "delete");
 		await user.answer("cancel");
 		await user.tap("delete");
@@ -122,7 +123,8 @@ export const plan = [
 		},
 		async (user) => {
 			await user.sees("task-progress", "0/8");
-			await user.tap("more-overdue");
+			await user.sees("overdue", "99+ overdue");
+			await tapAll(user, "overdue", "more-overdue");
 			await user.seesAll(
 				"task-row",
 				[...Array(10).keys(), 112, 113, 114, 115, 116, 117, 118, 119].map((index) => `Task ${index}.`),

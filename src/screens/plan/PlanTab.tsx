@@ -4,8 +4,7 @@ import { usePickedDay, useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
 import { MonthCalendar } from "@/screens/modules/Events";
 import { WeekGoals } from "@/screens/modules/Goals";
-import { FilteredTasks, TaskFilters, type TaskFilter } from "@/screens/modules/Tasks";
-import { shiftDay } from "@/utils/days";
+import { FilteredTasks, QuickTask, startingDay, TaskFilters, type TaskFilter } from "@/screens/modules/Tasks";
 
 const VIEWS = ["tasks", "calendar", "goals"] as const;
 
@@ -18,9 +17,9 @@ export default function PlanTab() {
 	const [goalDay, pickGoalDay] = usePickedDay();
 
 	// A new record starts where the user is looking.
-	const dueDate = { today, upcoming: shiftDay(today, 1), undated: undefined, done: today }[filter];
+	const newTask = { dueDate: startingDay(filter, today), list: filter };
 	const add = {
-		tasks: { label: t("tasks.add"), onPress: () => router.navigate("TaskEditor", { dueDate }) },
+		tasks: { label: t("tasks.add"), onPress: () => router.navigate("TaskEditor", newTask) },
 		calendar: { label: t("events.add"), onPress: () => router.navigate("EventEditor", { date: calendarDay }) },
 		goals: { label: t("goals.add"), onPress: () => router.navigate("GoalEditor", { date: goalDay }) },
 	}[view];
@@ -30,6 +29,7 @@ export default function PlanTab() {
 		<>
 			<Segmented label={t("tabs.Plan")} choices={choices} value={view} onChange={setView} testID="plan" />
 			{view === "tasks" && <TaskFilters value={filter} onChange={setFilter} />}
+			<QuickTask list={view === "tasks" ? filter : undefined} />
 		</>
 	);
 	return (

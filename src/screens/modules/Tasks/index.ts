@@ -1,7 +1,11 @@
+export { taskAlerts } from "./alerts";
 export { default as DayTasks } from "./components/DayTasks";
 export { default as FilteredTasks } from "./components/FilteredTasks";
+export { default as QuickTask } from "./components/QuickTask";
 export { default as TaskFilters } from "./components/TaskFilters";
-export { DAILY_TASKS } from "./database";
+export { DAILY_TASKS, taskOfAlert, taskTable } from "./database";
 export { default as TaskEditor } from "./screens/TaskEditor";
 export type { TaskFilter } from "./types";
 export { useHasTasks } from "./useHasTasks";
+export { startingDay } from "./utils/lists";
+export { closeMissedTasks } from "./writes";

@@ -1,8 +1,9 @@
 import { ChipGroup } from "@/components";
 import { useQuery, useToday } from "@/hooks";
 import { t } from "@/i18n";
-import { COUNT_LIMIT, taskCounts } from "../database";
+import { taskCounts } from "../database";
 import { TASK_FILTERS, type TaskFilter } from "../types";
+import { showCount } from "../wording";
 
 type Props = { value: TaskFilter; onChange: (filter: TaskFilter) => void };
 
@@ -10,7 +11,7 @@ export default function TaskFilters({ value, onChange }: Props) {
 	const counts = useQuery(taskCounts(useToday()));
 	const choices = TASK_FILTERS.map((filter) => {
 		const count = counts?.[filter] ?? 0;
-		const badge = count >= COUNT_LIMIT ? `${COUNT_LIMIT - 1}+` : count || "";
+		const badge = count > 0 ? showCount(count) : "";
 		return { value: filter, label: `${t(`tasks.filters.${filter}`)} ${badge}`.trim() };
 	});
 	return (

@@ -1,28 +1,32 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { AppText, Dot, Icon, Stack, Touchable } from "@/components";
-import { attempt, useRouter, useToday } from "@/hooks";
-import { showNearDay, showTime, t } from "@/i18n";
-import { RADIUS, SPACE, themedSheet, useLook } from "@/theme";
-import { stampNow } from "@/utils/timestamps";
-import { markTask } from "../database";
-import type { Task } from "../types";
+import { AppText, Icon, Stack, Touchable } from "@/components";
+import { useRouter, useToday } from "@/hooks";
+import { t } from "@/i18n";
+import { RADIUS, SPACE, themedSheet } from "@/theme";
+import { moveToToday, toggleTask, toggleWithUndo } from "../actions";
+import type { Task, TaskFilter } from "../types";
+import { isOpen, isOverdue } from "../utils/series";
+import { showDetails } from "../wording";
+import AlertWarning from "./AlertWarning";
+import PriorityMark from "./PriorityMark";
 
-/** `onDelete` gives VoiceOver the action that a swipe is for others. */
-type Props = { task: Task; onDelete?: (task: Task) => unknown };
+type Props = {
+	task: Task;
+	/** The list in Plan that it stands in. Without one, it is on Today. */
+	list?: TaskFilter;
+	/** Gives VoiceOver the action that a swipe is for others. */
+	onDelete?: (task: Task) => unknown;
+};
 
-function TaskRow({ task, onDelete }: Props) {
+function TaskRow({ task, list, onDelete }: Props) {
 	const sheet = useSheet();
-	const { colors } = useLook();
 	const router = useRouter();
 	const today = useToday();
-	const { id, title, dueDate, dueTime, priority, done } = task;
-	const isOverdue = !done && dueDate !== null && dueDate < today;
-	const meta = [
-		dueDate && showNearDay(dueDate, today),
-		dueTime && showTime(dueTime),
-		t(`tasks.priorityOf.${priority}`),
-	];
+	const { id, title, done } = task;
+	const isLate = isOverdue(task, today);
+	const hasAlert = task.alert !== null && isOpen(task);
+	const details = showDetails(task, today, list);
 
 	return (
 		<View style={sheet.row} testID="task-row">
@@ -30,29 +34,50 @@ function TaskRow({ task, onDelete }: Props) {
 				role="checkbox"
 				aria-checked={done}
 				aria-label={title}
-				onPress={() => attempt(() => markTask(id, !done, stampNow()))}
+				onPress={() => (list ? toggleWithUndo(task) : toggleTask(task))}
 				style={sheet.checkbox}
 				testID="task-checkbox"
 			>
 				<Icon name={done ? "checkmark-circle" : "ellipse-outline"} size={28} tone={done ? "accent" : "muted"} />
 			</Touchable>
 			<Touchable
-				onPress={() => router.navigate("TaskEditor", { id })}
+				onPress={() => router.navigate("TaskEditor", { id, list })}
 				accessibilityActions={onDelete && [{ name: "delete", label: t("common.delete") }]}
 				onAccessibilityAction={() => onDelete?.(task)}
 				style={sheet.body}
 				testID="task-open"
 			>
-				<Stack fill gap="hair">
+				<View style={sheet.words}>
 					<AppText tone={done ? "muted" : "text"} style={done && sheet.struck}>
 						{title}
 					</AppText>
-					<AppText kind="metaLine" tone={isOverdue ? "danger" : "muted"}>
-						{meta.filter(Boolean).join(" · ")}
-					</AppText>
-				</Stack>
-				<Dot color={colors.priority[priority]} />
+					{details !== "" && (
+						<AppText kind="metaLine" tone={isLate ? "danger" : "muted"}>
+							{details}
+						</AppText>
+					)}
+					{hasAlert && <AlertWarning task={task} />}
+				</View>
+				{hasAlert && (
+					<Stack role="img" accessibilityLabel={t("alertChoice.title")} testID="task-alert">
+						<Icon name="notifications-outline" size={16} tone="muted" />
+					</Stack>
+				)}
+				<PriorityMark priority={task.priority} />
 			</Touchable>
+			{isLate && (
+				<Touchable
+					aria-label={`${t("tasks.moveToToday")}: ${title}`}
+					onPress={() => moveToToday(id, task.dueDate)}
+					style={sheet.move}
+					testID="move-to-today"
+				>
+					<Icon name="arrow-redo-outline" size={18} />
+					<AppText kind="tileLabel" tone="accent">
+						{t("tasks.toToday")}
+					</AppText>
+				</Touchable>
+			)}
 		</View>
 	);
 }
@@ -67,8 +92,18 @@ const useSheet = themedSheet((colors) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: SPACE.tight,
-		paddingVertical: 10,
-		paddingRight: SPACE.normal,
+		minHeight: 50,
+		paddingVertical: SPACE.tight,
+		paddingRight: SPACE.snug,
 	},
+	words: { flex: 1, gap: 2 },
 	struck: { textDecorationLine: "line-through" },
+	move: {
+		alignItems: "center",
+		justifyContent: "center",
+		marginVertical: SPACE.rows,
+		paddingHorizontal: SPACE.tight,
+		borderLeftWidth: 1,
+		borderColor: colors.track,
+	},
 }));

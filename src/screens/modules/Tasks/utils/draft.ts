@@ -1,28 +1,43 @@
-import type { Timestamp } from "@/types/time";
+import type { Day, Timestamp } from "@/types/time";
 import { checkAll, Problem, type Checked } from "@/utils/problems";
 import { readDay, readTime } from "@/utils/readMoment";
 import { NOTE_LIMIT, readOptionalText, readText, TITLE_LIMIT } from "@/utils/readText";
+import { scheduledOnOrAfter } from "@/utils/repeats";
 import type { Task } from "../types";
+import { isOccurrence, ONE_OFF, OPEN } from "./series";
 
-export type TaskDraft = Pick<Task, "id" | "priority"> & Record<"title" | "notes" | "dueDate" | "dueTime", string>;
+export type TaskDraft = Pick<Task, "id" | "priority" | "done" | "repeat" | "alert"> &
+	Record<"title" | "notes" | "dueDate" | "dueTime", string>;
 
-export function taskDraftOf(id: string, task: Partial<Task>): TaskDraft {
-	const { title, notes, dueDate, dueTime, priority = "medium" } = task;
-	return { id, title: title ?? "", notes: notes ?? "", dueDate: dueDate ?? "", dueTime: dueTime ?? "", priority };
+export function blankTask(id: string, dueDate: Day | null, now: Timestamp): Task {
+	const details = { title: "", notes: null, dueTime: null, priority: "medium", alert: null } as const;
+	return { id, dueDate, createdAt: now, updatedAt: now, ...details, ...OPEN, ...ONE_OFF };
 }
 
-export function checkTask(draft: TaskDraft, now: Timestamp, saved?: Task): Checked<Task> {
+export function taskDraftOf({ id, title, notes, dueDate, dueTime, priority, done, repeat, alert }: Task): TaskDraft {
+	const texts = { title, notes: notes ?? "", dueDate: dueDate ?? "", dueTime: dueTime ?? "" };
+	return { id, priority, done, repeat, alert, ...texts };
+}
+
+/** A repeat needs a date, and one on weekdays that is set for a weekend starts on the Monday. */
+function readDueDate({ dueDate, repeat }: TaskDraft, from: Task): Day | null | Problem {
+	const isAsSaved = dueDate === from.dueDate && repeat === from.repeat;
+	if (repeat === "none" || isAsSaved || (from.done && isOccurrence(from)))
+		return dueDate === "" ? null : readDay(dueDate);
+	const day = dueDate === "" ? new Problem("required") : readDay(dueDate);
+	return day instanceof Problem ? day : scheduledOnOrAfter(repeat, day, day);
+}
+
+export function checkTask(draft: TaskDraft, from: Task): Checked<Task> {
 	const { dueDate, dueTime } = draft;
 	const time = dueDate === "" ? new Problem("timeNeedsDate") : readTime(dueTime);
 	return checkAll({
+		...from,
 		...draft,
 		title: readText(draft.title, TITLE_LIMIT),
 		notes: readOptionalText(draft.notes, NOTE_LIMIT),
-		dueDate: dueDate === "" ? null : readDay(dueDate),
+		dueDate: readDueDate(draft, from),
 		dueTime: dueTime === "" ? null : time,
-		done: saved?.done ?? false,
-		doneAt: saved?.doneAt ?? null,
-		createdAt: saved?.createdAt ?? now,
-		updatedAt: now,
+		alert: dueDate === "" ? null : draft.alert,
 	});
 }

@@ -1,0 +1,121 @@
+import { useRef, useState } from "react";
+import { Keyboard, TextInput, View, type TextInputInstance } from "react-native";
+import { AppText, Icon, IconButton, Stack } from "@/components";
+import { commit, newId } from "@/database";
+import { attempt, showToast, speak } from "@/hooks";
+import { t } from "@/i18n";
+import { FONT, RADIUS, SPACE, TARGET, TEXT_KINDS, textStyle, themedSheet, useLook } from "@/theme";
+import { Problem } from "@/utils/problems";
+import { isBlank } from "@/utils/readNumber";
+import { NOTE_LIMIT, readText, TITLE_LIMIT } from "@/utils/readText";
+import { dayOf, stampNow } from "@/utils/timestamps";
+import { taskTable } from "../database";
+import type { TaskFilter } from "../types";
+import { blankTask } from "../utils/draft";
+import { startingDay } from "../utils/lists";
+import { placeOfTask } from "../wording";
+
+async function addTask(title: string, list: TaskFilter): Promise<void> {
+	const now = stampNow();
+	const task = { ...blankTask(newId(), startingDay(list, dayOf(now)) ?? null, now), title };
+	await commit(taskTable.put(task));
+	const place = placeOfTask(task, dayOf(now), list);
+	if (place === undefined) return speak(t("tasks.added", { title }));
+	Keyboard.dismiss();
+	showToast({ about: "place", message: t("form.savedIn", { place }) });
+}
+
+/** It stands above the list, where no keyboard or toast reaches. Without a `list` it hides, and keeps its text. */
+export default function QuickTask({ list }: { list: TaskFilter | undefined }) {
+	const sheet = useSheet();
+	const { colors } = useLook();
+	const input = useRef<TextInputInstance>(null);
+	const [text, setText] = useState("");
+	const [refusal, setRefusal] = useState<string>();
+	// A return can come before the render that its last key caused.
+	const latest = useRef("");
+	if (!list) return null;
+
+	function change(typed: string): void {
+		latest.current = typed;
+		setText(typed);
+		setRefusal(undefined);
+	}
+
+	function refuse({ code, figures }: Problem): void {
+		const message = t(`problem.${code}`, { field: t("form.title"), ...figures });
+		setRefusal(message);
+		speak(message);
+	}
+
+	const submit = async (): Promise<void> => {
+		if (isBlank(latest.current)) return;
+		const title = readText(latest.current, TITLE_LIMIT);
+		if (title instanceof Problem) return refuse(title);
+		change("");
+		input.current?.focus();
+		if (await attempt(() => addTask(title, list))) return;
+		Keyboard.dismiss();
+		change([latest.current, title].filter(Boolean).join("; "));
+	};
+
+	return (
+		<Stack gap="hair">
+			<View style={sheet.bar}>
+				<Icon name="add-circle-outline" />
+				<TextInput
+					ref={input}
+					aria-label={t("tasks.add")}
+					placeholder={t(`tasks.quick.${list === "done" ? "today" : list}`)}
+					value={text}
+					onChangeText={(typed) => (typed.length > NOTE_LIMIT ? refuse(new Problem("pasteTooLong")) : change(typed))}
+					onSubmitEditing={() => (isBlank(latest.current) ? Keyboard.dismiss() : void submit())}
+					blurOnSubmit={false}
+					enterKeyHint="done"
+					placeholderTextColor={colors.muted}
+					selectionColor={colors.strong}
+					maxFontSizeMultiplier={TEXT_KINDS.barTitle.growth}
+					style={sheet.input}
+					testID="quick-task"
+				/>
+				{!isBlank(text) && (
+					<IconButton
+						repeats
+						look="bare"
+						icon="arrow-up"
+						label={t("common.save")}
+						onPress={submit}
+						testID="quick-task-add"
+					/>
+				)}
+			</View>
+			{refusal !== undefined && (
+				<AppText role="alert" kind="secondary" tone="danger" testID="problem-quick-task">
+					{refusal}
+				</AppText>
+			)}
+		</Stack>
+	);
+}
+
+const useSheet = themedSheet((colors) => ({
+	bar: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACE.tight,
+		paddingLeft: 14,
+		borderRadius: RADIUS.control,
+		borderWidth: 1,
+		borderColor: colors.hairline,
+		backgroundColor: colors.card,
+	},
+	input: {
+		...textStyle("barTitle"),
+		fontFamily: FONT.regular,
+		flex: 1,
+		minWidth: 0,
+		minHeight: TARGET,
+		paddingHorizontal: SPACE.rows,
+		color: colors.text,
+	},
+}));
