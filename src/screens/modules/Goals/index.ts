@@ -1,3 +1,4 @@
+export { default as TodayGoals } from "./components/TodayGoals";
 export { default as WeekGoals } from "./components/WeekGoals";
-export { goalsOfWeek } from "./database";
+export { goalsOfWeek, goalTable, startWeekGoals } from "./database";
 export { default as GoalEditor } from "./screens/GoalEditor";

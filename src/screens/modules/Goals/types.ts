@@ -8,6 +8,11 @@ export type WeeklyGoal = {
 	target: number;
 	progress: number;
 	unit: string | null;
+	everyWeek: boolean;
+	/** Shared by the weeks of one goal. */
+	seriesId: string | null;
+	/** Whether a later week has taken over. Only the latest week says if the goal goes on. */
+	carried: boolean;
 };
 
 declare module "@/types/routes" {

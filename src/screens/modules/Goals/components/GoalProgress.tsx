@@ -1,18 +1,35 @@
-import { AppText, ProgressBar, Stack } from "@/components";
+import { StyleSheet } from "react-native";
+import { AppText, Icon, ProgressBar, Stack } from "@/components";
 import { t } from "@/i18n";
+import { AreaTheme } from "@/theme";
 import { percentOf } from "@/utils/percent";
-import type { WeeklyGoal } from "../types";
+import { isReached, type Count } from "../utils/progress";
+import { showCount } from "../wording";
 
-type Props = Pick<WeeklyGoal, "progress" | "target" | "unit">;
-
-export default function GoalProgress({ progress, target, unit }: Props) {
-	const percent = Math.min(percentOf(progress, target), 100);
+export default function GoalProgress(count: Count) {
+	const percent = Math.min(percentOf(count.progress, count.target), 100);
 	return (
-		<Stack gap="rows">
-			<ProgressBar percent={percent} label={t("goals.progress")} />
-			<AppText kind="buttonLabel" tone="accent" testID="goal-progress">
-				{`${progress}/${target}${unit ? ` ${unit}` : ""} (${percent}%)`}
-			</AppText>
-		</Stack>
+		<AreaTheme area={isReached(count) ? "reached" : undefined}>
+			<Stack gap="rows">
+				<ProgressBar percent={percent} label={t("goals.progress")} />
+				<Stack row wrap gap="hair">
+					<AppText kind="metaLine" tone="muted" style={sheet.figure} testID="goal-progress">
+						{`${showCount(count)} (${percent}%)`}
+					</AppText>
+					{isReached(count) && (
+						<Stack row gap="hair" testID="goal-reached">
+							<Icon name="checkmark-circle" size={16} />
+							<AppText kind="metaLine" tone="accent">
+								{t("goals.reached")}
+							</AppText>
+						</Stack>
+					)}
+				</Stack>
+			</Stack>
+		</AreaTheme>
 	);
 }
+
+const sheet = StyleSheet.create({
+	figure: { flexGrow: 1, flexShrink: 1 },
+});

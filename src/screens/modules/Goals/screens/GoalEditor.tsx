@@ -5,12 +5,13 @@ import {
 	EditorFrame,
 	Field,
 	Stack,
+	SwitchField,
 	TextField,
 	withRecord,
 	type EditorProps,
 } from "@/components";
-import { commit } from "@/database";
-import { removeIfConfirmed, useForm } from "@/hooks";
+import { commit, newId } from "@/database";
+import { feelReached, removeIfConfirmed, useForm, useToday } from "@/hooks";
 import { t } from "@/i18n";
 import { useSettings } from "@/settings";
 import type { Routes } from "@/types/routes";
@@ -22,9 +23,13 @@ import WeekStepper from "../components/WeekStepper";
 import { goalTable } from "../database";
 import type { WeeklyGoal } from "../types";
 import { checkGoal, readTarget, type GoalDraft } from "../utils/draft";
+import { isReached } from "../utils/progress";
+import { showWeek } from "../wording";
 
 function GoalEditor({ date, saved: goal }: EditorProps<Routes["GoalEditor"], WeeklyGoal>) {
 	const settings = useSettings();
+	const today = useToday();
+	const openedFrom = weekMonday(date, settings.weekStart);
 	const form = useForm<GoalDraft, WeeklyGoal>({
 		initial: ({ id }) =>
 			goal
@@ -32,26 +37,32 @@ function GoalEditor({ date, saved: goal }: EditorProps<Routes["GoalEditor"], Wee
 				: {
 						id,
 						title: "",
-						weekStart: weekMonday(date, settings.weekStart),
+						weekStart: openedFrom,
 						target: "",
 						progress: 0,
 						unit: "",
+						everyWeek: true,
+						seriesId: null,
+						carried: false,
 					},
-		check: checkGoal,
-		save: (checked) => commit(goalTable.put(checked, goal)),
+		check: (draft) => checkGoal(draft, goal, newId()),
+		async save(checked) {
+			await commit(goalTable.put(checked, goal));
+			if (isReached(checked) && !(goal && isReached(goal))) feelReached();
+		},
+		placeOf: ({ weekStart }) => (weekStart === openedFrom ? undefined : showWeek(weekStart, settings.weekStart, today)),
 	});
 	const { progress, weekStart, unit } = form.draft;
 	const target = readTarget(form.draft.target);
 	const count = (step: number): void => form.change({ progress: Math.max(progress + step, 0) });
+	const question = t(goal?.everyWeek && !goal.carried ? "goals.deleteRepeatTitle" : "goals.deleteTitle");
 
 	return (
-		<EditorFrame
-			form={form}
-			onDelete={goal && (() => removeIfConfirmed(t("goals.deleteTitle"), goalTable.remove(goal.id)))}
-		>
+		<EditorFrame form={form} onDelete={goal && (() => removeIfConfirmed(question, goalTable.remove(goal.id)))}>
 			<TextField {...form.field("title")} label={t("form.title")} limit={TITLE_LIMIT} autoFocus={!goal} />
 			<TextField {...form.field("target")} label={t("goals.target")} inputMode="numeric" />
 			<TextField {...form.field("unit")} label={t("goals.unit")} limit={NAME_LIMIT} autoCapitalize="none" optional />
+			{!goal?.carried && <SwitchField {...form.field("everyWeek")} label={t("goals.everyWeek")} />}
 			<Field name="progress" label={t("goals.progress")}>
 				<Card>
 					{target instanceof Problem ? (

@@ -1,0 +1,41 @@
+import { AppState } from "react-native";
+import { onCommit, useDamage } from "@/database";
+import { useClock } from "@/hooks";
+import { goalTable, startWeekGoals } from "@/screens/modules/Goals";
+import { closeMissedTasks, taskTable } from "@/screens/modules/Tasks";
+import { SETTINGS } from "@/settings";
+import { inBackground, reportFault } from "@/utils/faults";
+import { dayOf, stampNow } from "@/utils/timestamps";
+
+let isStarted = false;
+
+const catchUpTasks = (): Promise<void> => closeMissedTasks(stampNow());
+const catchUpGoals = (): Promise<void> => startWeekGoals(dayOf(stampNow()));
+const catchUp = (): Promise<unknown> => Promise.all([catchUpTasks(), catchUpGoals()]);
+
+function whileOpen(work: () => Promise<unknown>): void {
+	if (isStarted && !useDamage.getState().damage) inBackground(work());
+}
+
+/** Closes missed tasks and starts the week's goals. On a full disk the app still opens, and the next round tries again. */
+export async function startRoutine(): Promise<void> {
+	await catchUp().catch(reportFault);
+	isStarted = true;
+}
+
+/** Once started, keeps repeats up to date with the day and the records, until the returned function is called. */
+export function followRoutine(): () => void {
+	const foreground = AppState.addEventListener("change", (state) => state === "active" && whileOpen(catchUp));
+	const stops = [
+		() => foreground.remove(),
+		useClock.subscribe(({ now }, before) => dayOf(now) !== dayOf(before.now) && whileOpen(catchUp)),
+		onCommit((hasChanged) => {
+			if (hasChanged(taskTable.name)) whileOpen(catchUpTasks);
+			if (hasChanged(goalTable.name) || SETTINGS.tables.some(hasChanged)) whileOpen(catchUpGoals);
+		}),
+	];
+	return () => {
+		isStarted = false;
+		stops.forEach((stop) => stop());
+	};
+}
