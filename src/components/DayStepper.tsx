@@ -1,3 +1,4 @@
+import type { ComponentProps } from "react";
 import { useToday } from "@/hooks";
 import { nameNearDay, showDayHeading } from "@/i18n";
 import type { Day } from "@/types/time";
@@ -5,9 +6,12 @@ import { shiftDay } from "@/utils/days";
 import Stepper from "./Stepper";
 
 /** `shown` is the day whose figures still stand below, while those of `day` load. Steps count from `day`. */
-type Props = { day: Day; shown?: Day; onChange: (day: Day) => void; first?: Day; last: Day };
+type Props = { day: Day; shown?: Day; onChange: (day: Day) => void; first?: Day; last: Day } & Pick<
+	ComponentProps<typeof Stepper>,
+	"onOpen" | "isOpen"
+>;
 
-export default function DayStepper({ day, shown = day, onChange, first, last }: Props) {
+export default function DayStepper({ day, shown = day, onChange, first, last, ...opener }: Props) {
 	const today = useToday();
 	return (
 		<Stepper
@@ -17,6 +21,7 @@ export default function DayStepper({ day, shown = day, onChange, first, last }: 
 			onStep={(step) => onChange(shiftDay(day, step))}
 			isFirst={day === first}
 			isLast={day >= last}
+			{...opener}
 		/>
 	);
 }

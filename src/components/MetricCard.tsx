@@ -1,9 +1,11 @@
 import { StyleSheet } from "react-native";
 import { t } from "@/i18n";
-import { METRIC_EMOJI, SPACE, useLargeText, type PlainMetric } from "@/theme";
+import { AreaTheme, METRIC_EMOJI, SPACE, useLargeText, type PlainMetric } from "@/theme";
 import AppText from "./AppText";
 import Card from "./Card";
 import Emoji from "./Emoji";
+import ProgressBar from "./ProgressBar";
+import ReachedMark from "./ReachedMark";
 import Stack from "./Stack";
 
 type Props = {
@@ -11,31 +13,43 @@ type Props = {
 	/** Null when nothing is logged, undefined while that is not known. */
 	value: string | null | undefined;
 	detail?: string;
+	/** Of the daily goal, for a metric that has one. */
+	percent?: number;
+	isReached?: boolean;
 	onPress: () => void;
 };
 
-/** One of Health's half-width cards. */
-export default function MetricCard({ metric, value, detail, onPress }: Props) {
+/** One of Health's half-width cards. It keeps its height whether or not the day has an entry, so stepping moves nothing. */
+export default function MetricCard({ metric, value, detail = " ", percent, isReached, onPress }: Props) {
 	const isStacked = useLargeText();
+	const title = t(`${metric}.title`);
 	return (
-		<Card onPress={onPress} style={[sheet.card, isStacked && sheet.whole]} testID={`card-${metric}`}>
-			<Stack row>
-				<Emoji symbol={METRIC_EMOJI[metric]} size={18} />
-				<AppText kind="buttonLabel">{t(`${metric}.title`)}</AppText>
-			</Stack>
-			<AppText kind={value ? "cardHeading" : "body"} tone={value ? "accent" : "muted"}>
-				{value === null ? t("common.notLogged") : (value ?? " ")}
-			</AppText>
-			{detail !== undefined && (
+		<AreaTheme area={metric}>
+			<Card onPress={onPress} style={[sheet.card, isStacked && sheet.whole]} testID={`card-${metric}`}>
+				<Stack row gap="rows">
+					<Emoji symbol={METRIC_EMOJI[metric]} size={18} />
+					<AppText kind="buttonLabel" style={sheet.title}>
+						{title}
+					</AppText>
+					{isReached && <ReachedMark />}
+				</Stack>
+				<Stack centered style={sheet.value}>
+					<AppText kind={value ? "statValue" : "body"} tone={value ? "accent" : "muted"}>
+						{value === null ? t("common.notLogged") : (value ?? " ")}
+					</AppText>
+				</Stack>
 				<AppText kind="metaLine" tone="muted">
 					{detail}
 				</AppText>
-			)}
-		</Card>
+				{percent !== undefined && <ProgressBar percent={percent} label={title} />}
+			</Card>
+		</AreaTheme>
 	);
 }
 
 const sheet = StyleSheet.create({
 	card: { flexGrow: 1, flexBasis: "40%", alignSelf: "stretch", gap: SPACE.hair },
 	whole: { flexBasis: "100%" },
+	title: { flex: 1 },
+	value: { minHeight: 28 },
 });

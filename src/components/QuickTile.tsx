@@ -25,7 +25,7 @@ export default function QuickTile({ emoji, label, value, invitation, isReached, 
 			<AppText kind="statCaption" tone={isLogged ? "text" : "muted"} centered>
 				{label}
 			</AppText>
-			<AppText kind="buttonLabel" tone="accent" centered style={sheet.value}>
+			<AppText kind="buttonLabel" tone="accent" centered numberOfLines={1} adjustsFontSizeToFit style={sheet.value}>
 				{value === null ? invitation : (value ?? " ")}
 			</AppText>
 			{isReached && <ReachedMark size={16} style={sheet.mark} />}

@@ -8,7 +8,7 @@ type Props = { size?: number; style?: StyleProp<ViewStyle> };
 /** The green tick beside a goal that is met. */
 export default function ReachedMark({ size = 18, style }: Props) {
 	return (
-		<View accessible role="img" aria-label={t("today.reached")} style={style} testID="reached">
+		<View accessible role="img" aria-label={t("entries.reached")} style={style} testID="reached">
 			<AreaTheme area="reached">
 				<Icon name="checkmark-circle" size={size} />
 			</AreaTheme>

@@ -1,10 +1,10 @@
 import { StackActions, useRoute } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import type { Query, Table } from "@/database";
+import type { Table } from "@/database";
+import type { Dated, DayPageQuery } from "@/database/dayEntries";
 import { removeWithUndo, useRouter, type FormActions } from "@/hooks";
 import { t } from "@/i18n";
 import type { EntryParams } from "@/types/routes";
-import type { Day } from "@/types/time";
 import { isDay } from "@/utils/days";
 import Icon from "../Icon";
 import ListRow from "../ListRow";
@@ -14,7 +14,9 @@ import EditorFrame from "./EditorFrame";
 type Props<Entry> = {
 	form: FormActions;
 	table: Table<Entry>;
-	query: (date: Day) => Query<Entry[]>;
+	query: DayPageQuery<Entry>;
+	/** How Undo puts a deleted entry back, where its day may have been taken since. */
+	restore?: (entry: Entry) => Promise<void>;
 	/** The date as it stands in the form. */
 	date: string;
 	describe: (entry: Entry) => { title: string; detail?: string };
@@ -22,8 +24,8 @@ type Props<Entry> = {
 };
 
 /** A plain health form: it deletes with an undo, and lists the day's entries, each of which opens in its place. */
-export default function EntryFrame<Entry extends { id: string; date: Day }>(props: Props<Entry>) {
-	const { form, table, query, date, describe, children } = props;
+export default function EntryFrame<Entry extends Dated>(props: Props<Entry>) {
+	const { form, table, query, restore, date, describe, children } = props;
 	const router = useRouter();
 	const route = useRoute();
 	const { id, date: openedOn } = route.params as EntryParams;
@@ -31,7 +33,7 @@ export default function EntryFrame<Entry extends { id: string; date: Day }>(prop
 	const open = (entry: Entry): void =>
 		router.dispatch(StackActions.replace(route.name, { date: openedOn, id: entry.id }));
 	const remove = async (saved: string): Promise<void | false> =>
-		(await form.mayDiscard()) && removeWithUndo(table, saved, t("common.entryDeleted"));
+		(await form.mayDiscard()) && removeWithUndo(table, saved, t("common.entryDeleted"), restore);
 
 	const drawRow = (listed: Entry) => (
 		<ListRow

@@ -1,5 +1,26 @@
 import { bilingual } from "../bilingual";
 
+export const entries = bilingual(
+	{
+		replaced: "Replaced %{before} with %{after}",
+		goal: "Goal %{amount}",
+		target: "Target %{amount}",
+		reached: "Goal reached",
+		log: "Log",
+		briefDuration: "%{hours} h %{minutes}",
+		backToToday: "Back to today",
+	},
+	{
+		replaced: "Substituído: %{before} por %{after}",
+		goal: "Meta %{amount}",
+		target: "Meta %{amount}",
+		reached: "Meta alcançada",
+		log: "Anotar",
+		briefDuration: "%{hours} h %{minutes}",
+		backToToday: "Voltar para hoje",
+	},
+);
+
 export const sleep = bilingual(
 	{
 		title: "Sleep",
@@ -9,7 +30,8 @@ export const sleep = bilingual(
 		qualityOf: "Quality %{quality} of 5",
 		date: "Day of waking",
 		replaceTitle: "Replace this night's sleep?",
-		replaceMessage: "This day already has %{duration} of sleep.",
+		replaceMessage: "This day already has %{before} of sleep. The new entry has %{after}.",
+		length: "Time asleep",
 		replace: "Replace",
 	},
 	{
@@ -20,7 +42,8 @@ export const sleep = bilingual(
 		qualityOf: "Qualidade %{quality} de 5",
 		date: "Dia em que acordou",
 		replaceTitle: "Substituir o sono desta noite?",
-		replaceMessage: "Este dia já tem %{duration} de sono.",
+		replaceMessage: "Este dia já tem %{before} de sono. O novo registro tem %{after}.",
+		length: "Tempo de sono",
 		replace: "Substituir",
 	},
 );
@@ -61,13 +84,11 @@ export const water = bilingual(
 		field: "Amount (%{unit})",
 		other: "Other",
 		added: "Added %{amount}",
-		goal: "Goal %{amount}",
 	},
 	{
 		title: "Água",
 		field: "Quantidade (%{unit})",
 		other: "Outro",
 		added: "Adicionado: %{amount}",
-		goal: "Meta %{amount}",
 	},
 );

@@ -7,7 +7,6 @@ export const today = bilingual(
 		empty: "Nothing planned today",
 		emptyHint: "Start with something small.",
 		logWater: "Log water",
-		reached: "Goal reached",
 	},
 	{
 		add: "Adicionar",
@@ -15,6 +14,5 @@ export const today = bilingual(
 		empty: "Nada planejado para hoje",
 		emptyHint: "Comece com algo simples.",
 		logWater: "Registrar água",
-		reached: "Meta alcançada",
 	},
 );

@@ -1,45 +1,69 @@
-import { ActionButton, DayStepper, Page, Stack, TabFrame } from "@/components";
-import { usePickedDay, useRouter, useToday } from "@/hooks";
+import { ActionButton, MetricCard, Page, Stack, TabFrame } from "@/components";
+import { usePickedDay, useQuery, useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
-import { ActivityCard } from "@/screens/modules/Activity";
 import { DraftLinks, MoodCard, MoodEntries } from "@/screens/modules/Mood";
-import { SleepCard } from "@/screens/modules/Sleep";
-import { WaterCard } from "@/screens/modules/Water";
-import { WeightCard } from "@/screens/modules/Weight";
 import SummaryCard from "@/screens/summary/SummaryCard";
 import { useDaySummary } from "@/screens/summary/useDaySummary";
+import { useSettings } from "@/settings";
+import { useLargeText } from "@/theme";
+import DayPicker from "./DayPicker";
+import { lastReachableDay } from "./lastReachableDay";
+import { PLAIN_METRICS } from "./metrics";
+import ReachedHaptic from "./ReachedHaptic";
+import { READINGS } from "./readings";
 
+/** The heading and every card come from one read, so they always show the same day. */
 export default function HealthTab() {
 	const router = useRouter();
+	const settings = useSettings();
+	const isLargeText = useLargeText();
 	const today = useToday();
+	const last = useQuery(lastReachableDay(today)) ?? today;
 	const [picked, pick] = usePickedDay();
-	// A flight west can leave the picked day ahead of today.
-	const wanted = picked > today ? today : picked;
+	const wanted = picked > last ? last : picked;
 	const summary = useDaySummary(wanted);
-	const date = summary?.facts.date ?? wanted;
-	const trends = (
-		<ActionButton
-			inHeader
-			icon="trending-up"
-			label={t("trends.title")}
-			onPress={() => router.navigate("Trends")}
-			testID="open-trends"
-		/>
+	const facts = summary?.facts;
+	const date = facts?.date ?? wanted;
+
+	const actions = (
+		<>
+			{date !== today && (
+				<ActionButton
+					inHeader
+					look="bare"
+					label={t("common.today")}
+					aria-label={t("entries.backToToday")}
+					onPress={() => pick(today)}
+					testID="day-today"
+				/>
+			)}
+			<ActionButton
+				inHeader
+				icon={isLargeText ? undefined : "trending-up"}
+				label={t("trends.title")}
+				onPress={() => router.navigate("Trends")}
+				testID="open-trends"
+			/>
+		</>
 	);
 	return (
 		<TabFrame
 			title={t("tabs.Health")}
-			actions={trends}
-			controls={<DayStepper day={wanted} shown={date} onChange={pick} last={today} />}
+			actions={actions}
+			controls={<DayPicker day={wanted} shown={date} last={last} onChange={pick} />}
 		>
 			<Page>
-				<MoodCard date={date} />
+				<MoodCard date={date} average={facts?.mood} />
 				<DraftLinks />
 				<Stack row wrap gap="snug">
-					<SleepCard date={date} />
-					<ActivityCard date={date} />
-					<WeightCard date={date} />
-					<WaterCard date={date} />
+					{PLAIN_METRICS.map(({ metric, route }) => (
+						<MetricCard
+							key={metric}
+							metric={metric}
+							{...(facts ? READINGS[metric](facts, settings) : { value: undefined })}
+							onPress={() => router.navigate(route, { date })}
+						/>
+					))}
 				</Stack>
 				{summary && <SummaryCard summary={summary} testID="open-summary" />}
 				<ActionButton
@@ -50,6 +74,7 @@ export default function HealthTab() {
 				/>
 				<MoodEntries date={date} />
 			</Page>
+			<ReachedHaptic date={date} />
 		</TabFrame>
 	);
 }

@@ -1,3 +1,5 @@
+import type { PlainMetric } from "@/theme";
+
 /** Each health metric, with the route of its form. */
 export const METRICS = [
 	{ metric: "mood", route: "MoodEditor" },
@@ -8,3 +10,7 @@ export const METRICS = [
 ] as const;
 
 export type Metric = (typeof METRICS)[number]["metric"];
+
+export const PLAIN_METRICS = METRICS.filter(
+	(entry): entry is typeof entry & { metric: PlainMetric } => entry.metric !== "mood",
+);

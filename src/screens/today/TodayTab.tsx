@@ -1,18 +1,19 @@
 import { IconButton, Page, TabFrame } from "@/components";
 import { useRouter, useToday } from "@/hooks";
 import { showDayHeading, t } from "@/i18n";
+import BackupPrompt from "@/screens/backup/BackupPrompt";
 import { QuickMood } from "@/screens/modules/Mood";
-import { Hydration } from "@/screens/modules/Water";
 import SummaryCard from "@/screens/summary/SummaryCard";
-import { useDaySummary } from "@/screens/summary/useDaySummary";
 import { AreaTheme } from "@/theme";
 import AddButton from "./AddButton";
+import DayHealth from "./DayHealth";
 import DayPlan from "./DayPlan";
+import { useTodaySummary } from "./useTodaySummary";
 
 function TodaySummary() {
 	const today = useToday();
-	const summary = useDaySummary(today);
-	return summary?.facts.date === today && <SummaryCard summary={summary} testID="summary-card" />;
+	const summary = useTodaySummary(today);
+	return summary && <SummaryCard summary={summary} testID="summary-card" />;
 }
 
 export default function TodayTab() {
@@ -36,11 +37,12 @@ export default function TodayTab() {
 				<AreaTheme area="health">
 					<QuickMood />
 				</AreaTheme>
+				<DayHealth today={today}>{null}</DayHealth>
 				<DayPlan today={today} />
 				<AreaTheme area="health">
-					<Hydration onOpen={() => router.navigate("WaterEditor", { date: today })} />
 					<TodaySummary />
 				</AreaTheme>
+				<BackupPrompt />
 			</Page>
 		</TabFrame>
 	);

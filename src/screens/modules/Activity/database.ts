@@ -1,4 +1,5 @@
-import { dayQuery, defineTable, perDay } from "@/database";
+import { defineTable, perDay } from "@/database";
+import { dayPageQuery, lastEntryQuery } from "@/database/dayEntries";
 import type { ActivityEntry } from "./types";
 
 export const activityTable = defineTable<ActivityEntry>("activityEntries", {
@@ -9,7 +10,9 @@ export const activityTable = defineTable<ActivityEntry>("activityEntries", {
 	steps: "plain",
 });
 
-export const activityOn = dayQuery(activityTable);
+export const activityOn = dayPageQuery(activityTable);
+
+export const lastActivity = lastEntryQuery(activityTable);
 
 export const DAILY_ACTIVITY = perDay<{ minutes: number; steps: number }>(
 	activityTable,

@@ -1,4 +1,5 @@
-import { dayQuery, defineTable, perDay } from "@/database";
+import { defineTable, perDay } from "@/database";
+import { dayPageQuery, lastEntryQuery } from "@/database/dayEntries";
 import type { SleepEntry } from "./types";
 
 export const sleepTable = defineTable<SleepEntry>("sleepEntries", {
@@ -10,7 +11,9 @@ export const sleepTable = defineTable<SleepEntry>("sleepEntries", {
 	durationMin: "plain",
 });
 
-export const sleepOn = dayQuery(sleepTable);
+export const sleepOn = dayPageQuery(sleepTable);
+
+export const lastSleep = lastEntryQuery(sleepTable);
 
 export const DAILY_SLEEP = perDay<{ minutes: number; quality: number }>(
 	sleepTable,

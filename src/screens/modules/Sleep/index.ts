@@ -1,3 +1,3 @@
-export { default as SleepCard } from "./components/SleepCard";
 export { DAILY_SLEEP } from "./database";
 export { default as SleepEditor } from "./screens/SleepEditor";
+export { sleepPercent } from "./utils/draft";

@@ -1,4 +1,5 @@
-import { dayQuery, defineTable, perDay } from "@/database";
+import { dailyLogQuery, defineTable, perDay } from "@/database";
+import { dayPageQuery, lastEntryQuery } from "@/database/dayEntries";
 import type { WaterEntry } from "./types";
 
 export const waterTable = defineTable<WaterEntry>("waterEntries", {
@@ -8,7 +9,11 @@ export const waterTable = defineTable<WaterEntry>("waterEntries", {
 	ml: "plain",
 });
 
-export const waterOn = dayQuery(waterTable, "julianday(at)");
+export const waterOn = dayPageQuery(waterTable, "julianday(at)");
+
+export const lastWater = lastEntryQuery(waterTable, "julianday(at)");
 
 /** Each entry's ml, since they add up in the user's unit. */
 export const DAILY_WATER = perDay<number[]>(waterTable, "json_group_array(ml)");
+
+export const waterBetween = dailyLogQuery({ amounts: DAILY_WATER });

@@ -1,5 +1,4 @@
 export { default as Hydration } from "./components/Hydration";
-export { default as WaterCard } from "./components/WaterCard";
 export { DAILY_WATER } from "./database";
 export { hydrationOf, type WaterProgress } from "./utils/hydration";
 export { default as WaterEditor } from "./screens/WaterEditor";

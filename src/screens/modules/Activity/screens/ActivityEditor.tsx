@@ -1,11 +1,14 @@
-import { ChoiceField, EntryFrame, PickerField, TextField, withRecord, type EditorProps } from "@/components";
+import { ChoiceField, EntryFrame, PickerField, TextField } from "@/components";
+import AmountField from "@/components/form/AmountField";
+import withEntry, { type EntryProps } from "@/components/form/withEntry";
 import { commit } from "@/database";
 import { placeOfEntry, useForm } from "@/hooks";
 import { showDuration, t } from "@/i18n";
-import type { Routes } from "@/types/routes";
-import { activityOn, activityTable } from "../database";
+import { activityOn, activityTable, lastActivity } from "../database";
 import { ACTIVITY_TYPES, type ActivityEntry } from "../types";
-import { checkActivity, type ActivityDraft } from "../utils/draft";
+import { activityDraftOf, checkActivity, withoutCopiedSteps, type ActivityDraft } from "../utils/draft";
+
+const FIRST_ACTIVITY = { type: "walk", minutes: "", steps: "" } as const;
 
 function describe({ type, minutes, steps }: ActivityEntry) {
 	return {
@@ -14,25 +17,34 @@ function describe({ type, minutes, steps }: ActivityEntry) {
 	};
 }
 
-function ActivityEditor({ date, saved: entry }: EditorProps<Routes["ActivityEditor"], ActivityEntry>) {
+function ActivityEditor({ date, saved, last }: EntryProps<ActivityEntry>) {
 	const form = useForm<ActivityDraft, ActivityEntry>({
 		initial: ({ id }) =>
-			entry
-				? { ...entry, minutes: String(entry.minutes), steps: String(entry.steps ?? "") }
-				: { id, date, type: "walk", minutes: "", steps: "" },
-		check: (draft, now) => checkActivity(draft, now, entry),
+			saved ? activityDraftOf(saved) : { ...(last ? activityDraftOf(last) : FIRST_ACTIVITY), id, date },
+		check: (draft, now) => checkActivity(draft, now, saved),
 		placeOf: (value) => placeOfEntry(value, date),
-		save: (activity) => commit(activityTable.put(activity, entry)),
+		save: (activity) => commit(activityTable.put(activity, saved)),
 	});
+	const vary = (change: Partial<ActivityDraft>): void => form.change(withoutCopiedSteps(change, form.draft, last));
 	const types = ACTIVITY_TYPES.map((value) => ({ value, label: t(`activity.types.${value}`) }));
 	return (
 		<EntryFrame form={form} table={activityTable} query={activityOn} date={form.draft.date} describe={describe}>
-			<ChoiceField {...form.field("type")} label={t("activity.type")} choices={types} />
-			<TextField {...form.field("minutes")} label={t("activity.minutes")} inputMode="numeric" />
+			<ChoiceField
+				{...form.field("type")}
+				onChange={(type) => vary({ type })}
+				label={t("activity.type")}
+				choices={types}
+			/>
+			<AmountField
+				{...form.field("minutes")}
+				onChange={(minutes) => vary({ minutes })}
+				label={t("activity.minutes")}
+				isNew={!saved}
+			/>
 			<TextField {...form.field("steps")} label={t("activity.steps")} inputMode="numeric" optional />
 			<PickerField {...form.field("date")} mode="date" label={t("form.date")} />
 		</EntryFrame>
 	);
 }
 
-export default withRecord(activityTable, ActivityEditor);
+export default withEntry(activityTable, lastActivity, ActivityEditor);

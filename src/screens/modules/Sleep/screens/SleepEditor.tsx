@@ -1,44 +1,59 @@
-import { ChoiceField, EntryFrame, PickerField, withRecord, type EditorProps } from "@/components";
-import { commit, replacingDay } from "@/database";
+import { EntryFrame, Field, PickerField, Segmented } from "@/components";
+import withEntry, { type EntryProps } from "@/components/form/withEntry";
 import { askToConfirm, placeOfEntry, useForm } from "@/hooks";
+import { oneADay } from "@/hooks/oneADay";
 import { showDuration, showTime, t } from "@/i18n";
-import type { Routes } from "@/types/routes";
+import { goalsOn, useSettings } from "@/settings";
+import { isDay } from "@/utils/days";
 import { timeOf } from "@/utils/timestamps";
-import { sleepOn, sleepTable } from "../database";
+import SleepLength from "../components/SleepLength";
+import { lastSleep, sleepOn, sleepTable } from "../database";
 import type { SleepEntry } from "../types";
-import { checkSleep, newSleepDraft, sleepDraftOf } from "../utils/draft";
+import { checkSleep, newSleepDraft, sleepDraftOf, sleepLength } from "../utils/draft";
 
 const QUALITIES = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
 
+const showLength = ({ durationMin }: SleepEntry): string => showDuration(durationMin);
+
+const putNight = oneADay(sleepTable, showLength);
+
 async function saveNight(night: SleepEntry, from: SleepEntry | undefined): Promise<void | false> {
-	const [other] = await sleepOn(night.date).load();
-	if (other && other.id !== night.id) {
-		const message = t("sleep.replaceMessage", { duration: showDuration(other.durationMin) });
+	const other = await lastSleep(night.date).load();
+	if (other?.date === night.date && other.id !== night.id) {
+		const message = t("sleep.replaceMessage", { before: showLength(other), after: showLength(night) });
 		if (!(await askToConfirm({ title: t("sleep.replaceTitle"), message, action: t("sleep.replace") }))) return false;
 	}
-	await commit(replacingDay(sleepTable, night, from));
+	await putNight(night, from);
 }
 
-function describe({ bedtime, wakeTime, durationMin, quality }: SleepEntry) {
-	const times = `${showTime(timeOf(bedtime))} – ${showTime(timeOf(wakeTime))}`;
-	return { title: showDuration(durationMin), detail: `${times} · ${t("sleep.qualityOf", { quality })}` };
+function describe(night: SleepEntry) {
+	const times = `${showTime(timeOf(night.bedtime))} – ${showTime(timeOf(night.wakeTime))}`;
+	return { title: showLength(night), detail: `${times} · ${t("sleep.qualityOf", { quality: night.quality })}` };
 }
 
-function SleepEditor({ date, saved: entry }: EditorProps<Routes["SleepEditor"], SleepEntry>) {
+function SleepEditor({ date, saved, last }: EntryProps<SleepEntry>) {
+	const settings = useSettings();
+	// A form that starts from its day's logged night keeps that night's zone, as a correction does.
+	const logged = saved ?? (last?.date === date ? last : undefined);
 	const form = useForm({
-		initial: ({ now, id }) => (entry ? sleepDraftOf(entry) : newSleepDraft(id, date, now)),
-		check: (draft, now) => checkSleep(draft, now, entry),
+		initial: ({ now, id }) => (saved ? sleepDraftOf(saved) : newSleepDraft(id, date, now, last)),
+		check: (draft, now) => checkSleep(draft, now, logged),
 		placeOf: (value) => placeOfEntry(value, date),
-		save: (night: SleepEntry) => saveNight(night, entry),
+		save: (night: SleepEntry) => saveNight(night, saved),
 	});
+	const { draft } = form;
+	const { sleepGoalH } = goalsOn(settings, isDay(draft.date) ? draft.date : date);
 	return (
-		<EntryFrame form={form} table={sleepTable} query={sleepOn} date={form.draft.date} describe={describe}>
+		<EntryFrame form={form} table={sleepTable} query={sleepOn} restore={putNight} date={draft.date} describe={describe}>
+			<SleepLength minutes={sleepLength(draft, logged)} goalHours={sleepGoalH} />
 			<PickerField {...form.field("bedtime")} mode="time" label={t("sleep.bedtime")} />
 			<PickerField {...form.field("wakeTime")} mode="time" label={t("sleep.wakeTime")} />
-			<ChoiceField {...form.field("quality")} label={t("sleep.quality")} choices={QUALITIES} />
+			<Field name="quality" label={t("sleep.quality")}>
+				<Segmented {...form.field("quality")} label={t("sleep.quality")} choices={QUALITIES} testID="field-quality" />
+			</Field>
 			<PickerField {...form.field("date")} mode="date" label={t("sleep.date")} />
 		</EntryFrame>
 	);
 }
 
-export default withRecord(sleepTable, SleepEditor);
+export default withEntry(sleepTable, lastSleep, SleepEditor);

@@ -30,6 +30,18 @@ test("the future is refused, and the form never opens on it", () => {
 	expect(newSleepDraft("a", "2027-12-01", "2027-12-01T05:40:00.000+00:00").wakeTime).toBe("05:40");
 });
 
+test("a new night takes the last one's times and quality, and ends no later than now unless it is the day's own", () => {
+	const last = { ...night("2027-11-30", "00:15", "10:45"), quality: 5 };
+	expect(newSleepDraft("b", "2027-12-01", NOW, last)).toEqual({
+		id: "b",
+		date: "2027-12-01",
+		bedtime: "00:15",
+		wakeTime: "10:00",
+		quality: 5,
+	});
+	expect(newSleepDraft("b", "2027-12-01", NOW, { ...last, date: "2027-12-01" }).wakeTime).toBe("10:45");
+});
+
 test("a night corrected from another zone keeps its own", () => {
 	const saved = night("2027-01-06", "23:00", "07:00");
 	setZone("Asia/Tokyo");

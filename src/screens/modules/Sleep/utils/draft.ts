@@ -1,23 +1,48 @@
-import type { Day, Timestamp } from "@/types/time";
-import { shiftDay } from "@/utils/days";
+import type { Day, Time, Timestamp } from "@/types/time";
+import { isDay, shiftDay } from "@/utils/days";
+import { percentOf } from "@/utils/percent";
 import { andThen, checkAll, refuse, type Checked } from "@/utils/problems";
 import { readPastDay, readTime } from "@/utils/readMoment";
-import { dayOf, instantOf, MINUTE, restamp, stampOn, timeOf } from "@/utils/timestamps";
+import { dayOf, instantOf, isTime, MINUTE, restamp, stampOn, timeOf } from "@/utils/timestamps";
 import type { SleepEntry } from "../types";
 
 const HOURS = { min: 1, max: 16 };
-const USUAL = { bedtime: "23:00", wakeTime: "07:00" };
+const FIRST_NIGHT = { bedtime: "23:00", wakeTime: "07:00", quality: 3 };
 
 export type SleepDraft = { id: string; date: string; bedtime: string; wakeTime: string; quality: number };
-
-export function newSleepDraft(id: string, date: Day, now: Timestamp): SleepDraft {
-	const isEarly = date === dayOf(now) && timeOf(now) < USUAL.wakeTime;
-	return { id, date, bedtime: USUAL.bedtime, wakeTime: isEarly ? timeOf(now) : USUAL.wakeTime, quality: 3 };
-}
 
 export function sleepDraftOf({ id, date, bedtime, wakeTime, quality }: SleepEntry): SleepDraft {
 	return { id, date, bedtime: timeOf(bedtime), wakeTime: timeOf(wakeTime), quality };
 }
+
+/** A night like the last one. Unless that is this day's own, it ends no later than now. */
+export function newSleepDraft(id: string, date: Day, now: Timestamp, last?: SleepEntry): SleepDraft {
+	const usual = last ? sleepDraftOf(last) : FIRST_NIGHT;
+	const isEarly = date === dayOf(now) && last?.date !== date && timeOf(now) < usual.wakeTime;
+	return { ...usual, id, date, wakeTime: isEarly ? timeOf(now) : usual.wakeTime };
+}
+
+/** The night that ends on `date`, of whatever length. Bedtime is the latest such time before waking. */
+function nightOf(date: Day, times: Record<"bedtime" | "wakeTime", Time>, saved?: SleepEntry) {
+	const stamp = (field: "bedtime" | "wakeTime", day: Day): Timestamp =>
+		saved ? restamp(saved[field], day, times[field]) : stampOn(day, times[field]);
+
+	const wakeTime = stamp("wakeTime", date);
+	const sameDay = stamp("bedtime", date);
+	const bedtime = instantOf(sameDay) < instantOf(wakeTime) ? sameDay : stamp("bedtime", shiftDay(date, -1));
+	return { bedtime, wakeTime, durationMin: Math.round((instantOf(wakeTime) - instantOf(bedtime)) / MINUTE) };
+}
+
+/** The minutes between the times as they stand in the form; undefined while one of them is incomplete. */
+export function sleepLength({ date, bedtime, wakeTime }: SleepDraft, saved?: SleepEntry): number | undefined {
+	if (!isDay(date) || !isTime(bedtime) || !isTime(wakeTime)) return undefined;
+	return nightOf(date, { bedtime, wakeTime }, saved).durationMin;
+}
+
+export const isPossibleSleep = (minutes: number): boolean => minutes >= HOURS.min * 60 && minutes <= HOURS.max * 60;
+
+export const sleepPercent = (minutes: number, goalHours: number): number =>
+	percentOf(minutes, Math.round(goalHours * 60));
 
 export function checkSleep(draft: SleepDraft, now: Timestamp, saved?: SleepEntry): Checked<SleepEntry> {
 	const fields = checkAll({
@@ -26,19 +51,13 @@ export function checkSleep(draft: SleepDraft, now: Timestamp, saved?: SleepEntry
 		wakeTime: readTime(draft.wakeTime),
 	});
 	return andThen(fields, ({ date, ...times }) => {
-		const stamp = (field: "bedtime" | "wakeTime", day: Day): Timestamp =>
-			saved ? restamp(saved[field], day, times[field]) : stampOn(day, times[field]);
-
-		const wakeTime = stamp("wakeTime", date);
-		const sameDay = stamp("bedtime", date);
-		const bedtime = instantOf(sameDay) < instantOf(wakeTime) ? sameDay : stamp("bedtime", shiftDay(date, -1));
-		const durationMin = Math.round((instantOf(wakeTime) - instantOf(bedtime)) / MINUTE);
-
-		if (durationMin < HOURS.min * 60 || durationMin > HOURS.max * 60) {
+		const night = nightOf(date, times, saved);
+		const { wakeTime, durationMin } = night;
+		if (!isPossibleSleep(durationMin)) {
 			const length = { hours: Math.floor(durationMin / 60), minutes: durationMin % 60 };
 			return refuse("wakeTime", "sleepDuration", { ...HOURS, ...length });
 		}
 		if (wakeTime !== saved?.wakeTime && instantOf(wakeTime) > instantOf(now)) return refuse("wakeTime", "future");
-		return { value: { id: draft.id, date, bedtime, wakeTime, quality: draft.quality, durationMin } };
+		return { value: { id: draft.id, date, quality: draft.quality, ...night } };
 	});
 }

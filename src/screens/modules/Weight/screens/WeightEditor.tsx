@@ -1,39 +1,49 @@
-import { EntryFrame, PickerField, TextField, withRecord, type EditorProps } from "@/components";
-import { commit, replacingDay } from "@/database";
+import { EntryFrame, PickerField } from "@/components";
+import AmountField from "@/components/form/AmountField";
+import withEntry, { type EntryProps } from "@/components/form/withEntry";
 import { placeOfEntry, useForm } from "@/hooks";
+import { oneADay } from "@/hooks/oneADay";
 import { showAmount, showFigure, t } from "@/i18n";
 import { useSettings } from "@/settings";
-import type { Routes } from "@/types/routes";
 import { checkAll } from "@/utils/problems";
 import { readPastDay } from "@/utils/readMoment";
 import { MASS, readAmount, WEIGHT_KG } from "@/utils/units";
-import { weightOn, weightTable } from "../database";
+import { lastWeight, weightOn, weightTable } from "../database";
 import type { WeightEntry } from "../types";
 
-function WeightEditor({ date, saved: entry }: EditorProps<Routes["WeightEditor"], WeightEntry>) {
+function WeightEditor({ date, saved, last }: EntryProps<WeightEntry>) {
 	const unit = MASS[useSettings().units];
+	const show = ({ kg }: WeightEntry): string => showAmount(kg, unit);
+	const putWeight = oneADay(weightTable, show);
+	const start = saved ?? last;
 	const form = useForm({
 		initial: ({ id }) => ({
-			id: entry?.id ?? id,
-			date: (entry?.date ?? date) as string,
-			kg: entry ? showFigure(entry.kg, unit) : "",
+			id: saved?.id ?? id,
+			date: (saved?.date ?? date) as string,
+			kg: start ? showFigure(start.kg, unit) : "",
 		}),
 		check: (draft, now) =>
 			checkAll({
 				id: draft.id,
-				date: readPastDay(draft.date, now, entry?.date),
-				kg: readAmount(draft.kg, unit, WEIGHT_KG, entry?.kg),
+				date: readPastDay(draft.date, now, start?.date),
+				kg: readAmount(draft.kg, unit, WEIGHT_KG, start?.kg),
 			}),
 		placeOf: (value) => placeOfEntry(value, date),
-		save: (weight: WeightEntry) => commit(replacingDay(weightTable, weight, entry)),
+		save: (weight: WeightEntry) => putWeight(weight, saved),
 	});
-	const describe = ({ kg }: WeightEntry) => ({ title: showAmount(kg, unit) });
 	return (
-		<EntryFrame form={form} table={weightTable} query={weightOn} date={form.draft.date} describe={describe}>
-			<TextField {...form.field("kg")} label={t("weight.field", { unit: unit.symbol })} inputMode="decimal" />
+		<EntryFrame
+			form={form}
+			table={weightTable}
+			query={weightOn}
+			restore={putWeight}
+			date={form.draft.date}
+			describe={(weight) => ({ title: show(weight) })}
+		>
+			<AmountField {...form.field("kg")} label={t("weight.field", { unit: unit.symbol })} hasDecimals isNew={!saved} />
 			<PickerField {...form.field("date")} mode="date" label={t("form.date")} />
 		</EntryFrame>
 	);
 }
 
-export default withRecord(weightTable, WeightEditor);
+export default withEntry(weightTable, lastWeight, WeightEditor);

@@ -1,0 +1,23 @@
+import type { Day } from "@/types/time";
+import { defineQuery, type Query } from "./query";
+import type { Table } from "./table";
+
+export type Dated = { id: string; date: Day };
+
+export type DayPageQuery<Entry> = (date: Day, limit: number, offset: number) => Query<Entry[]>;
+
+/** A page of a day's entries, by `order` and then as they were written. */
+export function dayPageQuery<Entry extends Dated>(table: Table<Entry>, order = "date"): DayPageQuery<Entry> {
+	return defineQuery([table], (date: Day, limit: number, offset: number) =>
+		table.select(`WHERE date = ? ORDER BY ${order}, rowid LIMIT ? OFFSET ?`, date, limit, offset),
+	);
+}
+
+/** The last entry on or before a day, or null. `order` is what the table's index holds after the date. */
+export function lastEntryQuery<Entry extends Dated>(table: Table<Entry>, ...order: string[]) {
+	const newestFirst = ["date", ...order, "rowid"].map((column) => `${column} DESC`);
+	return defineQuery([table], async (date: Day) => {
+		const [last] = await table.select(`WHERE date <= ? ORDER BY ${newestFirst} LIMIT 1`, date);
+		return last ?? null;
+	});
+}

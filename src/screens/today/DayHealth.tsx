@@ -1,0 +1,57 @@
+import { memo, type ReactNode } from "react";
+import { Stack } from "@/components";
+import QuickTile from "@/components/QuickTile";
+import { useRouter } from "@/hooks";
+import { t } from "@/i18n";
+import { PLAIN_METRICS } from "@/screens/health/metrics";
+import ReachedHaptic from "@/screens/health/ReachedHaptic";
+import { READINGS } from "@/screens/health/readings";
+import { Hydration } from "@/screens/modules/Water";
+import { useSettings } from "@/settings";
+import { AreaTheme, METRIC_EMOJI } from "@/theme";
+import type { Day } from "@/types/time";
+import { useTodaySummary } from "./useTodaySummary";
+
+const TILES = PLAIN_METRICS.filter(({ metric }) => metric !== "water");
+
+type TileProps = (typeof TILES)[number] & { date: Day; value?: string | null; brief?: string; isReached?: boolean };
+
+const MetricTile = memo(function MetricTile({ metric, route, date, value, brief, isReached }: TileProps) {
+	const router = useRouter();
+	const label = t(`${metric}.title`);
+	const spoken = [label, value === null ? t("common.notLogged") : value, isReached && t("entries.reached")];
+	return (
+		<AreaTheme area={metric}>
+			<QuickTile
+				emoji={METRIC_EMOJI[metric]}
+				label={label}
+				value={brief ?? value}
+				invitation={t("entries.log")}
+				isReached={isReached}
+				aria-label={spoken.filter(Boolean).join(", ")}
+				onPress={() => router.navigate(route, { date })}
+				testID={`quick-${metric}`}
+			/>
+		</AreaTheme>
+	);
+});
+
+/** The water bar over the compact row, from the summary's read. `children` is the row's last tile. */
+export default function DayHealth({ today, children }: { today: Day; children: ReactNode }) {
+	const settings = useSettings();
+	const facts = useTodaySummary(today)?.facts;
+	return (
+		<>
+			<AreaTheme area="water">
+				<Hydration date={today} ml={facts && (facts.water?.ml ?? 0)} />
+			</AreaTheme>
+			<Stack row wrap gap="rows">
+				{TILES.map((tile) => (
+					<MetricTile key={tile.metric} {...tile} date={today} {...(facts && READINGS[tile.metric](facts, settings))} />
+				))}
+				{children}
+			</Stack>
+			<ReachedHaptic date={today} />
+		</>
+	);
+}
