@@ -1,30 +1,40 @@
 import { AppText, Card, Icon, Stack } from "@/components";
 import { useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
+import { useSettings } from "@/settings";
+import { useLargeText } from "@/theme";
+import { daySentence } from "./daySentence";
 import { noteText } from "./noteWording";
 import ScoreRing from "./ScoreRing";
 import type { DaySummary } from "./useDaySummary";
 
 export default function SummaryCard({ summary, testID }: { summary: DaySummary; testID: string }) {
 	const router = useRouter();
+	const { units } = useSettings();
+	const isStacked = useLargeText();
 	const { date } = summary.facts;
 	const isToday = date === useToday();
-	const { score, shares, notes } = summary;
-	const basis = score === null ? t("summary.placeholder") : t("summary.parts", { count: Object.keys(shares).length });
+	const { score, notes } = summary;
+	const sentence = (
+		<AppText kind={score === null ? "secondary" : "buttonLabel"}>
+			{score === null ? t("summary.placeholder") : daySentence(summary, units)}
+		</AppText>
+	);
 	return (
 		<Card onPress={() => router.navigate("Summary", { date: isToday ? undefined : date })} testID={testID}>
 			<Stack row gap="snug">
 				{score !== null && <ScoreRing score={score} size="card" testID={`${testID}-score`} />}
-				<Stack fill gap="hair">
-					<AppText kind="cardHeading">{t("summary.title")}</AppText>
-					<AppText kind="secondary" tone="muted">
-						{basis}
+				<Stack fill gap="none">
+					<AppText kind="metaLine" tone="muted">
+						{t("summary.title")}
 					</AppText>
+					{!isStacked && sentence}
 				</Stack>
 				<Icon name="chevron-forward" size={18} tone="muted" />
 			</Stack>
+			{isStacked && sentence}
 			{notes.map((note) => (
-				<AppText key={note.kind} kind="secondary">
+				<AppText key={note.kind} kind="metaLine" tone="muted">
 					{noteText(note, isToday)}
 				</AppText>
 			))}

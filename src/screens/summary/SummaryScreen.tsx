@@ -1,37 +1,66 @@
-import { AppText, Card, Emoji, EmptyNotice, ListRow, Page, Section } from "@/components";
+import { View } from "react-native";
+import {
+	ActionButton,
+	AppText,
+	Card,
+	DayStepper,
+	Emoji,
+	EmptyNotice,
+	ListRow,
+	Page,
+	Section,
+	SectionTitle,
+} from "@/components";
 import { useToday } from "@/hooks";
-import { showDayHeading, t } from "@/i18n";
+import { t } from "@/i18n";
+import { MoodEntries } from "@/screens/modules/Mood";
 import { useSettings } from "@/settings";
 import type { ScreenProps } from "@/types/routes";
-import MetricLines from "./MetricLines";
+import { daySentence } from "./daySentence";
 import { NOTE_EMOJI, noteReason, noteText } from "./noteWording";
+import ScoredLines from "./ScoredLines";
 import ScoreRing from "./ScoreRing";
+import ScoreWorking from "./ScoreWorking";
+import UnscoredLines from "./UnscoredLines";
 import { useDaySummary } from "./useDaySummary";
 
-export default function SummaryScreen({ route: { params } }: ScreenProps<"Summary">) {
+/** Without a date it shows today, and moves on at midnight. */
+export default function SummaryScreen({ route: { params }, navigation }: ScreenProps<"Summary">) {
 	const today = useToday();
 	const settings = useSettings();
-	const summary = useDaySummary(params.date ?? today);
+	const wanted = params.date ?? today;
+	const summary = useDaySummary(wanted);
 	if (!summary) return null;
 
-	const { score, shares, notes } = summary;
-	const { date, mood } = summary.facts;
+	const { score, notes, facts } = summary;
+	const { date } = facts;
 	return (
 		<Page>
+			<View testID="summary-day">
+				<DayStepper
+					day={wanted}
+					shown={date}
+					onChange={(day) => navigation.setParams({ date: day === today ? undefined : day })}
+					last={today}
+				/>
+			</View>
 			<Card>
-				<AppText kind="cardHeading" centered testID="summary-day">
-					{showDayHeading(date, "full", today)}
-				</AppText>
 				{score === null ? (
 					<EmptyNotice emoji="🌤️" title={t("summary.placeholder")} hint={t("summary.placeholderHint")} />
 				) : (
 					<>
-						<ScoreRing score={score} size="screen" testID="summary-score" />
-						<AppText kind="secondary" tone="muted" centered>
-							{t("summary.parts", { count: Object.keys(shares).length })}
+						<AppText kind="statValue" centered testID="summary-sentence">
+							{daySentence(summary, settings.units)}
 						</AppText>
+						<ScoreRing score={score} size="screen" testID="summary-score" />
 					</>
 				)}
+				<ActionButton
+					icon="calendar-outline"
+					label={t("week.open")}
+					onPress={() => navigation.navigate("Week", { date })}
+					testID="open-week"
+				/>
 			</Card>
 			<Section title={t("summary.notesTitle")}>
 				{notes.map((note) => (
@@ -44,12 +73,10 @@ export default function SummaryScreen({ route: { params } }: ScreenProps<"Summar
 					/>
 				))}
 			</Section>
-			<MetricLines summary={summary} />
-			{mood && (
-				<AppText kind="metaLine" tone="muted">
-					{t("summary.moodRule")}
-				</AppText>
-			)}
+			<ScoredLines facts={facts} />
+			<ScoreWorking summary={summary} />
+			<UnscoredLines facts={facts} />
+			<MoodEntries notesOnly date={date} heading={<SectionTitle title={t("summary.moodNotes")} />} />
 		</Page>
 	);
 }

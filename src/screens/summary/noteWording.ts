@@ -2,7 +2,8 @@ import { showAmount, showDuration, t } from "@/i18n";
 import { showMean } from "@/screens/modules/Mood";
 import type { Settings } from "@/settings";
 import { METRIC_EMOJI } from "@/theme";
-import { MASS, VOLUME } from "@/utils/units";
+import { inSteps, MASS, VOLUME } from "@/utils/units";
+import { scaleOf } from "./scales";
 import type { Note } from "./utils/notes";
 
 export const NOTE_EMOJI: Record<Note["kind"], string> = {
@@ -17,7 +18,7 @@ export function noteText(note: Note, isToday: boolean): string {
 	return t(`summary.notes.${note.kind}.${isToday ? "today" : "past"}`);
 }
 
-/** The figures that raised a note, beside its rule. */
+/** The figures that raised a note. */
 export function noteReason(note: Note, { units }: Settings): string {
 	switch (note.kind) {
 		case "low-sleep":
@@ -29,11 +30,12 @@ export function noteReason(note: Note, { units }: Settings): string {
 			});
 		case "active":
 			return t("summary.notes.active.reason", { activity: showDuration(note.activityMin), mood: showMean(note.mood) });
-		case "weight":
-			return t("summary.weightReason", {
-				weight: showAmount(note.kg, MASS[units]),
-				average: showAmount(note.averageKg, MASS[units]),
-				limit: showAmount(1, MASS[units]),
-			});
+		case "weight": {
+			// It names the difference of the figures shown. Rounded, they may not bear out the rule's "more than 1 kg".
+			const [weight, average] = [inSteps(note.kg, MASS[units]), inSteps(note.averageKg, MASS[units])];
+			const { show } = scaleOf("weight", units);
+			const figures = { weight: show(weight), average: show(average), gap: show(Math.abs(weight - average)) };
+			return t(weight > average ? "summary.weightAbove" : "summary.weightBelow", figures);
+		}
 	}
 }

@@ -6,7 +6,8 @@ import { isEveningOrPast, type DayFacts } from "./utils/facts";
 import { notesFor, type Note } from "./utils/notes";
 import { scoreDay, type Score } from "./utils/score";
 
-export type DaySummary = Score & { facts: DayFacts; notes: Note[] };
+/** `isSoFar` holds until the day's evening. */
+export type DaySummary = Score & { facts: DayFacts; notes: Note[]; isSoFar: boolean };
 
 /**
  * A day's summary; undefined until the first has loaded. When the day changes, the last one stays until the next is
@@ -20,5 +21,5 @@ export function useDaySummary(wanted: Day): DaySummary | undefined {
 
 	const facts = factsOn(date, log, settings);
 	const scored = scoreDay(facts);
-	return { ...scored, facts, notes: notesFor(facts, scored.score !== null, isLate) };
+	return { ...scored, facts, notes: notesFor(facts, scored.score !== null, isLate), isSoFar: !isLate };
 }

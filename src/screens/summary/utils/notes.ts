@@ -9,7 +9,7 @@ export type Note =
 	| { kind: "weight"; kg: number; averageKg: number };
 
 // These are fixed, whatever the goals.
-const SHORT_SLEEP_MIN = 360;
+export const SHORT_SLEEP_MIN = 360;
 const LOW_MOOD = fraction(2);
 const ACTIVE_MIN = 30;
 const GOOD_MOOD = fraction(4);

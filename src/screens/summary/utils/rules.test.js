@@ -1,7 +1,8 @@
 import { fraction, rounded } from "@/utils/fraction";
+import { percentOf } from "@/utils/percent";
 import { fc, holdsFor } from "../../../../tests/support/property";
 import { notesFor } from "./notes";
-import { scoreDay } from "./score";
+import { cutOff, scoreDay } from "./score";
 
 const between = (min, max) => fc.integer({ min, max });
 const maybe = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 3 });
@@ -32,7 +33,7 @@ const anyGoals = fc.record({
 	activityGoalMin: between(1, 600),
 });
 
-test("the score is the nearest whole number to the mean of its parts, and their points add up to it", () => {
+test("the score is the nearest whole number to the mean of its parts, and of their points", () => {
 	holdsFor(anyFacts, anyGoals, (facts, goals) => {
 		const parts = [
 			facts.sleepMin / goals.sleepGoalH / 60,
@@ -46,7 +47,8 @@ test("the score is the nearest whole number to the mean of its parts, and their 
 
 		const mean = (100 * parts.reduce((total, part) => total + Math.min(part, 1), 0)) / parts.length;
 		expect(Number.isInteger(score) && Math.abs(score - mean) <= 0.500001).toBe(true);
-		expect(Object.values(shares).reduce((total, { points }) => total + rounded(points, 9), 0)).toBeCloseTo(mean, 6);
+		const points = Object.values(shares).reduce((total, share) => total + rounded(share, 9), 0);
+		expect(points / parts.length).toBeCloseTo(mean, 6);
 	});
 });
 
@@ -71,5 +73,15 @@ test("the notes are exactly those whose rule holds, in order", () => {
 		expect(notesFor(dayOf(facts, goals), hasScore, facts.isEveningOrPast).map(({ kind }) => kind)).toEqual(
 			Object.keys(rules).filter((kind) => rules[kind]),
 		);
+	});
+});
+
+test("the points shown start with the percentage shown, and the mean shown rounds to the score", () => {
+	holdsFor(anyFacts, anyGoals, (facts, goals) => {
+		const { score, mean, shares } = scoreDay(dayOf({ ...facts, sleepMin: 400 }, goals));
+		expect(Math.floor(cutOff(shares.sleep, 2).value)).toBe(
+			Math.min(percentOf(400, Math.round(goals.sleepGoalH * 60)), 100),
+		);
+		expect(Math.round(cutOff(mean, 2).value)).toBe(score);
 	});
 });

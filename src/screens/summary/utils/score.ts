@@ -1,35 +1,33 @@
-import { exceeds, fraction, meanOf, minus, rounded, times, type Fraction } from "@/utils/fraction";
+import { fraction, meanOf, minus, rounded, times, type Fraction } from "@/utils/fraction";
 import type { DayFacts } from "./facts";
+import { progressOn, type GoalPart } from "./progress";
 
-export type Part = "mood" | "sleep" | "water" | "activity" | "tasks";
+export type Part = "mood" | GoalPart;
 
-/** How much of one part was reached, as an exact percentage, and the points that this adds to the score. */
-type Share = { percent: Fraction; points: Fraction };
+/** In the order in which they are shown. */
+export const PARTS = ["mood", "sleep", "water", "activity", "tasks"] as const satisfies Part[];
 
-export type Score = { score: number | null; shares: Partial<Record<Part, Share>> };
+/** `shares` holds the exact points, out of 100, of each part with data, and `mean` is the score before rounding. */
+export type Score = { score: number | null; mean: Fraction | null; shares: Partial<Record<Part, Fraction>> };
 
-const ONE = fraction(1);
+function pointsFor(part: Part, facts: DayFacts): Fraction | undefined {
+	if (part === "mood") return facts.mood ? times(minus(facts.mood.mean, fraction(1)), fraction(100, 4)) : undefined;
+	const progress = progressOn(facts)[part];
+	return progress && fraction(100 * Math.min(progress.amount, progress.goal), progress.goal);
+}
 
-/** The mean of the parts that have data, each capped at 1, rounded once. */
+/** The mean of the parts that have data, each capped at 100, rounded once. */
 export function scoreDay(facts: DayFacts): Score {
-	const { goals, water } = facts;
-	const against = (amount: number | undefined, goal: number) =>
-		amount === undefined ? undefined : fraction(amount, goal);
-	const ratios: Record<Part, Fraction | undefined> = {
-		mood: facts.mood ? times(minus(facts.mood.mean, ONE), fraction(1, 4)) : undefined,
-		sleep: against(facts.sleep?.minutes, Math.round(goals.sleepGoalH * 60)),
-		water: water && fraction(water.total, water.goal),
-		activity: against(facts.activity?.minutes, goals.activityGoalMin),
-		tasks: facts.tasks.due > 0 ? fraction(facts.tasks.done, facts.tasks.due) : undefined,
-	};
+	const parts = PARTS.flatMap((part) => {
+		const points = pointsFor(part, facts);
+		return points ? [[part, points] as const] : [];
+	});
+	const mean = meanOf(parts.map(([, points]) => points));
+	return { score: mean && rounded(mean), mean, shares: Object.fromEntries(parts) };
+}
 
-	const parts = Object.entries(ratios).flatMap(([part, ratio]) =>
-		ratio ? { part, percent: times(exceeds(ratio, ONE) ? ONE : ratio, fraction(100)) } : [],
-	);
-	const mean = meanOf(parts.map(({ percent }) => percent));
-	const weight = fraction(1, parts.length);
-	return {
-		score: mean && rounded(mean),
-		shares: Object.fromEntries(parts.map(({ part, percent }) => [part, { percent, points: times(percent, weight) }])),
-	};
+/** Cut off and never rounded up, so that it agrees with the floored percentage and only 100 reads as 100. */
+export function cutOff({ top, bottom }: Fraction, decimals: number): { value: number; isExact: boolean } {
+	const scaled = top * BigInt(10 ** decimals);
+	return { value: Number(scaled / bottom) / 10 ** decimals, isExact: scaled % bottom === 0n };
 }

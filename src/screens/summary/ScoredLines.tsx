@@ -1,0 +1,68 @@
+import { Emoji, ListRow, ProgressBar, Section } from "@/components";
+import { t } from "@/i18n";
+import { describeAverage, faceOf, MoodFace, moodWord, nearestScore } from "@/screens/modules/Mood";
+import { useSettings } from "@/settings";
+import { AreaTheme, METRIC_EMOJI } from "@/theme";
+import { percentOf } from "@/utils/percent";
+import ReachedMark from "./ReachedMark";
+import { scaleOf } from "./scales";
+import type { DayFacts } from "./utils/facts";
+import { goalOn, isMet, progressOn, type GoalPart } from "./utils/progress";
+import { PARTS } from "./utils/score";
+
+function MoodLine({ facts: { mood } }: { facts: DayFacts }) {
+	if (!mood) {
+		return <ListRow title={t("summary.unlogged.mood")} leading={<Emoji symbol={faceOf(null)} />} testID="line-mood" />;
+	}
+	const score = nearestScore(mood.mean);
+	return (
+		<ListRow
+			title={t("summary.lines.mood", { word: moodWord(score).toLowerCase() })}
+			detail={describeAverage(mood)}
+			leading={<MoodFace score={score} size={30} />}
+			testID="line-mood"
+		/>
+	);
+}
+
+function PartLine({ part, facts }: { part: GoalPart; facts: DayFacts }) {
+	const { units } = useSettings();
+	const progress = progressOn(facts)[part];
+	const percent = progress ? percentOf(progress.amount, progress.goal) : 0;
+	const isReached = isMet(progress);
+
+	function word(): { title: string; detail?: string } {
+		if (part === "tasks") {
+			const { done, due } = facts.tasks;
+			if (!progress) return { title: t("summary.unlogged.tasks") };
+			return { title: t(done > 0 ? "summary.lines.tasks" : "summary.lines.openTasks", { done, count: due }) };
+		}
+		const { show } = scaleOf(part, units);
+		const goal = show(goalOn(part, facts, units));
+		if (!progress) return { title: t(`summary.unlogged.${part}`), detail: t("summary.goal", { goal }) };
+		return {
+			title: t(`summary.lines.${part}`, { amount: show(progress.amount) }),
+			detail: t("summary.ofGoal", { percent, goal }),
+		};
+	}
+
+	return (
+		<AreaTheme area={isReached ? "reached" : part === "tasks" ? "plan" : part}>
+			<ListRow {...word()} leading={<Emoji symbol={METRIC_EMOJI[part]} />} testID={`line-${part}`}>
+				{progress && <ProgressBar percent={percent} label={t(`${part}.title`)} />}
+				{isReached && <ReachedMark label={t(part === "tasks" ? "summary.allDone" : "summary.reached")} />}
+			</ListRow>
+		</AreaTheme>
+	);
+}
+
+/** Each part of the score against its goal, in words. */
+export default function ScoredLines({ facts }: { facts: DayFacts }) {
+	return (
+		<Section title={t("summary.scored")}>
+			{PARTS.map((part) =>
+				part === "mood" ? <MoodLine key={part} facts={facts} /> : <PartLine key={part} part={part} facts={facts} />,
+			)}
+		</Section>
+	);
+}

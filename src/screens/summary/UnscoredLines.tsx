@@ -1,0 +1,51 @@
+import { Emoji, ListRow, Section } from "@/components";
+import { useQuery, useToday } from "@/hooks";
+import { showAmount, showDuration, showMoment, t } from "@/i18n";
+import { activeFast } from "@/screens/modules/Fasting";
+import { useSettings } from "@/settings";
+import { METRIC_EMOJI } from "@/theme";
+import { inSteps, MASS } from "@/utils/units";
+import ReachedMark from "./ReachedMark";
+import { FAST_EMOJI } from "./scales";
+import type { DayFacts } from "./utils/facts";
+
+/** The day's weight and fasts, which never count towards its score. */
+export default function UnscoredLines({ facts: { date, kg, fasts } }: { facts: DayFacts }) {
+	const { targetKg, units } = useSettings();
+	const today = useToday();
+	const running = useQuery(activeFast());
+	const unit = MASS[units];
+	const isOnTarget = kg !== undefined && targetKg !== null && inSteps(kg, unit) === inSteps(targetKg, unit);
+	return (
+		<Section title={t("summary.unscored")}>
+			<ListRow
+				title={
+					kg === undefined ? t("summary.unlogged.weight") : t("summary.lines.weight", { amount: showAmount(kg, unit) })
+				}
+				detail={targetKg === null ? undefined : t("summary.target", { target: showAmount(targetKg, unit) })}
+				leading={<Emoji symbol={METRIC_EMOJI.weight} />}
+				testID="line-weight"
+			>
+				{isOnTarget && <ReachedMark label={t("summary.targetReached")} />}
+			</ListRow>
+			{fasts.map(({ minutes, isCompleted }, index) => (
+				<ListRow
+					key={index}
+					title={t("summary.lines.fast", { amount: showDuration(minutes) })}
+					leading={<Emoji symbol={FAST_EMOJI} />}
+					testID="line-fast"
+				>
+					{isCompleted && <ReachedMark label={t("summary.targetReached")} />}
+				</ListRow>
+			))}
+			{running && date === today && (
+				<ListRow
+					title={t("summary.fasting")}
+					detail={t("summary.fastingSince", { moment: showMoment(running.start, today) })}
+					leading={<Emoji symbol={FAST_EMOJI} />}
+					testID="line-fast"
+				/>
+			)}
+		</Section>
+	);
+}
