@@ -1,4 +1,4 @@
-import { journey, tapAll } from "../support/journey";
+import { journey, saveWith, tapAll } from "../support/journey";
 import { PLACES } from "../support/places";
 import { activity, mood, sleep, TODAY, water } from "../support/rows";
 
@@ -49,37 +49,89 @@ export const trends = [
 		},
 	),
 
-	journey("a period without entries has no chart", {}, async (user) => {
+	journey("a period without entries has no chart, and offers to log one", {}, async (user) => {
 		await tapAll(user, "tab-health", "open-trends");
 		await user.sees("empty", "No moods in this period");
 		await user.tap("metric-sleep");
 		await user.sees("empty", "Nothing logged in this period");
 		await user.misses("trend-chart");
+		await tapAll(user, "metric-weight", "log-day");
+		await saveWith(user, { kg: "70" });
+		await user.sees("trend-value", "70.0 kg");
 	}),
 
 	journey(
-		"every other metric has its chart",
+		"a selected day shows what went with its mood and leads to its summary, and an unlogged one offers to log it",
+		{ records: { moodEntries, sleepEntries: [sleep("2027-01-04", 310)], waterEntries: [water("2027-01-04", 750)] } },
+		async (user) => {
+			await tapAll(user, "tab-health", "open-trends", "trend-day-2027-01-04");
+			await user.sees("glance-sleep", "5 h 10 min");
+			await user.sees("glance-activity", "Not logged");
+			await user.sees("glance-water", "750 ml");
+			await user.misses("log-day");
+			await user.tap("open-day-summary");
+			await user.sees("summary-day", "January 4");
+			await tapAll(user, "back", "trend-day-2027-01-02", "log-day", "field-score-3", "save");
+			await user.sees("day-title", "January 2");
+			await user.sees("trend-value", "3.0");
+			await user.sees("stat-days", "3/7");
+		},
+	),
+
+	journey(
+		"a change is the difference of the averages shown",
 		{
 			records: {
-				sleepEntries: [sleep(TODAY, 450)],
-				activityEntries: [activity(TODAY, 20), activity(TODAY, 25)],
-				weightEntries: [{ date: TODAY, kg: 72.4 }],
-				waterEntries: [water(TODAY, 250), water(TODAY, 500)],
+				moodEntries: [
+					...[3, 3, 3, 3, 3, 3, 2].map((score) => mood(TODAY, score)),
+					...[...Array(21).fill(3), 4].map((score) => mood("2026-12-28", score)),
+				],
 			},
 		},
 		async (user) => {
 			await tapAll(user, "tab-health", "open-trends");
-			for (const [metric, value] of Object.entries({
-				sleep: "7 h 30 min",
-				activity: "45 min",
-				weight: "72.4 kg",
-				water: "750 ml",
-			})) {
+			await user.sees("stat-average", "2.9");
+			await user.sees("stat-change", "−0.1");
+			await user.tap("period-previous");
+			await user.sees("stat-average", "3.0");
+		},
+	),
+
+	journey(
+		"every other metric has its chart, unit, stat cards and goal",
+		{
+			records: {
+				settings: [{ id: "settings", targetKg: 70 }],
+				sleepEntries: [sleep(TODAY, 450), sleep("2027-01-02", 421), sleep("2026-12-28", 480)],
+				activityEntries: [activity(TODAY, 20), activity(TODAY, 25)],
+				weightEntries: [
+					{ date: TODAY, kg: 72.4 },
+					{ date: "2026-12-28", kg: 82.1 },
+				],
+				waterEntries: [water(TODAY, 250), water(TODAY, 500), water("2026-12-28", 500)],
+			},
+		},
+		async (user) => {
+			await tapAll(user, "tab-health", "open-trends");
+			for (const [metric, value, unit, average, change, goal] of [
+				["sleep", "7 h 30 min", "h", "7 h 16 min", "−44 min", "Goal 8 h"],
+				["activity", "45 min", "min", "45 min", "–", "Goal 30 min"],
+				["water", "750 ml", "ml", "750 ml", "+250 ml", "Goal 2000 ml"],
+				["weight", "72.4 kg", "kg", "72.4 kg", "−9.7 kg", /Target 70\.0 kg$/],
+			]) {
 				await tapAll(user, `metric-${metric}`, "range-7");
+				await user.sees("stat-change", change);
+				await user.sees("stat-average", average);
 				await user.sees("trend-value", value);
+				await user.sees("trend-unit", unit);
+				await user.sees("trend-goal", goal);
+				await user.sees("goal-line");
 				await user.tap("range-30");
 				await user.hears(`trend-day-${TODAY}`, new RegExp(`: ${value}$`));
 			}
+			await tapAll(user, "range-7", "period-previous");
+			await user.sees("trend-goal", "Target 70.0 kg, outside the chart");
+			await user.misses("goal-line");
 		},
 	),
 ];

@@ -1,32 +1,40 @@
 import type { ReactNode } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
-import { showDay, t } from "@/i18n";
+import { showDay, showWeekdayBriefly } from "@/i18n";
 import { SPACE, TARGET, themedSheet } from "@/theme";
 import type { Day } from "@/types/time";
+import { isoWeekday } from "@/utils/days";
 import AppText from "../AppText";
-import Card from "../Card";
 import { AXIS_STEPS, nearestLogged, type Axis } from "./axis";
-import TrendLine, { PLOT_HEIGHT } from "./TrendLine";
+import GoalLine from "./GoalLine";
+import TrendLine, { PLOT_HEIGHT, type PointColor } from "./TrendLine";
 
 const MARK_WIDTH = 40;
 const MARK_HEIGHT = 24;
 const DATE_WIDTH = 48;
-const MARGIN = SPACE.normal * 2 + SPACE.hair + SPACE.wide;
+/** The page's padding and the card's on both sides, and room for the last date. */
+const MARGIN = (SPACE.normal + SPACE.hair) * 2 + SPACE.normal;
 
 type Props = {
 	days: Day[];
 	/** One for each day; undefined where nothing was logged. */
 	values: (number | undefined)[];
+	pointColors: (PointColor | undefined)[];
+	/** The goal that held on each day; undefined for none. */
+	goals: (number | undefined)[];
 	axis: Axis;
+	unit: string;
 	drawMark: (value: number) => ReactNode;
-	/** A logged day's value in words, for VoiceOver. */
-	describe: (index: number) => string;
+	/** Each day's value in words, for VoiceOver. */
+	descriptions: string[];
 	selected: Day;
 	onSelect: (day: Day) => void;
-	joinsGaps?: boolean;
+	joinsGaps: boolean;
 };
 
-export default function TrendChart({ days, values, axis, drawMark, describe, selected, onSelect, joinsGaps }: Props) {
+/** It fills the width of a card with the thinnest padding. */
+export default function TrendChart(props: Props) {
+	const { days, values, pointColors, goals, axis, unit, drawMark, descriptions, selected, onSelect, joinsGaps } = props;
 	const sheet = useSheet();
 	const columnWidth = (useWindowDimensions().width - MARGIN - MARK_WIDTH) / days.length;
 	// A month's columns are narrower than a finger, so a tap also reaches the logged days around it.
@@ -34,7 +42,10 @@ export default function TrendChart({ days, values, axis, drawMark, describe, sel
 	const isWeek = days.length <= 7;
 
 	return (
-		<Card style={sheet.card} testID="trend-chart">
+		<View style={sheet.chart} testID="trend-chart">
+			<AppText aria-hidden kind="axisLabel" tone="muted" centered style={sheet.unit} testID="trend-unit">
+				{unit}
+			</AppText>
 			<View style={sheet.plot}>
 				{Array.from({ length: AXIS_STEPS + 1 }, (_, step) => (
 					<View
@@ -47,12 +58,19 @@ export default function TrendChart({ days, values, axis, drawMark, describe, sel
 					</View>
 				))}
 				<View style={[sheet.selection, { left: days.indexOf(selected) * columnWidth, width: columnWidth }]} />
-				<TrendLine values={values} axis={axis} columnWidth={columnWidth} joinsGaps={joinsGaps ?? false} />
+				<GoalLine goals={goals} axis={axis} columnWidth={columnWidth} />
+				<TrendLine
+					values={values}
+					pointColors={pointColors}
+					axis={axis}
+					columnWidth={columnWidth}
+					joinsGaps={joinsGaps}
+				/>
 				{days.map((day, index) => (
 					<Pressable
 						key={day}
 						role="button"
-						aria-label={`${showDay(day, "full")}: ${values[index] === undefined ? t("common.notLogged") : describe(index)}`}
+						aria-label={`${showDay(day, "full")}: ${descriptions[index]}`}
 						accessibilityState={{ selected: day === selected }}
 						onPress={() => onSelect(days[nearestLogged(values, index, reach)] ?? day)}
 						style={sheet.column}
@@ -69,19 +87,21 @@ export default function TrendChart({ days, values, axis, drawMark, describe, sel
 								kind="axisLabel"
 								tone="muted"
 								centered
+								testID="trend-date"
 								style={[sheet.date, { left: (index + 0.5) * columnWidth - DATE_WIDTH / 2 }]}
 							>
-								{isWeek ? `${showDay(day, "weekday")}\n${Number(day.slice(8))}` : showDay(day, "numeric")}
+								{isWeek ? `${showWeekdayBriefly(isoWeekday(day))}\n${Number(day.slice(8))}` : showDay(day, "numeric")}
 							</AppText>
 						),
 				)}
 			</View>
-		</Card>
+		</View>
 	);
 }
 
 const useSheet = themedSheet((colors) => ({
-	card: { paddingTop: SPACE.wide, paddingBottom: SPACE.tight, paddingLeft: SPACE.hair, paddingRight: SPACE.wide },
+	chart: { paddingTop: SPACE.normal, paddingRight: SPACE.normal },
+	unit: { position: "absolute", top: -SPACE.tight, width: MARK_WIDTH },
 	plot: { flexDirection: "row", height: PLOT_HEIGHT, marginLeft: MARK_WIDTH },
 	rule: { position: "absolute", left: 0, right: 0, height: 1, backgroundColor: colors.track },
 	mark: {
@@ -102,6 +122,6 @@ const useSheet = themedSheet((colors) => ({
 		opacity: 0.18,
 	},
 	column: { flex: 1, marginVertical: -SPACE.normal },
-	dates: { height: 34, marginLeft: MARK_WIDTH, marginTop: SPACE.tight },
+	dates: { height: 34, marginLeft: MARK_WIDTH, marginTop: SPACE.snug },
 	date: { position: "absolute", width: DATE_WIDTH },
 }));

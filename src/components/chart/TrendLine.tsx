@@ -5,15 +5,25 @@ import Svg, { Circle } from "react-native-svg";
 import { useLook } from "@/theme";
 import type { Axis } from "./axis";
 
-export const PLOT_HEIGHT = 176;
+export const PLOT_HEIGHT = 152;
 
 /** Room above and below the axis, where a mark on its end would be cut off. The library leaves the same above itself. */
 const ROOM = 10;
 
-type Props = { values: (number | undefined)[]; axis: Axis; columnWidth: number; joinsGaps: boolean };
+/** A point is filled with `bright` and outlined with `strong`. */
+export type PointColor = { bright: string; strong: string };
+
+type Props = {
+	values: (number | undefined)[];
+	/** A colour for each point that is not in the accent. */
+	pointColors?: (PointColor | undefined)[];
+	axis: Axis;
+	columnWidth: number;
+	joinsGaps: boolean;
+};
 
 /** The line and its points. Left to its defaults, the library would make up values for missing days. */
-function TrendLine({ values, axis, columnWidth, joinsGaps }: Props) {
+function TrendLine({ values, pointColors, axis, columnWidth, joinsGaps }: Props) {
 	const { colors } = useLook();
 	const width = columnWidth * values.length;
 	const heightOf = (value: number): number => ROOM + (PLOT_HEIGHT * (value - axis.min)) / (axis.max - axis.min);
@@ -40,7 +50,7 @@ function TrendLine({ values, axis, columnWidth, joinsGaps }: Props) {
 				yAxisThickness={0}
 				xAxisThickness={0}
 				color={colors.bright}
-				thickness={2.5}
+				thickness={2}
 				// Its own points each take a press handler, which costs time and is an error in a browser.
 				hideDataPoints
 			/>
@@ -53,8 +63,9 @@ function TrendLine({ values, axis, columnWidth, joinsGaps }: Props) {
 									key={day}
 									cx={(day + 0.5) * columnWidth}
 									cy={PLOT_HEIGHT + 2 * ROOM - heightOf(value)}
-									r={values.length > 7 ? 3.5 : 5}
-									fill={colors.strong}
+									r={values.length > 7 ? 3.5 : 5.5}
+									fill={(pointColors?.[day] ?? colors).bright}
+									stroke={(pointColors?.[day] ?? colors).strong}
 								/>
 							),
 					)}

@@ -1,5 +1,5 @@
 import { fc, holdsFor } from "../../../tests/support/property";
-import { axisAround } from "./axis";
+import { axisAround, axisTowards } from "./axis";
 
 test("an axis holds every value, on whole steps", () => {
 	const values = fc.array(
@@ -12,4 +12,14 @@ test("an axis holds every value, on whole steps", () => {
 		expect([min % 1, (max - min) % 4]).toEqual([0, 0]);
 		expect(min === 0 || !startsAtZero).toBe(true);
 	});
+});
+
+test.each([
+	[undefined, { min: 72, max: 76 }],
+	[70, { min: 70, max: 74 }],
+	[66, { min: 66, max: 74 }],
+	[65, { min: 72, max: 76 }],
+	[90, { min: 72, max: 76 }],
+])("a target of %s widens the axis of 72.1 and 72.8 only while they stay readable", (target, axis) => {
+	expect(axisTowards([72.1, 72.8], target)).toEqual(axis);
 });

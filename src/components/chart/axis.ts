@@ -15,6 +15,18 @@ export function axisAround(values: readonly number[], startsAtZero: boolean): Ax
 	}
 }
 
+/** How many times taller a target may make an axis before the values read as a flat line. */
+const MOST_STRETCH = 2;
+
+/** The axis around the values, which also holds the target unless that would flatten them. */
+export function axisTowards(values: readonly number[], target: number | undefined): Axis {
+	const own = axisAround(values, false);
+	const wider = target === undefined ? own : axisAround([...values, target], false);
+	return wider.max - wider.min <= MOST_STRETCH * (own.max - own.min) ? wider : own;
+}
+
+export const holds = ({ min, max }: Axis, value: number): boolean => value >= min && value <= max;
+
 /** The logged day nearest to a tapped one and at most `reach` days off, or else the tapped day itself. */
 export function nearestLogged(values: readonly (number | undefined)[], tapped: number, reach: number): number {
 	for (let distance = 0; distance <= reach; distance++) {
