@@ -5,6 +5,6 @@ import type { Pushed } from "./pushed";
 
 export const review = {
 	Trends: { title: "trends.title", area: "health", screen: () => TrendsScreen },
-	Summary: { title: "summary.title", area: "health", screen: () => SummaryScreen },
-	Week: { title: "week.title", area: "health", screen: () => WeekScreen },
+	Summary: { title: "summary.title", area: "plan", screen: () => SummaryScreen },
+	Week: { title: "week.title", area: "plan", screen: () => WeekScreen },
 } satisfies Partial<Pushed>;

@@ -1,37 +1,61 @@
 import { useState } from "react";
-import { ListRow, Page, Stepper } from "@/components";
-import { useLoaded, useRouter, useToday } from "@/hooks";
-import { showDayHeading, showDayRange, t } from "@/i18n";
-import { dailyFacts, factsBetween } from "@/screens/summary/factsBetween";
-import { scoreDay } from "@/screens/summary/utils/score";
+import { AppText, Card, Page, Stack, Stepper } from "@/components";
+import { useToday } from "@/hooks";
+import { showDayRange, showNumber, t } from "@/i18n";
 import { useSettings } from "@/settings";
 import type { ScreenProps } from "@/types/routes";
+import type { Day } from "@/types/time";
 import { shiftDay, weekFirstDay, weekMonday } from "@/utils/days";
+import ScoreBars from "./ScoreBars";
+import { standoutText } from "./standoutWording";
+import { compare, describeBasis } from "./statWording";
+import { useWeekReview } from "./useWeekReview";
+import { WEEK_DAYS } from "./utils/review";
+import { standoutsOf } from "./utils/standouts";
+import WeekFigures from "./WeekFigures";
 
 export default function WeekScreen({ route: { params } }: ScreenProps<"Week">) {
-	const router = useRouter();
 	const today = useToday();
-	const settings = useSettings();
-	const [day, setDay] = useState(params.date ?? today);
-	const wanted = weekFirstDay(weekMonday(day, settings.weekStart), settings.weekStart);
-	const [first, log] = useLoaded(wanted, (from) => factsBetween(from, shiftDay(from, 6)));
-	if (!log) return null;
+	const { weekStart, units } = useSettings();
+	const [picked, pick] = useState(params.date ?? today);
+	const firstOf = (day: Day): Day => weekFirstDay(weekMonday(day, weekStart), weekStart);
+	const wanted = firstOf(picked > today ? today : picked);
+	const review = useWeekReview(wanted);
+	if (!review) return null;
+
+	const { first, days, scores } = review;
+	const { score } = review.stats;
+	const { before, change } = compare(score, showNumber);
+	const standouts = standoutsOf(review).map((standout) => standoutText(standout, units));
 	return (
 		<Page>
 			<Stepper
 				unit="week"
-				title={showDayRange(first, log.last, today)}
-				onStep={(step) => setDay(shiftDay(day, step * 7))}
-				isLast={shiftDay(wanted, 6) >= today}
+				title={showDayRange(first, shiftDay(first, WEEK_DAYS - 1), today)}
+				caption={first === firstOf(today) ? t("week.current") : undefined}
+				onStep={(step) => pick(shiftDay(wanted, step * WEEK_DAYS))}
+				isLast={wanted === firstOf(today)}
 			/>
-			{dailyFacts(log, settings).map((facts) => (
-				<ListRow
-					key={facts.date}
-					title={showDayHeading(facts.date, "full")}
-					detail={String(scoreDay(facts).score ?? t("common.notLogged"))}
-					onPress={() => router.push("Summary", { date: facts.date })}
-				/>
-			))}
+			<Card>
+				<AppText testID="week-standout">{standouts.join("\n") || t("week.empty")}</AppText>
+				<ScoreBars scores={scores} />
+				{score.average === undefined ? (
+					<AppText kind="metaLine" tone="muted">
+						{t("week.emptyHint")}
+					</AppText>
+				) : (
+					<Stack accessible gap="none" testID="week-score">
+						<AppText kind="buttonLabel">{t("week.score", { score: score.average })}</AppText>
+						<AppText kind="metaLine" tone="muted">
+							{[...describeBasis(score, days.length), before, change].filter(Boolean).join(" · ")}
+						</AppText>
+					</Stack>
+				)}
+			</Card>
+			<AppText kind="metaLine" tone="muted" centered testID="week-compared">
+				{t(days.length < WEEK_DAYS ? "week.comparedSoFar" : "week.compared")}
+			</AppText>
+			<WeekFigures review={review} />
 		</Page>
 	);
 }

@@ -1,0 +1,68 @@
+import { View } from "react-native";
+import { AppText, Touchable } from "@/components";
+import { useRouter, useToday } from "@/hooks";
+import { showDay, showWeekdayBriefly, t } from "@/i18n";
+import { AreaTheme, RADIUS, SPACE, themedSheet } from "@/theme";
+import { isoWeekday } from "@/utils/days";
+import type { WeekReview } from "./utils/review";
+
+const HEIGHT = 96;
+
+/** A score of 0 still shows, unlike a day without one. */
+const LEAST_HEIGHT = 4;
+
+function ScoreBar({ date, score }: WeekReview["scores"][number]) {
+	const sheet = useSheet();
+	const router = useRouter();
+	const today = useToday();
+	const isAhead = date > today;
+	const spoken = score === null ? t(isAhead ? "week.ahead" : "week.noScore") : t("summary.scoreOf", { score });
+	return (
+		<Touchable
+			aria-label={`${showDay(date, "full")}: ${spoken}`}
+			disabled={isAhead}
+			onPress={() => router.navigate("Summary", { date })}
+			style={[sheet.day, date === today && sheet.today]}
+			testID={`week-day-${date}`}
+		>
+			<AppText kind="gridLabel" tone={score === null ? "muted" : "text"}>
+				{score ?? (isAhead ? " " : "–")}
+			</AppText>
+			<View style={sheet.track}>
+				{score !== null && <View style={[sheet.bar, { height: Math.max(LEAST_HEIGHT, (HEIGHT * score) / 100) }]} />}
+			</View>
+			<AppText kind="axisLabel" tone={date === today ? "text" : "muted"} centered>
+				{`${showWeekdayBriefly(isoWeekday(date))}\n${Number(date.slice(8))}`}
+			</AppText>
+		</Touchable>
+	);
+}
+
+/** The seven daily scores, each leading to its day. */
+export default function ScoreBars({ scores }: Pick<WeekReview, "scores">) {
+	const sheet = useSheet();
+	return (
+		<View style={sheet.days} testID="week-chart">
+			{scores.map((day) => (
+				<AreaTheme key={day.date} area={day.score === 100 ? "reached" : undefined}>
+					<ScoreBar {...day} />
+				</AreaTheme>
+			))}
+		</View>
+	);
+}
+
+const useSheet = themedSheet((colors) => ({
+	days: { flexDirection: "row", marginHorizontal: -SPACE.tight },
+	day: { flex: 1, alignItems: "center", gap: SPACE.hair, paddingVertical: SPACE.rows, borderRadius: RADIUS.control },
+	today: { backgroundColor: colors.tint },
+	track: {
+		width: SPACE.wide,
+		height: HEIGHT,
+		justifyContent: "flex-end",
+		overflow: "hidden",
+		borderRadius: SPACE.tight,
+		backgroundColor: colors.track,
+	},
+	bar: { backgroundColor: colors.bright },
+}));

@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AppText, Card, Stack } from "@/components";
+import ReachedMark from "@/screens/summary/ReachedMark";
+import { SPACE, themedSheet, useLargeText } from "@/theme";
+
+type Props = {
+	picture: ReactNode;
+	title: string;
+	/** Undefined when the week has nothing of this kind. */
+	value: string | undefined;
+	/** In place of the accent. */
+	color?: string;
+	/** What the value is made of, or why there is none. */
+	basis: string;
+	reached: string | undefined;
+	before: string;
+	change?: string;
+	testID: string;
+};
+
+/** One figure of the week, over the same figure of the week before. */
+export default function WeekTile({ picture, title, value, color, basis, reached, before, change, testID }: Props) {
+	const sheet = useSheet();
+	const isStacked = useLargeText();
+	return (
+		<Card accessible style={[sheet.tile, isStacked && sheet.whole]} testID={testID}>
+			<Stack row gap="rows">
+				{picture}
+				<AppText kind="buttonLabel" style={sheet.shrinks}>
+					{title}
+				</AppText>
+			</Stack>
+			{value !== undefined && (
+				<AppText kind="statValue" tone="accent" style={color !== undefined && { color }}>
+					{value}
+				</AppText>
+			)}
+			<AppText kind="metaLine" tone="muted">
+				{basis}
+			</AppText>
+			{reached !== undefined && <ReachedMark label={reached} />}
+			<View style={sheet.rule} />
+			<Stack row wrap style={sheet.comparison}>
+				<AppText kind="metaLine" tone="muted" style={sheet.shrinks}>
+					{before}
+				</AppText>
+				{change !== undefined && <AppText kind="metaLine">{change}</AppText>}
+			</Stack>
+		</Card>
+	);
+}
+
+const useSheet = themedSheet((colors) => ({
+	tile: { flexGrow: 1, flexBasis: "40%", alignSelf: "stretch", gap: SPACE.hair, padding: SPACE.snug },
+	whole: { flexBasis: "100%" },
+	shrinks: { flexShrink: 1 },
+	comparison: { justifyContent: "space-between", rowGap: 0 },
+	rule: { flexGrow: 1, minHeight: SPACE.hair, marginBottom: 2, borderBottomWidth: 1, borderColor: colors.track },
+}));

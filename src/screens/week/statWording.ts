@@ -1,0 +1,24 @@
+import { t } from "@/i18n";
+import { showDifference, type Scale } from "@/screens/summary/scales";
+import type { PeriodStats } from "@/screens/trends/utils/periodStats";
+
+/** How many days an average rests on, and how many were left out of it. */
+export function describeBasis({ daysLogged }: PeriodStats, dayCount: number): string[] {
+	if (daysLogged === 0) return [t("common.notLogged")];
+	const basis = t("week.averageOf", { count: daysLogged });
+	return daysLogged === dayCount ? [basis] : [basis, t("week.unlogged", { days: dayCount - daysLogged })];
+}
+
+export function describeBefore(value: string | undefined): string {
+	return value === undefined ? t("week.nothingBefore") : t("week.before", { value });
+}
+
+export function compare(
+	{ averageBefore, change }: PeriodStats,
+	show: Scale["show"],
+): { before: string; change?: string } {
+	return {
+		before: describeBefore(averageBefore === undefined ? undefined : show(averageBefore)),
+		change: change ? showDifference(change, show) : undefined,
+	};
+}

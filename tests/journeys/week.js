@@ -1,0 +1,43 @@
+import { journey, tapAll } from "../support/journey";
+import { mood, sleep, TODAY } from "../support/rows";
+
+export const week = [
+	journey(
+		"the week leads to its days and to earlier weeks, and follows a correction",
+		{
+			records: {
+				moodEntries: [
+					mood("2026-12-28", 2),
+					mood("2026-12-29", 2),
+					mood("2027-01-04", 5, "Back at work"),
+					mood(TODAY, 3),
+				],
+				sleepEntries: [sleep("2027-01-02", 360)],
+			},
+		},
+		async (user) => {
+			await tapAll(user, "summary-card", "open-week");
+			await user.sees("week-title", "Jan 4 – Jan 10");
+			await user.sees(
+				"week-standout",
+				"Your mood averaged 2.0 higher than the week before. Monday had the highest score, 100.",
+			);
+			await user.sees("week-mood", /4\.0.*Average of 2 days\s1 not logged.*Before: 2\.0.*\+2\.0/);
+			await user.sees("week-sleep", /Not logged.*Nothing to compare/);
+			await user.hears("week-day-2027-01-05", "Tuesday, January 5: No score");
+			await user.hears("week-day-2027-01-07", "Thursday, January 7: Still to come");
+
+			await user.tap("week-day-2027-01-04");
+			await user.sees("summary-score", /^100$/);
+			await user.tap("mood-row");
+			await tapAll(user, "field-score-4", "save", "back");
+			await user.hears("week-day-2027-01-04", "Monday, January 4: Score 75 of 100");
+
+			await user.tap("week-previous");
+			await user.sees("week-standout", /^Some hard days this week\. Go easy on yourself\./);
+			await user.sees("week-sleep", /6 h.*From 1 day\s6 not logged/);
+			await user.tap("week-previous");
+			await user.sees("week-standout", "Nothing logged in this week.");
+		},
+	),
+];
