@@ -1,12 +1,8 @@
-import { UTCDateMini } from "@date-fns/utc/date/mini";
-import { addMonths } from "date-fns/addMonths";
-import { startOfISOWeek } from "date-fns/startOfISOWeek";
 import type { Day, WeekStart } from "@/types/time";
 
 const DAY_MS = 86_400_000;
 
-// Days are worked out in UTC. Under Hermes, local dates skip or repeat a day after a change of zone.
-const toDate = (day: Day): Date => new UTCDateMini(Date.parse(day));
+// Days are worked out in UTC. Under Hermes, the local dates that date-fns works in skip or repeat a day after a change of zone.
 const toDay = (date: Date): Day => date.toISOString().slice(0, 10) as Day;
 
 export function isDay(text: string): text is Day {
@@ -19,7 +15,8 @@ export function shiftDay(day: Day, count: number): Day {
 
 /** A day that the other month lacks becomes its last. */
 export function shiftMonth(day: Day, count: number): Day {
-	return toDay(addMonths(toDate(day), count));
+	const [year = 0, month = 0, date = 0] = day.split("-").map(Number);
+	return toDay(new Date(Math.min(Date.UTC(year, month - 1 + count, date), Date.UTC(year, month + count, 0))));
 }
 
 export function daysBetween(from: Day, to: Day): number {
@@ -37,7 +34,8 @@ export function isoWeekday(day: Day): number {
 
 /** The ISO Monday that names a day's week. With a Sunday start, Sunday belongs to the Monday after it. */
 export function weekMonday(day: Day, weekStart: WeekStart): Day {
-	return toDay(startOfISOWeek(toDate(weekStart === "sun" ? shiftDay(day, 1) : day)));
+	const weekday = isoWeekday(day);
+	return shiftDay(day, weekStart === "sun" && weekday === 7 ? 1 : 1 - weekday);
 }
 
 export function weekFirstDay(monday: Day, weekStart: WeekStart): Day {
