@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useToday } from "@/hooks";
 import { showDay, showWeekdayBriefly, t } from "@/i18n";
 import { useSettings } from "@/settings";
-import { TARGET, themedSheet } from "@/theme";
+import { FONT, RADIUS, TARGET, themedSheet } from "@/theme";
 import type { Day } from "@/types/time";
 import { isoWeekday, monthFirstDay, monthWeeks } from "@/utils/days";
 import AppText from "./AppText";
@@ -16,12 +16,16 @@ type Props = {
 	selected: Day;
 	onSelect: (day: Day) => void;
 	markOf: (day: Day) => DayMark | undefined;
+	/** Later days cannot be picked, unless they hold something. */
+	last?: Day;
+	/** Makes room for a mark as wide as a day, with the number above it. */
+	hasLargeMarks?: boolean;
 	/** Each day's test id is this and the day. */
 	testID: string;
 };
 
 /** The selected day's month. */
-export default function MonthGrid({ selected, onSelect, markOf, testID }: Props) {
+export default function MonthGrid({ selected, onSelect, markOf, last, hasLargeMarks, testID }: Props) {
 	const sheet = useSheet();
 	const today = useToday();
 	const weeks = monthWeeks(selected, useSettings().weekStart);
@@ -29,20 +33,32 @@ export default function MonthGrid({ selected, onSelect, markOf, testID }: Props)
 	function drawDay(day: Day) {
 		if (monthFirstDay(day) !== monthFirstDay(selected)) return <View key={day} style={sheet.cell} />;
 		const isSelected = day === selected;
+		const isToday = day === today;
 		const held = markOf(day);
 		return (
 			<Touchable
 				key={day}
 				chosen={isSelected}
-				aria-label={[showDay(day, "full"), day === today && t("common.today"), held?.label].filter(Boolean).join(", ")}
+				aria-label={[showDay(day, "full"), isToday && t("common.today"), held?.label].filter(Boolean).join(", ")}
+				disabled={last !== undefined && day > last && !held}
 				onPress={() => onSelect(day)}
-				style={[sheet.cell, day === today && sheet.today, isSelected && sheet.selected]}
+				style={
+					hasLargeMarks
+						? [sheet.tile, isSelected && sheet.selectedTile]
+						: [sheet.cell, isToday && sheet.today, isSelected && sheet.selected]
+				}
 				testID={`${testID}-${day}`}
 			>
-				<AppText kind="gridLabel" tone={isSelected ? "onFill" : "text"}>
-					{Number(day.slice(8))}
-				</AppText>
-				{held && <View style={sheet.mark}>{held.mark}</View>}
+				{hasLargeMarks ? (
+					<AppText kind="tileLabel" tone={isToday ? "accent" : "text"} style={isToday && sheet.todayNumber}>
+						{Number(day.slice(8))}
+					</AppText>
+				) : (
+					<AppText kind="gridLabel" tone={isSelected ? "onFill" : "text"}>
+						{Number(day.slice(8))}
+					</AppText>
+				)}
+				{held && (hasLargeMarks ? held.mark : <View style={sheet.mark}>{held.mark}</View>)}
 			</Touchable>
 		);
 	}
@@ -71,5 +87,16 @@ const useSheet = themedSheet((colors) => ({
 	cell: { width: TARGET, height: TARGET, borderRadius: TARGET / 2, alignItems: "center", justifyContent: "center" },
 	today: { borderWidth: 2, borderColor: colors.bright },
 	selected: { backgroundColor: colors.fill },
+	tile: {
+		width: TARGET,
+		alignItems: "center",
+		gap: 1,
+		paddingBottom: 2,
+		borderRadius: RADIUS.control,
+		borderWidth: 1.5,
+		borderColor: "transparent",
+	},
+	selectedTile: { borderColor: colors.bright, backgroundColor: colors.tint },
+	todayNumber: { fontFamily: FONT.bold, textDecorationLine: "underline" },
 	mark: { position: "absolute", bottom: 4 },
 }));

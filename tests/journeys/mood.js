@@ -136,14 +136,14 @@ export const mood = [
 	}),
 
 	journey(
-		"history is newest first and loads in pages",
+		"the notes view is newest first and loads in pages",
 		{
 			records: {
 				moodEntries: Array.from({ length: 35 }, (_, ago) => moodRow(dayFrom(TODAY, -ago), 3, `${ago} days ago.`)),
 			},
 		},
 		async (user) => {
-			await tapAll(user, "tab-health", "open-mood-history");
+			await tapAll(user, "tab-health", "open-mood-history", "mood-view-notes");
 			await user.sees("history-average");
 			await user.sees("mood-row", "0 days ago.");
 			await user.scrollsTo("mood-row", "34 days ago.");

@@ -1,5 +1,4 @@
-import { useLook } from "@/theme";
-import { tintOf, type Scheme } from "@/theme/palette";
+import { tintOf, useLook, type Scheme } from "@/theme";
 import type { MoodScore } from "./types";
 
 /** As an area's accent: `bright` for discs, bars and points, `strong` for text and outlines, `tint` behind text. */

@@ -1,6 +1,7 @@
 import { commit, dayQuery, defineQuery, dailyLogQuery, defineTable, perDay, selectRows } from "@/database";
 import type { Day } from "@/types/time";
-import type { KeptDraft, MoodEntry, MoodScore, StoredTag, UnsavedMood } from "./types";
+import type { KeptDraft, MoodEntry, MoodMoment, MoodScore, MoodTag, StoredTag, UnsavedMood } from "./types";
+import { isStarter } from "./utils/tags";
 
 export const moodTable = defineTable<MoodEntry>("moodEntries", {
 	id: "plain",
@@ -8,6 +9,7 @@ export const moodTable = defineTable<MoodEntry>("moodEntries", {
 	at: "plain",
 	score: "plain",
 	note: "plain",
+	tagIds: "json",
 });
 
 /** A draft has the id of the entry that it corrects or will become. */
@@ -33,16 +35,11 @@ export const DAILY_MOODS = perDay<MoodScore[]>(moodTable, "json_group_array(scor
 
 export const scoresBetween = dailyLogQuery({ scores: DAILY_MOODS });
 
-/** Pages hold whole days, so that no day's average is taken from a part of it. */
-export const moodHistoryPage = defineQuery([moodTable], async (dayCount: number, offset: number) => {
-	const entries = await moodTable.select(
-		`WHERE date IN (SELECT DISTINCT date FROM moodEntries ORDER BY date DESC LIMIT ? OFFSET ?)
-		ORDER BY date DESC, julianday(at) DESC, rowid DESC`,
-		dayCount,
-		offset,
-	);
-	const days = [...new Set(entries.map(({ date }) => date))];
-	return days.map((day) => entries.filter(({ date }) => date === day));
+export const momentsBetween = dailyLogQuery({
+	moments: perDay<MoodMoment[]>(
+		moodTable,
+		"json_group_array(json_object('time', substr(at, 12, 5), 'score', score, 'tagIds', json(tagIds)))",
+	),
 });
 
 export const UNSAVED_MOODS = defineQuery([draftTable, moodTable], async (): Promise<UnsavedMood[]> => {
@@ -58,4 +55,12 @@ export function keepMoodDraft(id: string, draft: KeptDraft | null): Promise<void
 
 export function saveMood(entry: MoodEntry, from?: MoodEntry): Promise<void> {
 	return commit([moodTable.put(entry, from), draftTable.remove(entry.id)]);
+}
+
+export function saveTag(tag: MoodTag): Promise<void> {
+	return commit(tagTable.put(tag));
+}
+
+export function removeTag(id: string): Promise<void> {
+	return commit(isStarter(id) ? tagTable.put({ id, name: null }) : tagTable.remove(id));
 }

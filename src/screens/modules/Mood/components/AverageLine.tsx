@@ -1,15 +1,19 @@
 import { StyleSheet } from "react-native";
-import { AppText, Emoji, Stack } from "@/components";
-import type { DailyAverage } from "../utils/average";
-import { describeAverage, faceOf } from "../wording";
+import { AppText, Stack } from "@/components";
+import { useMoodColors } from "../colors";
+import { nearestScore, type DailyAverage } from "../utils/average";
+import { describeAverage } from "../wording";
+import MoodFace from "./MoodFace";
 
 type Props = { average: DailyAverage; testID: string };
 
 export default function AverageLine({ average, testID }: Props) {
+	const score = nearestScore(average.mean);
+	const color = useMoodColors()[score].strong;
 	return (
 		<Stack row gap="rows" style={sheet.shrinks} testID={testID}>
-			<Emoji symbol={faceOf(average)} size={17} />
-			<AppText kind="buttonLabel" tone="accent" style={sheet.shrinks}>
+			<MoodFace score={score} size={20} />
+			<AppText kind="buttonLabel" style={[sheet.shrinks, { color }]}>
 				{describeAverage(average)}
 			</AppText>
 		</Stack>

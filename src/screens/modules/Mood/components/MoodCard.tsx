@@ -1,10 +1,12 @@
-import { AppText, Card, Emoji, Icon, Stack } from "@/components";
+import { AppText, Card, Icon, Stack } from "@/components";
 import { useRouter } from "@/hooks";
 import { t } from "@/i18n";
 import type { Day } from "@/types/time";
+import { useMoodColors } from "../colors";
 import { useMoodAverage } from "../useMoodAverage";
 import { nearestScore, type DailyAverage } from "../utils/average";
-import { faceOf, moodWord, showMean } from "../wording";
+import { moodWord, showMean } from "../wording";
+import MoodFace from "./MoodFace";
 
 type Props = { date: Day; average?: DailyAverage | null };
 
@@ -19,18 +21,20 @@ export default function MoodCard(props: Props) {
 
 function AverageCard({ date, average }: Props) {
 	const router = useRouter();
+	const colors = useMoodColors();
+	const score = average ? nearestScore(average.mean) : undefined;
 	return (
 		<Card onPress={() => router.navigate("MoodEditor", { date })} testID="card-mood">
 			<Stack row gap="normal">
-				<Emoji symbol={faceOf(average)} size={44} />
+				<MoodFace score={score} size={56} />
 				<Stack fill gap="none">
 					<AppText kind="buttonLabel">{t("mood.title")}</AppText>
-					{average ? (
+					{average && score ? (
 						<Stack row wrap gap="none" testID="mood-average">
-							<AppText kind="heroFigure" tone="accent">
+							<AppText kind="heroFigure" style={{ color: colors[score].strong }}>
 								{`${showMean(average.mean)} `}
 							</AppText>
-							<AppText kind="secondary">{`${moodWord(nearestScore(average.mean))} · ${t("mood.entries", { count: average.count })}`}</AppText>
+							<AppText kind="secondary">{`${moodWord(score)} · ${t("mood.entries", { count: average.count })}`}</AppText>
 						</Stack>
 					) : (
 						<AppText tone="muted">{average === null ? t("common.notLogged") : " "}</AppText>

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from "react";
 import { SectionTitle, ShowMore, Stack } from "@/components";
-import { usePages, useToday } from "@/hooks";
+import { useLoaded, usePages, useToday } from "@/hooks";
 import { showNearDay, t } from "@/i18n";
 import type { Day } from "@/types/time";
 import { moodPageOn } from "../database";
@@ -33,9 +33,16 @@ function DayPages({ date, heading, notesOnly = false, onOpen }: Props) {
 	);
 }
 
-/** A day's moods as they happened, a page at a time. Another day starts from its first page. */
+/** The last day whose first rows have loaded, for stepping to `date` without a blank frame. */
+export function useListedDay(date: Day, notesOnly = false): Day {
+	return useLoaded(date, (day) => moodPageOn(day, Number(notesOnly), FIRST_PAGE + 1, 0))[0];
+}
+
+/** A day's moods as they happened, a page at a time. Under a given heading, no other day's rows ever stand. */
 function MoodEntries(props: Props) {
-	return <DayPages key={props.date} {...props} />;
+	const listed = useListedDay(props.date, props.notesOnly);
+	const date = props.heading === undefined ? listed : props.date;
+	return <DayPages key={date} {...props} date={date} />;
 }
 
 export default memo(MoodEntries);

@@ -1,9 +1,11 @@
 import { View } from "react-native";
-import { AppText, Emoji, Touchable } from "@/components";
+import { AppText, Touchable } from "@/components";
 import { t } from "@/i18n";
-import { RADIUS, SPACE, themedSheet, useLargeText } from "@/theme";
+import { FONT, RADIUS, SPACE, themedSheet, useLargeText } from "@/theme";
+import { useMoodColors } from "../colors";
 import type { MoodScore } from "../types";
-import { FACES, MOOD_SCORES, moodWord } from "../wording";
+import { MOOD_SCORES, moodWord } from "../wording";
+import MoodFace from "./MoodFace";
 
 type Props = {
 	/** The choice so far in a form. Without it each face is a button that acts at once. */
@@ -14,6 +16,7 @@ type Props = {
 
 export default function MoodScale({ value, onPick, testID }: Props) {
 	const sheet = useSheet();
+	const colors = useMoodColors();
 	const isChoice = value !== undefined;
 	// Today keeps its one row at any text size, so that it stays in sight; the form has room to stack.
 	const isStacked = useLargeText() && isChoice;
@@ -31,11 +34,18 @@ export default function MoodScale({ value, onPick, testID }: Props) {
 					aria-label={t("mood.step", { word: moodWord(score), score })}
 					accessibilityHint={isChoice ? undefined : t("mood.quickHint")}
 					onPress={() => onPick(score)}
-					style={[sheet.tile, isStacked ? sheet.line : sheet.square, score === value && sheet.chosen]}
+					style={[
+						isStacked ? sheet.line : sheet.square,
+						isChoice && sheet.tile,
+						score === value && { borderColor: colors[score].strong, backgroundColor: colors[score].tint },
+					]}
 					testID={`${testID}-${score}`}
 				>
-					<Emoji symbol={FACES[score]} size={30} />
-					<AppText kind={isStacked ? "body" : "tileLabel"} tone={score === value ? "accent" : "text"}>
+					<MoodFace score={score} size={44} />
+					<AppText
+						kind={isStacked ? "body" : "tileLabel"}
+						style={score === value && { color: colors[score].strong, fontFamily: FONT.semibold }}
+					>
 						{moodWord(score)}
 					</AppText>
 				</Touchable>
@@ -48,14 +58,12 @@ const useSheet = themedSheet((colors) => ({
 	row: { flexDirection: "row", gap: SPACE.rows },
 	list: { gap: SPACE.rows },
 	tile: {
-		alignItems: "center",
 		paddingVertical: SPACE.tight,
 		borderRadius: RADIUS.control,
-		borderWidth: 1.5,
-		borderColor: colors.track,
+		borderWidth: 2,
+		borderColor: colors.card,
 		backgroundColor: colors.card,
 	},
-	square: { flex: 1, gap: 2 },
-	line: { flexDirection: "row", gap: SPACE.snug, paddingHorizontal: SPACE.normal },
-	chosen: { borderColor: colors.bright, backgroundColor: colors.tint },
+	square: { flex: 1, alignItems: "center", gap: 2 },
+	line: { flexDirection: "row", alignItems: "center", gap: SPACE.snug, paddingHorizontal: SPACE.normal },
 }));

@@ -29,7 +29,7 @@ export default function QuickMood() {
 
 	async function log(score: MoodScore): Promise<void> {
 		const at = stampNow();
-		const entry = { id: newId(), date: dayOf(at), at, score, note: null };
+		const entry = { id: newId(), date: dayOf(at), at, score, note: null, tagIds: [] };
 		const addNote = {
 			label: t("mood.addNote"),
 			// The toast outlasts this screen, and must not reuse a form that is open by then.
@@ -53,5 +53,5 @@ export default function QuickMood() {
 }
 
 const sheet = StyleSheet.create({
-	card: { padding: SPACE.snug },
+	card: { gap: SPACE.hair, paddingHorizontal: SPACE.snug, paddingVertical: SPACE.tight },
 });

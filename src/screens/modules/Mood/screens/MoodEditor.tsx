@@ -5,20 +5,22 @@ import { feelTap, placeOfEntry, removeWithUndo, useForm, useQuery, useRouter, us
 import { t } from "@/i18n";
 import type { Routes } from "@/types/routes";
 import { isDay } from "@/utils/days";
-import { momentOf } from "@/utils/readMoment";
 import { NOTE_LIMIT } from "@/utils/readText";
-import { openingStamp } from "@/utils/timestamps";
 import MoodEntries from "../components/MoodEntries";
 import MoodScale from "../components/MoodScale";
+import TagField from "../components/TagField";
 import { moodTable, saveMood, UNSAVED_MOODS } from "../database";
 import { isHeld } from "../draftKeeper";
-import type { MoodDraft, MoodEntry, MoodScore, UnsavedMood } from "../types";
+import { useMoodTags } from "../tags";
+import type { MoodDraft, MoodEntry, MoodScore, MoodTag, UnsavedMood } from "../types";
 import { useDraftKeeper } from "../useDraftKeeper";
-import { checkMood, draftFor, editsOf, moodDraftOf, pickedIn } from "../utils/draft";
+import { blankDraft, checkMood, draftFor, editsOf, moodDraftOf, pickedIn } from "../utils/draft";
 
 type Props = EditorProps<Routes["MoodEditor"], MoodEntry>;
 
-function MoodForm({ date, saved, draftId, startsInNote, unsaved }: Props & { unsaved: UnsavedMood[] }) {
+type Loaded = { unsaved: UnsavedMood[]; tags: MoodTag[] };
+
+function MoodForm({ date, saved, draftId, startsInNote, unsaved, tags }: Props & Loaded) {
 	const router = useRouter();
 	const zone = useZone();
 	const [resumed, setResumed] = useState(() => {
@@ -28,8 +30,7 @@ function MoodForm({ date, saved, draftId, startsInNote, unsaved }: Props & { uns
 	const [id] = useState(() => saved?.id ?? resumed?.draft.id ?? newId());
 	const keeper = useDraftKeeper(id);
 	const form: Form<MoodDraft> = useForm<MoodDraft, MoodEntry>({
-		initial: ({ now }) =>
-			saved ? moodDraftOf(saved) : { id, score: null, note: "", at: momentOf(openingStamp(date, now)) },
+		initial: ({ now }) => (saved ? moodDraftOf(saved) : blankDraft(id, date, now)),
 		restored: resumed && editsOf(resumed),
 		check: checkMood,
 		save: (mood) => keeper.replaceBy(() => saveMood(mood, saved)),
@@ -92,6 +93,7 @@ function MoodForm({ date, saved, draftId, startsInNote, unsaved }: Props & { uns
 				limit={NOTE_LIMIT}
 				autoFocus={startsInNote}
 			/>
+			<TagField {...form.field("tagIds")} tags={tags} />
 			<MomentField
 				{...at}
 				onChange={(moment) => at.onChange(saved ? moment : pickedIn(zone, moment))}
@@ -103,7 +105,8 @@ function MoodForm({ date, saved, draftId, startsInNote, unsaved }: Props & { uns
 
 function MoodEditor(props: Props) {
 	const unsaved = useQuery(UNSAVED_MOODS);
-	return unsaved && <MoodForm {...props} unsaved={unsaved} />;
+	const tags = useMoodTags();
+	return unsaved && tags && <MoodForm {...props} unsaved={unsaved} tags={tags} />;
 }
 
 export default withRecord<MoodEntry, Routes["MoodEditor"]>(moodTable, MoodEditor);

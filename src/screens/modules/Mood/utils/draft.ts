@@ -2,11 +2,16 @@ import type { Day, Timestamp, Zone } from "@/types/time";
 import { andThen, checkAll, Problem, type Checked } from "@/utils/problems";
 import { momentOf, readMoment, readPastMoment, type Moment } from "@/utils/readMoment";
 import { NOTE_LIMIT, readOptionalText } from "@/utils/readText";
-import { dayOf, instantOf, stampAt } from "@/utils/timestamps";
-import type { MoodDraft, MoodEntry, UnsavedMood } from "../types";
+import { dayOf, instantOf, openingStamp, stampAt } from "@/utils/timestamps";
+import type { KeptDraft, MoodDraft, MoodEntry, UnsavedMood } from "../types";
+
+/** A day that lies ahead, as one can after a flight west, takes no new mood: its form opens on now. */
+export function blankDraft(id: string, date: Day, now: Timestamp): MoodDraft {
+	return { id, score: null, note: "", tagIds: [], at: momentOf(date > dayOf(now) ? now : openingStamp(date, now)) };
+}
 
 export function moodDraftOf(entry: MoodEntry): MoodDraft {
-	return { id: entry.id, score: entry.score, note: entry.note ?? "", at: momentOf(entry.at) };
+	return { id: entry.id, score: entry.score, note: entry.note ?? "", tagIds: entry.tagIds, at: momentOf(entry.at) };
 }
 
 export function checkMood(draft: MoodDraft, now: Timestamp): Checked<MoodEntry> {
@@ -14,13 +19,14 @@ export function checkMood(draft: MoodDraft, now: Timestamp): Checked<MoodEntry> 
 		id: draft.id,
 		score: draft.score ?? new Problem("unchosen"),
 		note: readOptionalText(draft.note, NOTE_LIMIT),
+		tagIds: draft.tagIds,
 		at: readPastMoment(draft.at, now),
 	});
 	return andThen(fields, (entry) => ({ value: { ...entry, date: dayOf(entry.at) } }));
 }
 
 /** When a draft's mood would be filed, passing over a date or a time that is half typed. */
-export function stampOfDraft({ at }: MoodDraft): Timestamp {
+export function stampOfDraft({ at }: KeptDraft): Timestamp {
 	const stamp = readMoment(at);
 	return stamp instanceof Problem ? at.original : stamp;
 }

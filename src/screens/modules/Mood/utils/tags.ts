@@ -1,6 +1,8 @@
+import { checkAll, Problem, type Checked } from "@/utils/problems";
+import { isSameText, NAME_LIMIT, readText } from "@/utils/readText";
 import type { MoodTag, StoredTag } from "../types";
 
-export const STARTER_TAGS = ["work", "family", "friends", "outdoors", "exercise", "rest", "stress", "unwell"] as const;
+const STARTER_TAGS = ["work", "family", "friends", "outdoors", "exercise", "rest", "stress", "unwell"] as const;
 
 type Starter = (typeof STARTER_TAGS)[number];
 
@@ -15,4 +17,9 @@ export function tagsFrom(stored: readonly StoredTag[], wordFor: (id: Starter) =>
 /** In the order of the chips. The id of a removed tag gives nothing. */
 export function tagNamesOf(tagIds: readonly string[], tags: readonly MoodTag[]): string[] {
 	return tags.filter(({ id }) => tagIds.includes(id)).map(({ name }) => name);
+}
+
+export function checkTag({ id, name }: MoodTag, tags: readonly MoodTag[]): Checked<MoodTag> {
+	const isTaken = tags.some((other) => other.id !== id && isSameText(other.name, name));
+	return checkAll({ id, name: isTaken ? new Problem("nameTaken") : readText(name, NAME_LIMIT) });
 }

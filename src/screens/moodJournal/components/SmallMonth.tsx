@@ -1,0 +1,75 @@
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { AppText, Stack, Touchable } from "@/components";
+import { useToday } from "@/hooks";
+import { showDayHeading } from "@/i18n";
+import { dailyAverage, MOOD_SCORES, nearestScore, useMoodColors, type MoodScore } from "@/screens/modules/Mood";
+import { useSettings } from "@/settings";
+import { SPACE, useLook } from "@/theme";
+import type { Day } from "@/types/time";
+import { monthFirstDay, monthWeeks } from "@/utils/days";
+import { figureOf } from "../utils/patterns";
+import { showDays, showFigure, speakMean } from "../wording";
+
+const CELL = 14;
+
+/** A cell fills from the bottom with its score, so that colour is never the only sign. Without one it is a dot. */
+function cellPath(column: number, row: number, score: MoodScore | undefined): string {
+	if (!score) return `M${column * CELL + 5.5} ${row * CELL + 9}h3v3h-3z`;
+	return `M${column * CELL + 2} ${(row + 1) * CELL - 2}h10v${-2 * score}h-10z`;
+}
+
+type Props = { month: Day; scores: Partial<Record<Day, MoodScore[]>>; onPress: () => void };
+
+export default function SmallMonth({ month, scores, onPress }: Props) {
+	const moodColors = useMoodColors();
+	const { colors } = useLook();
+	const today = useToday();
+	const cells = monthWeeks(month, useSettings().weekStart).flatMap((week, row) =>
+		week.flatMap((day, column) => {
+			if (monthFirstDay(day) !== month) return [];
+			const mean = dailyAverage(scores[day] ?? [])?.mean;
+			const score = mean && nearestScore(mean);
+			return { mean, score, path: cellPath(column, row, score) };
+		}),
+	);
+	const average = figureOf(cells.flatMap(({ mean }) => mean ?? []));
+	const spoken = [showDayHeading(month, "month"), speakMean(average.mean), average.mean && showDays(average.count)];
+
+	return (
+		<Touchable
+			aria-label={spoken.filter(Boolean).join(", ")}
+			disabled={month > today}
+			onPress={onPress}
+			style={sheet.month}
+			testID={`mood-month-${month.slice(0, 7)}`}
+		>
+			<Stack row wrap gap="none" style={sheet.heading}>
+				<AppText kind="tileLabel">{showDayHeading(month, "monthName")}</AppText>
+				<AppText kind="tileLabel" tone="muted">
+					{average.mean && showFigure(average)}
+				</AppText>
+			</Stack>
+			<View style={sheet.days}>
+				<Svg width="100%" height="100%" viewBox={`0 0 ${7 * CELL} ${6 * CELL}`}>
+					{[undefined, ...MOOD_SCORES].map((score) => {
+						const outline = cells.flatMap((cell) => (cell.score === score ? cell.path : [])).join("");
+						const color = score ? moodColors[score].bright : colors.track;
+						// One path for each colour keeps a year to a few dozen views. Its stroke rounds the corners.
+						return (
+							outline !== "" && (
+								<Path key={score ?? 0} d={outline} fill={color} stroke={color} strokeWidth={2} strokeLinejoin="round" />
+							)
+						);
+					})}
+				</Svg>
+			</View>
+		</Touchable>
+	);
+}
+
+const sheet = StyleSheet.create({
+	month: { width: "33.3%", gap: 2, paddingHorizontal: SPACE.rows, paddingTop: SPACE.hair },
+	heading: { justifyContent: "space-between", paddingHorizontal: 1 },
+	days: { aspectRatio: 7 / 6 },
+});

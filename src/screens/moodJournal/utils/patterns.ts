@@ -1,0 +1,52 @@
+import type { MoodTag } from "@/screens/modules/Mood";
+import type { Time } from "@/types/time";
+import { isoWeekday } from "@/utils/days";
+import { fraction, meanOf, type Fraction } from "@/utils/fraction";
+import { habitsWith, type Habit, type JournalDay } from "./habits";
+import { isComparable, verdictOn, type Verdict } from "./link";
+
+export const PATTERN_DAYS = 90;
+
+/** The mean of some daily averages or entries, and how many they are. */
+export type Figure = { mean: Fraction | null; count: number };
+
+export const figureOf = (means: readonly Fraction[]): Figure => ({ mean: meanOf(means), count: means.length });
+
+export type Comparison = { habit: Habit; verdict: Verdict; withIt: Figure; without: Figure };
+
+/** `days` is every calendar day of the span, oldest first. */
+export function compareHabits(days: readonly JournalDay[], tags: readonly MoodTag[]): Comparison[] {
+	const tried = habitsWith(tags).map((habit) => ({
+		habit,
+		samples: days.flatMap((facts, day) => {
+			const holds = facts.mood ? habit.holdsOn(facts) : undefined;
+			if (!facts.mood || holds === undefined) return [];
+			return { day, holds, mood: facts.mood.total / facts.mood.count, mean: facts.mood.mean };
+		}),
+	}));
+	const comparisons = tried.filter(({ samples }) => isComparable(samples)).length;
+	return tried.map(({ habit, samples }) => {
+		const side = (wanted: boolean): Figure =>
+			figureOf(samples.flatMap(({ holds, mean }) => (holds === wanted ? mean : [])));
+		return { habit, verdict: verdictOn(samples, comparisons), withIt: side(true), without: side(false) };
+	});
+}
+
+export function moodOnWeekday(days: readonly JournalDay[], weekday: number): Figure {
+	return figureOf(days.flatMap(({ date, mood }) => (mood && isoWeekday(date) === weekday ? mood.mean : [])));
+}
+
+export const DAY_PARTS = ["morning", "afternoon", "evening", "night"] as const;
+
+type DayPart = (typeof DAY_PARTS)[number];
+
+function partOf(time: Time): DayPart {
+	if (time < "05:00") return "night";
+	if (time < "12:00") return "morning";
+	return time < "18:00" ? "afternoon" : "evening";
+}
+
+export function moodInPart(days: readonly JournalDay[], part: DayPart): Figure {
+	const moments = days.flatMap((day) => day.moments).filter(({ time }) => partOf(time) === part);
+	return figureOf(moments.map(({ score }) => fraction(score)));
+}
