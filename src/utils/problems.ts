@@ -13,6 +13,7 @@ export type ProblemCode =
 	| "sleepDuration"
 	| "timeNeedsDate"
 	| "endBeforeStart"
+	| "lastDayTooEarly"
 	| "overlap"
 	| "noWeekday"
 	| "wrongWord";

@@ -1,7 +1,8 @@
-import { defineQuery, defineTable } from "@/database";
+import { commit, defineQuery, defineTable } from "@/database";
 import type { Day } from "@/types/time";
 import { shiftDay } from "@/utils/days";
 import type { CalendarEvent } from "./types";
+import { ZONE_DAYS } from "./utils/occurrences";
 
 export const eventTable = defineTable<CalendarEvent>("events", {
 	id: "plain",
@@ -11,13 +12,16 @@ export const eventTable = defineTable<CalendarEvent>("events", {
 	allDay: "flag",
 	repeat: "plain",
 	notes: "plain",
+	zone: "plain",
+	alert: "plain",
+	lastDay: "plain",
+	anchor: "plain",
+	skipped: "json",
+	seriesId: "plain",
 });
 
 /** The format's `isLasting` is true of an event that repeats or runs longer than this. */
 const SHORT_EVENT_DAYS = 7;
-
-/** How far a stored date can be from the same instant's date in another zone. */
-const ZONE_DAYS = 2;
 
 /** Every event that may touch a range of days; `occurrencesOn` tells which do. */
 export const eventsAround = defineQuery([eventTable], (first: Day, last: Day) =>
@@ -31,3 +35,36 @@ export const eventsAround = defineQuery([eventTable], (first: Day, last: Day) =>
 		shiftDay(last, ZONE_DAYS + 1),
 	),
 );
+
+/** Every event that may still have an alert ahead. */
+export function alertingEvents(today: Day): Promise<CalendarEvent[]> {
+	return eventTable.select("WHERE alert IS NOT NULL AND reach >= ?", shiftDay(today, -ZONE_DAYS));
+}
+
+function partsOf(seriesId: string): Promise<CalendarEvent[]> {
+	return eventTable.select("WHERE id = ?1 OR seriesId = ?1", seriesId);
+}
+
+/** An event, with every part of its series, itself included. */
+export type EventInSeries = { event: CalendarEvent; parts: CalendarEvent[] };
+
+export const eventInSeries = defineQuery([eventTable], async (id: string): Promise<EventInSeries | null> => {
+	const event = await eventTable.byId(id).load();
+	return event && { event, parts: await partsOf(event.seriesId ?? id) };
+});
+
+/** Replaces a series' parts, as they are stored at that moment, with what `revise` makes of them. */
+export function reviseSeries(known: CalendarEvent, revise: (stored: EventInSeries) => CalendarEvent[]): Promise<void> {
+	return commit(async () => {
+		const stored = await partsOf(known.seriesId ?? known.id);
+		const storedAs = ({ id }: CalendarEvent): CalendarEvent | undefined => stored.find((part) => part.id === id);
+		// A form that outlived its record saves what it last was, so nothing typed is lost.
+		const event = storedAs(known) ?? known;
+		const revised = revise({ event, parts: stored.includes(event) ? stored : [...stored, event] });
+		const dropped = stored.filter(({ id }) => !revised.some((part) => part.id === id));
+		return [
+			...dropped.map(({ id }) => eventTable.remove(id)),
+			...revised.filter((part) => !stored.includes(part)).map((part) => eventTable.put(part, storedAs(part))),
+		];
+	});
+}

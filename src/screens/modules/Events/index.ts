@@ -1,4 +1,7 @@
-export { default as EventRow } from "./components/EventRow";
+export { eventAlerts } from "./alerts";
 export { default as MonthCalendar } from "./components/MonthCalendar";
+export { default as TodayEvents } from "./components/TodayEvents";
+export { eventTable } from "./database";
 export { default as EventEditor } from "./screens/EventEditor";
 export { useOccurrences } from "./useOccurrences";
+export { default as EventRow } from "./components/EventRow";

@@ -1,26 +1,72 @@
-import { Icon, ListRow } from "@/components";
-import { useRouter } from "@/hooks";
-import { showDay, showTime, t } from "@/i18n";
-import type { Occurrence } from "../utils/occurrences";
+import { View } from "react-native";
+import { AppText, Icon, Stack, Touchable } from "@/components";
+import { useRouter, useToday } from "@/hooks";
+import { showDuration, t } from "@/i18n";
+import { RADIUS, SPACE, themedSheet } from "@/theme";
+import type { Day } from "@/types/time";
+import type { Occurrence } from "../types";
+import type { Standing } from "../utils/standing";
+import { showSpan } from "../wording";
+import AlertWarning from "./AlertWarning";
 
-function showSpan({ event, firstDay, startTime, endDay, endTime }: Occurrence): string {
-	if (firstDay === endDay) return event.allDay ? t("events.allDay") : `${showTime(startTime)} – ${showTime(endTime)}`;
-	const [from, to] = [showDay(firstDay, "short"), showDay(endDay, "short", firstDay)];
-	if (event.allDay) return `${t("events.allDay")} · ${from} – ${to}`;
-	return `${from}, ${showTime(startTime)} – ${to}, ${showTime(endTime)}`;
+function showStanding(standing: Standing | undefined): string | undefined {
+	if (standing?.is === "next") return t("events.startsIn", { time: showDuration(standing.minutes) });
+	return standing?.is === "on" ? t("events.now") : undefined;
 }
 
-export default function EventRow({ occurrence }: { occurrence: Occurrence }) {
+type Props = { occurrence: Occurrence; listedOn?: Day; standing?: Standing };
+
+export default function EventRow({ occurrence, listedOn = occurrence.day, standing }: Props) {
+	const sheet = useSheet();
 	const router = useRouter();
-	const { event, firstDay } = occurrence;
-	const repeat = event.repeat === "none" ? "" : ` · ${t(`events.repeats.${event.repeat}`)}`;
+	const today = useToday();
+	const { event, day } = occurrence;
+	const isOver = standing?.is === "over";
+	const cue = showStanding(standing);
+	const repeat = event.repeat === "none" ? "" : ` · ${t(`repeats.${event.repeat}`)}`;
 	return (
-		<ListRow
-			title={event.title}
-			detail={showSpan(occurrence) + repeat}
-			leading={<Icon name="calendar-outline" />}
-			onPress={() => router.navigate("EventEditor", { date: firstDay, id: event.id })}
+		<Touchable
+			onPress={() => router.navigate("EventEditor", { id: event.id, date: day, listedOn })}
+			accessibilityHint={isOver ? t("events.over") : undefined}
+			style={[sheet.row, cue !== undefined && sheet.cued]}
 			testID="event-row"
-		/>
+		>
+			<View style={[sheet.stripe, isOver && sheet.faded]} />
+			<Stack fill gap="hair">
+				<AppText kind={cue ? "cardHeading" : "body"} tone={isOver ? "muted" : "text"}>
+					{event.title}
+				</AppText>
+				<View style={sheet.details}>
+					<AppText kind="metaLine" tone={cue ? "text" : "muted"} style={sheet.span}>
+						{showSpan(occurrence, listedOn, today) + repeat}
+					</AppText>
+					{cue !== undefined && (
+						<AppText kind="buttonLabel" tone="accent" testID="event-cue">
+							{cue}
+						</AppText>
+					)}
+				</View>
+				{event.alert !== null && <AlertWarning occurrence={occurrence} />}
+			</Stack>
+			{event.alert !== null && !isOver && <Icon name="notifications-outline" size={16} tone="muted" />}
+		</Touchable>
 	);
 }
+
+const useSheet = themedSheet((colors) => ({
+	row: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACE.snug,
+		paddingLeft: SPACE.snug,
+		paddingRight: SPACE.normal,
+		paddingVertical: 10,
+		borderRadius: RADIUS.control,
+		backgroundColor: colors.card,
+	},
+	cued: { backgroundColor: colors.tint },
+	stripe: { alignSelf: "stretch", width: 4, borderRadius: 2, backgroundColor: colors.bright },
+	faded: { backgroundColor: colors.hairline },
+	details: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.tight },
+	span: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -1,32 +1,33 @@
+import { useMemo } from "react";
 import { Dot, EmptyNotice, MonthGrid, Page, Section, Stepper } from "@/components";
-import { useQuery, useToday, useZone } from "@/hooks";
+import { useLoaded, useToday, useZone } from "@/hooks";
 import { showDayHeading, t } from "@/i18n";
-import { useSettings } from "@/settings";
 import { useLook } from "@/theme";
 import type { Day } from "@/types/time";
-import { monthFirstDay, monthWeeks, shiftMonth } from "@/utils/days";
+import { monthFirstDay, shiftDay, shiftMonth } from "@/utils/days";
 import { eventsAround } from "../database";
 import { daysWithEvents, occurrencesOn } from "../utils/occurrences";
-import EventRow from "./EventRow";
+import DayEvents from "./DayEvents";
+
+const monthLastDay = (day: Day): Day => shiftDay(shiftMonth(monthFirstDay(day), 1), -1);
 
 type Props = { day: Day; onChange: (day: Day) => void };
 
-export default function MonthCalendar({ day, onChange }: Props) {
+export default function MonthCalendar({ day: wanted, onChange }: Props) {
 	const { colors } = useLook();
 	const zone = useZone();
 	const today = useToday();
-	const weeks = monthWeeks(day, useSettings().weekStart);
+	const [day, events] = useLoaded(wanted, (picked) => eventsAround(monthFirstDay(picked), monthLastDay(picked)));
 	const month = monthFirstDay(day);
-	const events = useQuery(eventsAround(month, shiftMonth(month, 1)));
+	const marked = useMemo(() => daysWithEvents(events ?? [], month, monthLastDay(month), zone), [events, month, zone]);
+	const occurrences = useMemo(() => occurrencesOn(events ?? [], day, zone), [events, day, zone]);
 	if (!events) return null;
 
 	function stepMonth(step: number): void {
-		const next = shiftMonth(month, step);
+		const next = shiftMonth(monthFirstDay(wanted), step);
 		onChange(next === monthFirstDay(today) ? today : next);
 	}
 
-	const marked = daysWithEvents(events, weeks.flat(), zone);
-	const occurrences = occurrencesOn(events, day, zone);
 	return (
 		<Page>
 			<Stepper unit="month" title={showDayHeading(day, "month")} onStep={stepMonth} />
@@ -44,10 +45,11 @@ export default function MonthCalendar({ day, onChange }: Props) {
 				}
 			/>
 			<Section title={showDayHeading(day, "full", today)}>
-				{occurrences.map((occurrence) => (
-					<EventRow key={occurrence.event.id} occurrence={occurrence} />
-				))}
-				{occurrences.length === 0 && <EmptyNotice emoji="🗓️" title={t("events.empty")} hint={t("events.emptyHint")} />}
+				{occurrences.length > 0 ? (
+					<DayEvents key={day} day={day} occurrences={occurrences} />
+				) : (
+					<EmptyNotice emoji="🗓️" title={t("events.empty")} hint={t("events.emptyHint")} />
+				)}
 			</Section>
 		</Page>
 	);

@@ -1,60 +1,63 @@
-import { useRef } from "react";
-import {
-	ChoiceField,
-	EditorFrame,
-	MomentField,
-	SwitchField,
-	TextField,
-	withRecord,
-	type EditorProps,
-} from "@/components";
-import { commit } from "@/database";
-import { removeIfConfirmed, useForm } from "@/hooks";
-import { t } from "@/i18n";
+import { useState } from "react";
+import { EditorFrame, EmptyNotice, withRecord, type EditorProps } from "@/components";
+import { commit, newId } from "@/database";
+import { useForm, useToday, useZone } from "@/hooks";
+import { showNearDay, t } from "@/i18n";
 import type { Routes } from "@/types/routes";
-import { daysBetween, isDay, shiftDay } from "@/utils/days";
-import type { Moment } from "@/utils/readMoment";
-import { NOTE_LIMIT, TITLE_LIMIT } from "@/utils/readText";
-import { eventTable } from "../database";
-import { EVENT_REPEATS, type CalendarEvent } from "../types";
-import { checkEvent, eventDraftOf, newEventDraft } from "../utils/draft";
+import EventFormFields from "../components/EventFormFields";
+import { eventInSeries, eventTable, type EventInSeries } from "../database";
+import type { EventFields } from "../types";
+import { blankFields, checkEvent, draftOf, fieldsOf } from "../utils/draft";
+import { occurrenceOf, occurrencesOn } from "../utils/occurrences";
+import { nextDay, scheduleOf } from "../utils/schedule";
+import { finalPart, newEvent } from "../utils/series";
+import { deleteOccurrence, saveOccurrence } from "../writes";
 
-function EventEditor({ date, saved: event }: EditorProps<Routes["EventEditor"], CalendarEvent>) {
+type Props = EditorProps<Routes["EventEditor"], EventInSeries>;
+
+function EventForm({ date, listedOn = date, saved }: Props) {
+	const zone = useZone();
+	const today = useToday();
+	const schedule = saved && scheduleOf(saved.event);
+	const day = schedule?.event.repeat === "none" ? schedule.firstDay : date;
+	const shown = schedule && fieldsOf(occurrenceOf(schedule, day, zone), finalPart(saved.parts)?.lastDay ?? null);
+
+	function placeOf(fields: EventFields) {
+		const event = newEvent("", { ...fields, lastDay: null }, zone);
+		const landing = scheduleOf(event);
+		if (occurrencesOn([event], listedOn, zone).length > 0) return;
+		return showNearDay(nextDay(landing, landing.firstDay) ?? landing.firstDay, today);
+	}
+
 	const form = useForm({
-		initial: ({ now, id }) => (event ? eventDraftOf(event) : newEventDraft(id, date, now)),
-		check: checkEvent,
-		save: (checked: CalendarEvent) => commit(eventTable.put(checked, event)),
+		initial: ({ now }) => draftOf(shown ?? blankFields(date, now)),
+		check: (draft) => checkEvent(draft, shown),
+		save: (edited: EventFields) =>
+			shown
+				? saveOccurrence(saved.event, day, { shown, edited, zone })
+				: commit(eventTable.put(newEvent(newId(), edited, zone))),
+		placeOf,
 	});
-	const { start, end, allDay } = form.draft;
-
-	const isEndSet = useRef(false);
-
-	// Moving the start to another day takes the end along, until the user has set the end.
-	function moveStart(moved: Moment): void {
-		const endDate =
-			!isEndSet.current && isDay(start.date) && isDay(end.date) && isDay(moved.date)
-				? shiftDay(end.date, daysBetween(start.date, moved.date))
-				: end.date;
-		form.change({ start: moved, end: { ...end, date: endDate } });
-	}
-
-	function setEnd(chosen: Moment): void {
-		isEndSet.current = true;
-		form.change({ end: chosen });
-	}
-
-	const question = t(event?.repeat === "none" ? "events.deleteTitle" : "events.deleteRepeatTitle");
-	const repeats = EVENT_REPEATS.map((value) => ({ value, label: t(`events.repeats.${value}`) }));
 	return (
-		<EditorFrame form={form} onDelete={event && (() => removeIfConfirmed(question, eventTable.remove(event.id)))}>
-			<TextField {...form.field("title")} label={t("form.title")} limit={TITLE_LIMIT} autoFocus={!event} />
-			<SwitchField {...form.field("allDay")} label={t("events.allDay")} />
-			<MomentField {...form.field("start")} onChange={moveStart} label={t("form.start")} dateOnly={allDay} />
-			<MomentField {...form.field("end")} onChange={setEnd} label={t("form.end")} dateOnly={allDay} />
-			<ChoiceField {...form.field("repeat")} label={t("form.repeat")} choices={repeats} />
-			<TextField {...form.field("notes")} label={t("form.notes")} limit={NOTE_LIMIT} optional multiline />
+		<EditorFrame form={form} onDelete={saved && (() => deleteOccurrence(saved.event, day))}>
+			<EventFormFields form={form} isNew={!saved} />
 		</EditorFrame>
 	);
 }
 
-export default withRecord(eventTable, EventEditor);
+/** An old notification can name an occurrence that is gone. It is asked once, since saving may itself take the day away. */
+function EventEditor(props: Props) {
+	const { date, saved } = props;
+	const [isGone] = useState(
+		() => saved && saved.event.repeat !== "none" && nextDay(scheduleOf(saved.event), date) !== date,
+	);
+	if (isGone) return <EmptyNotice emoji="🍃" title={t("events.gone")} hint={t("form.goneHint")} />;
+	return <EventForm {...props} />;
+}
+
+const Screen = withRecord<EventInSeries, Routes["EventEditor"]>({ byId: eventInSeries }, EventEditor);
+
+/** Another occurrence of the same event gets a form of its own. */
+export default function OccurrenceEditor({ route }: { route: { params: Routes["EventEditor"] } }) {
+	return <Screen key={route.params.date} route={route} />;
+}

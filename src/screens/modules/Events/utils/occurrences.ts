@@ -1,41 +1,72 @@
-import type { Day, Time, Timestamp, Zone } from "@/types/time";
+import type { Day, Timestamp, Zone } from "@/types/time";
 import { daysBetween, shiftDay } from "@/utils/days";
 import { dayOf, instantOf, stampAt, timeOf } from "@/utils/timestamps";
-import type { CalendarEvent } from "../types";
+import type { CalendarEvent, Occurrence } from "../types";
+import { nextDay, scheduleOf, spanOn, type Schedule, type Span } from "./schedule";
 
-const DAYS_APART = { none: Infinity, daily: 1, weekly: 7 };
+/** How far a date in one zone can be from the same instant's date in another. */
+export const ZONE_DAYS = 2;
 
-export type Occurrence = { event: CalendarEvent; firstDay: Day; startTime: Time; endDay: Day; endTime: Time };
-
-/** A timed event follows the device's zone; an all-day one keeps its dates. */
-export function localStamp({ allDay }: CalendarEvent, stamp: Timestamp, zone?: Zone): Timestamp {
-	return allDay ? stamp : stampAt(instantOf(stamp), zone);
+/** A timed occurrence is read in the phone's zone; an all-day one keeps its dates. */
+export function occurrenceOf(schedule: Schedule, day: Day, zone: Zone): Occurrence {
+	const { event } = schedule;
+	if (event.allDay || (event.zone === zone && event.repeat !== "none")) {
+		return { event, day, ...spanOn(schedule, day, zone) };
+	}
+	const { start, end } = event.repeat === "none" ? event : spanOn(schedule, day, event.zone);
+	const here = (stamp: Timestamp): Timestamp => stampAt(instantOf(stamp), zone);
+	return { event, day, start: here(start), end: here(end) };
 }
 
-/** Makes a function that finds an event's latest occurrence that touches a day. A repeat keeps its wall times. */
-function finderFor(event: CalendarEvent, zone?: Zone): (day: Day) => Occurrence | null {
-	const start = localStamp(event, event.start, zone);
-	const end = localStamp(event, event.end, zone);
-	const extraDays = daysBetween(dayOf(start), dayOf(end));
-	const extraDaysTouched = extraDays > 0 && timeOf(end) === "00:00" ? extraDays - 1 : extraDays;
-
-	return (day) => {
-		if (day < dayOf(start) || (event.repeat === "none" && day > dayOf(end))) return null;
-		const daysIn = daysBetween(dayOf(start), day) % DAYS_APART[event.repeat];
-		if (daysIn > extraDaysTouched) return null;
-		const firstDay = shiftDay(day, -daysIn);
-		return { event, firstDay, startTime: timeOf(start), endDay: shiftDay(firstDay, extraDays), endTime: timeOf(end) };
-	};
+/** An end at 00:00 does not touch that day. */
+export function lastDayTouched({ start, end }: Span): Day {
+	return timeOf(end) === "00:00" && dayOf(end) > dayOf(start) ? shiftDay(dayOf(end), -1) : dayOf(end);
 }
 
-/** All-day events first, then by start. */
-export function occurrencesOn(events: readonly CalendarEvent[], day: Day, zone?: Zone): Occurrence[] {
-	const rank = ({ event, firstDay, startTime }: Occurrence): number =>
-		event.allDay ? Number.MIN_SAFE_INTEGER : Date.parse(`${firstDay}T${startTime}:00Z`);
-	return events.flatMap((event) => finderFor(event, zone)(day) ?? []).sort((a, b) => rank(a) - rank(b));
+const touches = (span: Span, day: Day): boolean => dayOf(span.start) <= day && day <= lastDayTouched(span);
+
+const keepsDates = ({ allDay, zone }: CalendarEvent, phoneZone: Zone): boolean => allDay || zone === phoneZone;
+
+/** The days of the occurrences that may touch a range. */
+function daysNear(schedule: Schedule, first: Day, last: Day, zone: Zone): Day[] {
+	const slack = keepsDates(schedule.event, zone) ? 0 : ZONE_DAYS;
+	const lead = schedule.nights + slack;
+	const [from, to] = [lead === 0 ? first : shiftDay(first, -lead), slack === 0 ? last : shiftDay(last, slack)];
+	const days: Day[] = [];
+	for (
+		let day = nextDay(schedule, from);
+		day && day <= to;
+		day = day < to ? nextDay(schedule, shiftDay(day, 1)) : null
+	) {
+		days.push(day);
+	}
+	return days;
 }
 
-export function daysWithEvents(events: readonly CalendarEvent[], days: readonly Day[], zone?: Zone): Set<Day> {
-	const finders = events.map((event) => finderFor(event, zone));
-	return new Set(days.filter((day) => finders.some((find) => find(day))));
+/** All-day events first, then by start. A repeat that runs overnight is there twice. */
+export function occurrencesOn(events: readonly CalendarEvent[], day: Day, zone: Zone): Occurrence[] {
+	const rank = ({ event, start }: Occurrence): number => (event.allDay ? Number.MIN_SAFE_INTEGER : instantOf(start));
+	return events
+		.map(scheduleOf)
+		.flatMap((schedule) => daysNear(schedule, day, day, zone).map((near) => occurrenceOf(schedule, near, zone)))
+		.filter((occurrence) => touches(occurrence, day))
+		.map((occurrence) => ({ occurrence, rank: rank(occurrence) }))
+		.sort((a, b) => a.rank - b.rank)
+		.map(({ occurrence }) => occurrence);
+}
+
+export function daysWithEvents(events: readonly CalendarEvent[], first: Day, last: Day, zone: Zone): Set<Day> {
+	const marked = new Set<Day>();
+	const dayCount = daysBetween(first, last) + 1;
+	for (const event of events) {
+		if (marked.size === dayCount) break;
+		const schedule = scheduleOf(event);
+		const isWithinDay = schedule.nights === 0 && keepsDates(event, zone);
+		for (const near of daysNear(schedule, first, last, zone)) {
+			const span = isWithinDay ? undefined : occurrenceOf(schedule, near, zone);
+			const [from, to] = span ? [dayOf(span.start), lastDayTouched(span)] : [near, near];
+			for (let day = from < first ? first : from; day <= to && day <= last; day = shiftDay(day, 1)) marked.add(day);
+		}
+	}
+	return marked;
 }
