@@ -1,4 +1,4 @@
-import { defineQuery, defineTable, type Change, type DailySource } from "@/database";
+import { dailyLogQuery, defineQuery, defineTable, type Change, type DailySource } from "@/database";
 import type { Timestamp } from "@/types/time";
 import type { Fast, FastProtocol } from "./types";
 
@@ -23,8 +23,9 @@ export const fastTable = defineTable<Fast>("fasts", {
 	status: "plain",
 });
 
-/** Hidden ones too, since history names them. */
-export const allProtocols = defineQuery([protocolTable], () => protocolTable.select("ORDER BY rowid"));
+export const offeredProtocols = defineQuery([protocolTable], () =>
+	protocolTable.select("WHERE NOT hidden ORDER BY rowid"),
+);
 
 export const activeFast = defineQuery([fastTable], async () => {
 	const [fast] = await fastTable.select("WHERE status = 'active'");
@@ -43,6 +44,8 @@ export const DAILY_FASTS: DailySource<{ minutes: number; isCompleted: 0 | 1 }[]>
 		)) AS value
 		FROM fasts WHERE endRank BETWEEN julianday(?1) - 1 AND julianday(?2) + 2 AND day BETWEEN ?1 AND ?2 GROUP BY day`,
 };
+
+export const fastsBetween = dailyLogQuery({ fasts: DAILY_FASTS });
 
 /** The other fasts that one could overlap: the running one, and the first few to end after it starts. */
 export function neighboursOf(id: string, start: Timestamp): Promise<Fast[]> {

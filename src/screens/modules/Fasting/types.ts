@@ -17,7 +17,8 @@ export type Fast = {
 declare module "@/types/routes" {
 	interface Routes {
 		FastHistory: undefined;
-		FastEditor: { id?: string };
+		/** Without `id` it adds a past fast. With `isEnding` it ends a running one at a chosen time. */
+		FastEditor: { id?: string; isEnding?: boolean };
 		ProtocolEditor: { id?: string };
 	}
 }

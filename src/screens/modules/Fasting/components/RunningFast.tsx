@@ -1,40 +1,33 @@
 import { ActionButton, Icon, ListRow, Stack } from "@/components";
-import { commit } from "@/database";
-import { askToConfirm, attempt, useRouter, useToday, useZone } from "@/hooks";
+import PermissionBanner from "@/components/PermissionBanner";
+import ScheduleWarning from "@/components/ScheduleWarning";
+import { attempt, useClock, useRouter, useToday, useZone } from "@/hooks";
 import { showMoment, t } from "@/i18n";
-import { instantOf, stampAt, stampNow } from "@/utils/timestamps";
-import { fastTable } from "../database";
+import { instantOf, stampAt } from "@/utils/timestamps";
 import type { Fast } from "../types";
-import { endedAt, plannedEnd } from "../utils/timer";
+import { plannedEnd } from "../utils/timer";
+import { endFast } from "../writes";
 import RunningRing from "./RunningRing";
-
-async function endFast(fast: Fast): Promise<void> {
-	const question = {
-		title: t("fasting.endEarlyTitle"),
-		message: t("fasting.endEarlyMessage"),
-		action: t("fasting.end"),
-	};
-	if (Date.now() < plannedEnd(fast) && !(await askToConfirm(question))) return;
-	await commit(fastTable.put(endedAt(fast, stampNow()), fast));
-}
 
 export default function RunningFast({ fast }: { fast: Fast }) {
 	const zone = useZone();
 	const router = useRouter();
 	const today = useToday();
+	const isTargetAhead = useClock(({ now }) => instantOf(now) < plannedEnd(fast));
+	const pickEnd = (): void => router.navigate("FastEditor", { id: fast.id, isEnding: true });
 	return (
 		<>
 			<RunningRing fast={fast} />
 			<ActionButton
 				look="filled"
 				label={t("fasting.end")}
-				onPress={() => attempt(() => endFast(fast))}
+				onPress={() => attempt(() => endFast(fast, pickEnd))}
 				testID="fast-toggle"
 			/>
 			<Stack gap="rows">
 				<ListRow
 					title={showMoment(stampAt(instantOf(fast.start), zone), today)}
-					detail={t("fasting.started")}
+					detail={`${t("fasting.started")} · ${fast.protocolName}`}
 					trailing={<Icon name="create-outline" />}
 					accessibilityHint={t("fasting.correctHint")}
 					onPress={() => router.navigate("FastEditor", { id: fast.id })}
@@ -44,8 +37,11 @@ export default function RunningFast({ fast }: { fast: Fast }) {
 					title={showMoment(stampAt(plannedEnd(fast), zone), today)}
 					detail={t("fasting.plannedEnd")}
 					testID="fast-planned-end"
-				/>
+				>
+					{isTargetAhead && <ScheduleWarning id={fast.id} />}
+				</ListRow>
 			</Stack>
+			{isTargetAhead && <PermissionBanner />}
 		</>
 	);
 }

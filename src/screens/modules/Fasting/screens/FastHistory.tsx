@@ -1,41 +1,42 @@
-import { AppText, EmptyNotice, Icon, ListRow, PagedList } from "@/components";
-import { usePages, useRouter, useToday } from "@/hooks";
-import { showDuration, showMoment, t } from "@/i18n";
-import { instantOf, MINUTE } from "@/utils/timestamps";
-import { pastFastsPage } from "../database";
-import type { Fast } from "../types";
-import { elapsedAt } from "../utils/timer";
+import { StyleSheet } from "react-native";
+import { ActionButton, EmptyNotice, PagedList, Stack } from "@/components";
+import { useLoaded, usePages, useRouter, useToday } from "@/hooks";
+import { showMoment, t } from "@/i18n";
+import { SPACE } from "@/theme";
+import { shiftDay } from "@/utils/days";
+import FastRow from "../components/FastRow";
+import RecentStats from "../components/RecentStats";
+import { fastsBetween, pastFastsPage } from "../database";
 
 const FASTS_A_PAGE = 30;
+const RECENT_DAYS = 30;
 
 export default function FastHistory() {
 	const router = useRouter();
-	const today = useToday();
 	const pages = usePages(pastFastsPage, FASTS_A_PAGE);
+	const [today, recent] = useLoaded(useToday(), (last) => fastsBetween(shiftDay(last, 1 - RECENT_DAYS), last));
 
-	function drawFast(fast: Fast) {
-		const isCompleted = fast.status === "completed";
-		const minutes = Math.floor(elapsedAt(fast, instantOf(fast.end ?? fast.start)) / MINUTE);
-		return (
-			<ListRow
-				title={showMoment(fast.start, today)}
-				detail={`${fast.protocolName} · ${t(isCompleted ? "fasting.completed" : "fasting.endedEarly")}`}
-				leading={
-					<Icon
-						name={isCompleted ? "checkmark-circle" : "remove-circle-outline"}
-						tone={isCompleted ? "accent" : "muted"}
-					/>
-				}
-				onPress={() => router.navigate("FastEditor", { id: fast.id })}
-				testID="fast-row"
-			>
-				<AppText kind="buttonLabel" tone="accent">
-					{showDuration(minutes)}
-				</AppText>
-			</ListRow>
-		);
-	}
-
-	const empty = <EmptyNotice emoji="⏳" title={t("fasting.historyEmpty")} hint={t("fasting.historyEmptyHint")} />;
-	return <PagedList {...pages} draw={drawFast} empty={empty} />;
+	const header = (
+		<Stack gap="snug" style={sheet.header}>
+			<RecentStats fasts={Object.values(recent?.fasts ?? {}).flatMap((ofDay) => ofDay ?? [])} />
+			<ActionButton
+				icon="add"
+				label={t("fasting.addPast")}
+				onPress={() => router.navigate("FastEditor", {})}
+				testID="add-fast"
+			/>
+		</Stack>
+	);
+	return (
+		<PagedList
+			{...pages}
+			header={header}
+			draw={(fast) => <FastRow fast={fast} title={showMoment(fast.start, today)} testID="fast-row" />}
+			empty={<EmptyNotice emoji="⏳" title={t("fasting.historyEmpty")} hint={t("fasting.historyEmptyHint")} />}
+		/>
+	);
 }
+
+const sheet = StyleSheet.create({
+	header: { paddingBottom: SPACE.snug },
+});

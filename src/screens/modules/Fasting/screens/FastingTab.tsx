@@ -3,12 +3,15 @@ import { useQuery, useRouter } from "@/hooks";
 import { t } from "@/i18n";
 import IdleFast from "../components/IdleFast";
 import RunningFast from "../components/RunningFast";
-import { activeFast } from "../database";
+import { activeFast, pastFastsPage } from "../database";
+import { useJustEnded } from "../useJustEnded";
 import { useProtocols } from "../useProtocols";
 
 export default function FastingTab() {
 	const router = useRouter();
 	const fast = useQuery(activeFast());
+	const justEnded = useJustEnded(fast);
+	const [last] = useQuery(pastFastsPage(1, 0)) ?? [];
 	const { offered, chosen } = useProtocols();
 	const history = (
 		<ActionButton
@@ -23,7 +26,11 @@ export default function FastingTab() {
 		<TabFrame title={t("fasting.title")} actions={history}>
 			{fast !== undefined && chosen && (
 				<Page>
-					{fast ? <RunningFast fast={fast} /> : <IdleFast offered={offered} chosen={chosen} />}
+					{fast ? (
+						<RunningFast fast={fast} />
+					) : (
+						<IdleFast offered={offered} chosen={chosen} justEnded={justEnded} last={last} />
+					)}
 					<ActionButton
 						look="bare"
 						label={t("fasting.editProtocols")}

@@ -4,12 +4,11 @@ import { removeIfConfirmed, useForm, useRouter } from "@/hooks";
 import { showHours, showNumber, t } from "@/i18n";
 import { remember } from "@/settings";
 import type { Routes } from "@/types/routes";
-import { checkAll } from "@/utils/problems";
-import { readNumber } from "@/utils/readNumber";
-import { NAME_LIMIT, readText } from "@/utils/readText";
-import { protocolTable, retiringProtocol } from "../database";
+import { NAME_LIMIT } from "@/utils/readText";
+import { offeredProtocols, protocolTable, retiringProtocol } from "../database";
 import type { FastProtocol } from "../types";
 import { useProtocols } from "../useProtocols";
+import { checkProtocol } from "../utils/protocol";
 
 function ProtocolEditor({ saved: protocol }: EditorProps<Routes["ProtocolEditor"], FastProtocol>) {
 	const router = useRouter();
@@ -20,14 +19,7 @@ function ProtocolEditor({ saved: protocol }: EditorProps<Routes["ProtocolEditor"
 			name: protocol?.name ?? "",
 			fastHours: protocol ? showNumber(protocol.fastHours) : "",
 		}),
-		check: ({ id, name, fastHours }) =>
-			checkAll({
-				id,
-				name: readText(name, NAME_LIMIT),
-				fastHours: readNumber(fastHours, { min: 1, max: 72, decimals: 1 }),
-				builtIn: false,
-				hidden: false,
-			}),
+		check: async (draft) => checkProtocol(draft, await offeredProtocols().load()),
 		async save(checked: FastProtocol) {
 			await commit(protocolTable.put(checked, protocol));
 			if (!protocol) await remember("protocolId", checked.id);

@@ -1,6 +1,7 @@
 import { momentOf } from "@/utils/readMoment";
+import { setZone } from "../../../../../tests/support/device";
 import { outcome } from "../../../../../tests/support/property";
-import { checkFastTimes, overlapsAny } from "./draft";
+import { checkFastTimes, fieldAtFault, overlapping, usualPastFast } from "./draft";
 import { endedAt, percentAt, plannedEnd } from "./timer";
 
 const at = (day, time) => `2027-01-0${day}T${time}.000+00:00`;
@@ -24,6 +25,31 @@ test("seconds that the form hides decide neither a status nor an overlap", () =>
 	const draft = { start: momentOf(saved.start), end: { ...momentOf(saved.end), time: "12:00" } };
 	const corrected = outcome(checkFastTimes(draft, saved, NOW));
 	expect(corrected.status).toBe("completed");
-	expect(overlapsAny(corrected, [{ start: at(4, "20:00:00"), end: at(5, "20:00:30") }], NOW)).toBe(false);
-	expect(overlapsAny(corrected, [{ start: at(6, "11:59:00"), end: null }], NOW)).toBe(true);
+	expect(overlapping(corrected, [{ start: at(4, "20:00:00"), end: at(5, "20:00:30") }], NOW)).toHaveLength(0);
+	expect(overlapping(corrected, [{ start: at(6, "11:59:00"), end: null }], NOW)).toHaveLength(1);
+});
+
+test.each([
+	["only the start moved, over a whole fast", ["01:00", "12:00"], ["08:00", "12:00"], ["02:00", "04:00"], "start"],
+	["only the end moved", ["08:00", "15:00"], ["08:00", "12:00"], ["14:00", "18:00"], "end"],
+	[
+		"both moved, and the start is inside the other",
+		["03:00", "11:00"],
+		["08:00", "12:00"],
+		["02:00", "04:00"],
+		"start",
+	],
+	["a new one runs into the other", ["08:00", "15:00"], undefined, ["14:00", "18:00"], "end"],
+])("an overlap stands under its cause: %s", (_, times, before, other, field) => {
+	const fastOf = (pair) => pair && { start: at(5, `${pair[0]}:00`), end: at(5, `${pair[1]}:00`) };
+	expect(fieldAtFault(fastOf(times), fastOf(before), fastOf(other))).toBe(field);
+});
+
+test("a past fast never starts out ending in the future", () => {
+	setZone("UTC");
+	const ends = [at(9, "11:59:00"), at(9, "12:00:00")].map((now) => usualPastFast(16, now).end);
+	expect(ends).toMatchObject([
+		{ date: "2027-01-08", time: "12:00" },
+		{ date: "2027-01-09", time: "12:00" },
+	]);
 });

@@ -1,7 +1,7 @@
 import type { Instant, Timestamp } from "@/types/time";
 import { percentOf } from "@/utils/percent";
-import { HOUR, instantOf, twoDigits } from "@/utils/timestamps";
-import type { Fast } from "../types";
+import { HOUR, instantOf, MINUTE, twoDigits } from "@/utils/timestamps";
+import type { Fast, FastProtocol } from "../types";
 
 type Span = Pick<Fast, "start" | "targetHours">;
 
@@ -14,10 +14,25 @@ export const elapsedAt = (fast: Span, now: Instant): number => Math.max(now - in
 
 export const percentAt = (fast: Span, now: Instant): number => percentOf(elapsedAt(fast, now), targetMs(fast));
 
+/** Beyond this, it is likelier that End was forgotten than that the fast went on. */
+const FAR_PAST_MS = 4 * HOUR;
+
+export const isFarPastTarget = (fast: Span, now: Instant): boolean => now - plannedEnd(fast) > FAR_PAST_MS;
+
+/** An ended fast's length. */
+export function minutesOf(fast: Fast): number {
+	return Math.floor(elapsedAt(fast, instantOf(fast.end ?? fast.start)) / MINUTE);
+}
+
 /** Hours, minutes and seconds, running on past 24 hours. */
 export function timerText(milliseconds: number): string {
 	const seconds = Math.floor(milliseconds / 1000);
 	return [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, seconds % 60].map(twoDigits).join(":");
+}
+
+export function startedAt(id: string, protocol: FastProtocol, start: Timestamp): Fast {
+	const { id: protocolId, name: protocolName, fastHours: targetHours } = protocol;
+	return { id, protocolId, protocolName, targetHours, start, end: null, status: "active" };
 }
 
 export function endedAt(fast: Fast, now: Timestamp): Fast {

@@ -1,0 +1,56 @@
+import { Text } from "react-native";
+import { AppText } from "@/components";
+import QuickTile from "@/components/QuickTile";
+import { attempt, useQuery, useRouter } from "@/hooks";
+import { t } from "@/i18n";
+import { activeFast } from "../database";
+import type { Fast } from "../types";
+import { useProtocols } from "../useProtocols";
+import { useRunningFast } from "../useRunningFast";
+import { timerText } from "../utils/timer";
+import { startFast } from "../writes";
+
+const tile = () => ({
+	emoji: "⏳",
+	label: t("fasting.one"),
+	invitation: t("fasting.quickStart"),
+	testID: "quick-fast",
+});
+
+function RunningTile({ fast }: { fast: Fast }) {
+	const router = useRouter();
+	const { elapsed, percent, isReached } = useRunningFast(fast);
+	const progress = (
+		<Text testID="fast-card">
+			<Text testID="fast-progress">
+				{timerText(elapsed)} <AppText kind="statCaption">{`(${percent}%)`}</AppText>
+			</Text>
+		</Text>
+	);
+	return (
+		<QuickTile
+			{...tile()}
+			value={progress}
+			isReached={isReached}
+			accessibilityHint={t("fasting.openHint")}
+			onPress={() => router.navigate("Tabs", { screen: "Fasting" })}
+		/>
+	);
+}
+
+/** Today's tile: one tap starts the last protocol, and a running fast leads to its tab. */
+export default function QuickFast() {
+	const fast = useQuery(activeFast());
+	const { chosen } = useProtocols();
+	if (fast) return <RunningTile fast={fast} />;
+	if (fast === undefined || !chosen) return <QuickTile {...tile()} value={undefined} />;
+	return (
+		<QuickTile
+			{...tile()}
+			label={`${t("fasting.one")} ${chosen.builtIn ? chosen.name : ""}`.trim()}
+			value={null}
+			aria-label={t("fasting.startProtocol", { protocol: chosen.name })}
+			onPress={() => attempt(() => startFast(chosen))}
+		/>
+	);
+}

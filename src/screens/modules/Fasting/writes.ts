@@ -1,0 +1,63 @@
+import { commit, newId } from "@/database";
+import { addWithUndo, ask, askToConfirm, feelTap, showToast } from "@/hooks";
+import { dismissToast, toastAbout } from "@/hooks/toasts";
+import { showMoment, t } from "@/i18n";
+import type { Timestamp } from "@/types/time";
+import { dayOf, stampAt, stampNow } from "@/utils/timestamps";
+import { fastTable, neighboursOf } from "./database";
+import type { Fast, FastProtocol } from "./types";
+import { overlapping } from "./utils/draft";
+import { endedAt, isFarPastTarget, plannedEnd, startedAt } from "./utils/timer";
+
+export async function startFast(protocol: FastProtocol): Promise<void> {
+	const fast = startedAt(newId(), protocol, stampNow());
+	await addWithUndo(fastTable, fast, { message: t("fasting.startedToast", { protocol: protocol.name }) });
+	feelTap();
+}
+
+/** Takes an End back, unless another fast has been started or added since. */
+export async function resumeFast(ended: Fast): Promise<void> {
+	const resumed: Fast = { ...ended, end: null, status: "active" };
+	await commit(async () => {
+		const others = await neighboursOf(ended.id, ended.start);
+		if (!others.some(({ end }) => end === null) && overlapping(resumed, others, stampNow()).length === 0) {
+			return fastTable.put(resumed, ended);
+		}
+		showToast({ about: "overlap", message: t("problem.overlap") });
+		return [];
+	});
+}
+
+async function endAt(fast: Fast, end: Timestamp): Promise<void> {
+	await commit(fastTable.put(endedAt(fast, end), fast));
+	// The Undo of its start would now delete a finished fast.
+	const started = toastAbout(fast.id);
+	if (started) dismissToast(started);
+}
+
+/** Ends the running fast. Before its target it asks first, and far past it, it asks when the fast really ended. */
+export async function endFast(fast: Fast, pickEnd: () => void): Promise<void> {
+	if (Date.now() < plannedEnd(fast)) {
+		const early = {
+			title: t("fasting.endEarlyTitle"),
+			message: t("fasting.endEarlyMessage"),
+			action: t("fasting.end"),
+		};
+		if (!(await askToConfirm(early))) return;
+	} else if (isFarPastTarget(fast, Date.now())) {
+		const target = stampAt(plannedEnd(fast));
+		const answer = await ask({
+			title: t("fasting.whenTitle"),
+			message: t("fasting.whenMessage", { time: showMoment(target, dayOf(stampNow())) }),
+			answers: [
+				{ id: "confirm", label: t("fasting.whenNow") },
+				{ id: "end-at-target", label: t("fasting.whenTarget") },
+				{ id: "end-pick", label: t("fasting.whenOther") },
+			],
+		});
+		if (answer === "end-at-target") return endAt(fast, target);
+		if (answer === "end-pick") return pickEnd();
+		if (answer === null) return;
+	}
+	await endAt(fast, stampNow());
+}
