@@ -1,4 +1,4 @@
-import type { Day, Instant, Time } from "@/types/time";
+import type { Day, Instant, Time, Zone } from "@/types/time";
 
 export type Permission = "granted" | "denied" | "undetermined";
 
@@ -9,8 +9,8 @@ export type Trigger =
 	| { type: "daily"; time: Time }
 	| { type: "weekly"; weekday: number; time: Time };
 
-/** A repeating reminder's one notification serves every day, so it has no `day`. */
-export type ReminderSubject = { kind: "reminder"; id: string; time: Time; day?: Day };
+/** A repeating reminder's one notification serves every day, so it has its time and the zone where it was scheduled. */
+export type ReminderSubject = { kind: "reminder"; id: string } & ({ day: Day } | { time: Time; zone: Zone });
 
 /** What a notification is about. It travels with the notification, and comes back with the user's response. */
 export type Subject = ReminderSubject | { kind: "task" | "event"; id: string; day: Day } | { kind: "fast" };

@@ -2,7 +2,9 @@ import { StackActions, type NavigationContainerRef } from "@react-navigation/nat
 import { readClock, showToast } from "@/hooks";
 import { t } from "@/i18n";
 import type { Notifier, Subject, UserResponse } from "@/notifications";
+import { eventTable } from "@/screens/modules/Events";
 import { actOnReminder, reminderTable } from "@/screens/modules/Reminders";
+import { taskOfAlert } from "@/screens/modules/Tasks";
 import type { StackRoutes } from "@/types/routes";
 import { inBackground } from "@/utils/faults";
 import { dayOf, stampNow } from "@/utils/timestamps";
@@ -15,6 +17,11 @@ type Destination = { [Name in keyof StackRoutes]: [Name, StackRoutes[Name]] }[ke
 async function destinationOf(subject: Subject): Promise<Destination | null> {
 	if (subject.kind === "fast") return ["Tabs", { screen: "Fasting" }];
 	const { id } = subject;
+	if (subject.kind === "event") return (await eventTable.byId(id).load()) && ["EventEditor", { id, date: subject.day }];
+	if (subject.kind === "task") {
+		const task = await taskOfAlert({ recordId: id, day: subject.day });
+		return task && ["TaskEditor", { id: task.id }];
+	}
 	const reminder = await reminderTable.byId(id).load();
 	return reminder && (reminder.isCheckIn ? ["MoodEditor", { date: dayOf(stampNow()) }] : ["ReminderEditor", { id }]);
 }

@@ -3,6 +3,7 @@ import { t } from "@/i18n";
 import type { NotificationRequest, RequestGroup } from "@/notifications";
 import type { Day, Instant } from "@/types/time";
 import { dayOf, stampAt } from "@/utils/timestamps";
+import { deviceZone } from "@/utils/zone";
 import { labelOfCategory } from "./categories";
 import {
 	allCategories,
@@ -28,8 +29,7 @@ function contentsOf(
 	return {
 		title: t("reminders.one"),
 		body: `${labelOfCategory(categories, categoryId)}: ${title}`,
-		// iOS cannot store a null with a notification.
-		subject: { kind: "reminder", id, time, ...(day && { day }) },
+		subject: { kind: "reminder", id, ...(day ? { day } : { time, zone: deviceZone() }) },
 	};
 }
 

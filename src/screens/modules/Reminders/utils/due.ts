@@ -1,7 +1,7 @@
 import type { ReminderSubject } from "@/notifications/notifier";
 import type { Day, Instant, Timestamp, Zone } from "@/types/time";
 import { isoWeekday } from "@/utils/days";
-import { dayOf, HOUR, instantOf, stampAt, stampOn } from "@/utils/timestamps";
+import { dayOf, HOUR, instantOf, stampAt, stampOn, timeOf } from "@/utils/timestamps";
 import type { Reminder, ReminderTick } from "../types";
 import { upcomingOf, type Upcoming } from "./firings";
 
@@ -15,7 +15,7 @@ export function fallsOn({ enabled, repeat, date, weekdays }: Reminder, day: Day)
 function hasComeDue(reminder: Reminder, now: Timestamp, zone?: Zone): boolean {
 	if (!fallsOn(reminder, dayOf(now))) return false;
 	const due = instantOf(stampOn(dayOf(now), reminder.time, zone));
-	// One that was set after now was set by a clock that has since been put back.
+	// One that was set well after now was set by a clock that has since been put back.
 	const setAt = reminder.setAt === null ? -Infinity : instantOf(reminder.setAt);
 	return due <= instantOf(now) && (setAt < due || setAt > instantOf(now) + HOUR);
 }
@@ -52,8 +52,11 @@ export function isOnToday(
 	return due.includes(reminder) || next.some((upcoming) => upcoming.reminder === reminder);
 }
 
-/** The day that a notification rang for. For a repeat, it is the day whose time lies nearest to the delivery. */
-export function dayRungFor({ day, time }: ReminderSubject, deliveredAt: Instant): Day {
-	const sinceMidnight = Date.parse(`1970-01-01T${time}:00Z`);
-	return day ?? dayOf(stampAt(deliveredAt - sinceMidnight + 12 * HOUR));
+/** The day that a notification rang for, whether it rang before or after a change of zone, or a little late. */
+export function dayRungFor(subject: ReminderSubject, deliveredAt: Instant): Day {
+	if ("day" in subject) return subject.day;
+	const whereScheduled = stampAt(deliveredAt, subject.zone);
+	if (timeOf(whereScheduled) === subject.time) return dayOf(whereScheduled);
+	// The day whose time lies nearest to the delivery.
+	return dayOf(stampAt(deliveredAt - Date.parse(`1970-01-01T${subject.time}:00Z`) + 12 * HOUR));
 }
