@@ -1,5 +1,5 @@
 import { journey, saveWith, tapAll } from "../support/journey";
-import { CATEGORIES, dayFrom, reminder, TODAY } from "../support/rows";
+import { CATEGORIES, dayFrom, reminder, stamp, TODAY } from "../support/rows";
 
 const MINUTE = 60_000;
 
@@ -113,6 +113,73 @@ export const reminders = [
 			await user.tap("more");
 			await user.seesAll("reminder-row", ["Ago 1", "Ago 2", "Ago 3", "Ago 4", "Ago 5"]);
 			await user.misses("more");
+		},
+	),
+
+	journey(
+		"one that has come due stays until midnight, and its tick keeps its time",
+		{
+			records: {
+				reminders: [reminder("Pill", "08:00", { id: "pill" }), reminder("Walk", "14:05")],
+				reminderTicks: [-14, -13].map((ago) => {
+					const date = dayFrom(TODAY, ago);
+					return { reminderId: "pill", date, at: stamp(date, "07:42") };
+				}),
+			},
+		},
+		async (user) => {
+			await user.seesAll("due-reminder", ["Pill8:00 AM · Medicine"]);
+			await user.tapTwice("due-reminder-checkbox");
+			await user.wait(5 * MINUTE);
+			await user.seesAll("due-reminder", ["PillDone 2:00 PM", "Walk2:05 PM"]);
+			await user.seesAll("next-reminder", ["PillTomorrow", "WalkTomorrow"]);
+			await user.tap("due-reminder-checkbox");
+			await user.sees("due-reminder", "8:00 AM");
+			await user.tap("undo");
+			await user.sees("due-reminder", "Done 2:00 PM");
+
+			await user.tap("due-reminder-open");
+			await user.seesAll("tick-day", ["7:42", "2:00"]);
+			await user.sees("tick-count", "Done 2 times");
+			await user.back();
+			await user.returnAt("2027-01-07T00:00:00-03:00");
+			await user.misses("due-reminder");
+			await user.returnAt("2027-01-07T08:00:00-03:00");
+			await user.seesAll("due-reminder", ["Pill8:00 AM"]);
+		},
+	),
+
+	journey(
+		"one made for an earlier hour has not come due, and one that lands off Today says where it is",
+		{ records: { reminders: ["20:00", "21:00", "22:00"].map((time) => reminder("Evening", time)) } },
+		async (user) => {
+			await tapAll(user, "add", "add-reminder");
+			await saveWith(user, { title: "Soon", time: "15:00" });
+			await user.sees("next-reminder", "Soon");
+			await user.misses("toast");
+			await tapAll(user, "add", "add-reminder");
+			await saveWith(user, { title: "Morning", time: "08:00" });
+			await user.sees("toast", "Saved: Reminders");
+			await user.misses("due-reminder");
+		},
+	),
+
+	journey(
+		"a category can be renamed, and removed when unused",
+		{ locale: "pt-BR", records: { reminders: [reminder("Ferro", "14:05")] } },
+		async (user) => {
+			await tapAll(user, "tab-reminders", "open-categories", "category-row");
+			await user.holds("field-name", "Remédio");
+			await user.sees("category-in-use");
+			await user.misses("delete");
+			await saveWith(user, { name: "saúde" });
+			await user.sees("problem-name", "já está em uso");
+			await saveWith(user, { name: "Medicine" });
+			await user.tap("category-row", "Trabalho");
+			await tapAll(user, "delete", "yes");
+			await user.seesAll("category-row", ["MedicineEm uso", "SaúdeSem lembretes", "Pessoal"]);
+			await user.wait(5 * MINUTE);
+			await user.isNotified("Medicine: Ferro");
 		},
 	),
 ];
