@@ -33,7 +33,7 @@ function folderNames() {
 
 class NativeDatabase {
 	constructor(file, _options, bytes) {
-		Object.assign(this, { name: path.basename(file), bytes });
+		Object.assign(this, { name: path.basename(file), bytes, statements: new Map() });
 	}
 	async initAsync() {
 		const file = this.name === ":memory:" ? this.name : realPath(this.name);
@@ -50,7 +50,12 @@ class NativeDatabase {
 		this.database.exec(sql);
 	}
 	async prepareAsync(native, sql) {
-		native.statement = this.database.prepare(sql);
+		native.sql = sql;
+		this.statementOf(sql);
+	}
+	statementOf(sql) {
+		if (!this.statements.has(sql)) this.statements.set(sql, this.database.prepare(sql));
+		return this.statements.get(sql);
 	}
 	async closeAsync() {
 		if (this.database.isOpen) this.database.close();
@@ -61,12 +66,12 @@ class NativeDatabase {
 const asOnIos = (value) => (typeof value === "string" ? value.split("\0")[0] : value);
 
 class NativeStatement {
-	async runAsync(_database, params) {
-		const sql = this.statement.sourceSQL;
+	async runAsync(database, params) {
+		const { sql } = this;
 		const values = Object.values(params).map(asOnIos);
 		if (sqlite.delayMs) await new Promise((resolve) => setTimeout(resolve, sqlite.delayMs));
 		sqlite.beforeStatement?.(sql, values);
-		const rows = this.statement.all(...bindings(sql, values));
+		const rows = database.statementOf(sql).all(...bindings(sql, values));
 		this.columns = Object.keys(rows[0] ?? {});
 		[this.first = [], ...this.rest] = rows.map(Object.values);
 		return { firstRowValues: this.first };
@@ -94,6 +99,8 @@ module.exports = {
 		async ensureDatabasePathExistsAsync() {},
 		async backupDatabaseAsync(target, dbName, source, sourceName) {
 			target.database.deserialize(source.database.serialize(sourceName), { dbName });
+			// That finalizes the target's statements, which SQLite's own backup does not.
+			target.statements.clear();
 		},
 		async deleteDatabaseAsync(file) {
 			const real = realPath(path.basename(file));

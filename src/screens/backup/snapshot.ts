@@ -1,11 +1,18 @@
-import { withConnection } from "@/database/connection";
+import { openApart, withConnection } from "@/database/connection";
 import { refuseDamage } from "@/database/schema";
 import { standingAlone } from "./utils/header";
 
-/** The database as one file. Serializing passes over pages that it cannot read, so they are checked first. */
+/** The database as one file. Serializing passes over pages that it cannot read, so the copy is checked. */
 export function snapshot(): Promise<Uint8Array<ArrayBuffer>> {
-	return withConnection(async (connection) => {
-		await refuseDamage(connection, "quick_check(1)");
-		return standingAlone((await connection.database.serializeAsync()) as Uint8Array<ArrayBuffer>);
+	return withConnection(async ({ database }) => {
+		const bytes = standingAlone((await database.serializeAsync()) as Uint8Array<ArrayBuffer>);
+		const copy = await openApart(bytes);
+		try {
+			await copy.exec("PRAGMA ignore_check_constraints = ON");
+			await refuseDamage(copy, "quick_check(1)");
+		} finally {
+			await copy.close();
+		}
+		return bytes;
 	});
 }

@@ -1,17 +1,19 @@
 import { announce, betweenWrites } from "@/database";
 import { withConnection, type Connection } from "@/database/connection";
-import { inBackground } from "@/utils/faults";
+import { reportFault } from "@/utils/faults";
 import type { OnProgress, Restored } from "../types";
 import { merge, type Phone } from "./merge";
 
 /** Merges a backup into the live database, and resolves once every screen has followed. */
 export async function addBackup(backup: Connection, phone: Phone, onProgress: OnProgress): Promise<Restored> {
-	try {
-		const restored = await betweenWrites(() => withConnection((live) => merge(backup, live, phone, onProgress)));
-		await announce(() => true);
-		return restored;
-	} finally {
-		// The log has grown to the backup's size, also if the disk ran full, and would stay so.
-		inBackground(withConnection(({ exec }) => exec("PRAGMA wal_checkpoint(TRUNCATE)")));
+	async function mergeInto(live: Connection): Promise<Restored> {
+		// A rollback journal is as safe, and writes each new page once, where the log would write and store it twice.
+		await live.exec("PRAGMA main.journal_mode = TRUNCATE");
+		return merge(backup, live, phone, onProgress).finally(() =>
+			live.exec("PRAGMA main.journal_mode = WAL").catch(reportFault),
+		);
 	}
+	const restored = await betweenWrites(() => withConnection(mergeInto));
+	await announce(() => true);
+	return restored;
 }

@@ -42,8 +42,16 @@ export const RULES: Record<string, Rule> = {
 	weightEntries: BY_KEYS,
 	waterEntries: BY_KEYS,
 
-	tasks: BY_KEYS,
-	weeklyGoals: BY_KEYS,
+	// A repeat has one occurrence a day, and its open one is its last. A unique index allows only one that is open.
+	tasks: {
+		unless: `seriesId IS NOT NULL AND EXISTS (
+			SELECT 1 FROM main.tasks WHERE seriesId = theirs.seriesId
+				AND dueDate BETWEEN theirs.dueDate AND iif(theirs.done OR theirs.missed, theirs.dueDate, '9999')
+		)`,
+	},
+	weeklyGoals: {
+		unless: "EXISTS (SELECT 1 FROM main.weeklyGoals WHERE seriesId = theirs.seriesId AND weekStart = theirs.weekStart)",
+	},
 	// A repeat's rows share out its days. One is added only if the phone's rows of that repeat hold no day beyond what
 	// they hold in the backup, or a day would show twice.
 	events: {

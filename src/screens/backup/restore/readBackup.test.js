@@ -1,0 +1,102 @@
+import { MIGRATIONS } from "@/database/migrations";
+import { dump } from "../../../../tests/support/databaseFile";
+import { EMPTY_APP, fileOf, life, openBytes } from "../../../../tests/support/generatedLives";
+import { sqlite } from "../../../../tests/support/nodeSqlite";
+import { fc } from "../../../../tests/support/property";
+import { mood, reminder, TODAY } from "../../../../tests/support/rows";
+import { readBackup } from "./readBackup";
+
+const BACKUP = fileOf({
+	moodEntries: [{ id: "a", ...mood(TODAY, 4, "Kept") }],
+	reminders: [{ id: "b", ...reminder("Pill", "08:00") }],
+});
+
+/** The file after SQL, in which `spy()` is a function that any expression may hold. */
+function altered(sql, file = BACKUP) {
+	const database = openBytes(file);
+	database.enableDefensive(false);
+	database.function("spy", { deterministic: true, varargs: true }, () => 1);
+	database.exec(`PRAGMA foreign_keys = OFF; PRAGMA ignore_check_constraints = ON; ${sql}`);
+	return new Uint8Array(database.serialize());
+}
+
+function ruined(name) {
+	const { rootpage } = openBytes(BACKUP).prepare("SELECT rootpage FROM sqlite_schema WHERE name = ?").get(name);
+	return BACKUP.slice().fill(0xab, (rootpage - 1) * 4096, rootpage * 4096);
+}
+
+async function read(bytes) {
+	const copy = await readBackup(bytes.slice(), () => {});
+	const file = await copy.database.serializeAsync();
+	await copy.close();
+	return openBytes(file);
+}
+
+const schemaOf = (database) => database.prepare("SELECT name, sql FROM sqlite_schema ORDER BY name").all();
+const otherApp = (version) =>
+	altered(`DROP TABLE settings; CREATE TABLE notes (text); PRAGMA user_version = ${version}`);
+
+test.each([
+	["an empty file", "empty", new Uint8Array()],
+	["half a header", "cutOff", BACKUP.slice(0, 50)],
+	["a file without its last byte", "cutOff", BACKUP.slice(0, -1)],
+	["text", "foreign", new TextEncoder().encode("Date,Time,Mood\n".repeat(50))],
+	["another app's database", "foreign", otherApp(0)],
+	["another app's database of a high version", "foreign", otherApp(99)],
+	["a newer format", "newer", altered(`PRAGMA user_version = ${MIGRATIONS.length + 1}`)],
+	["a ruined schema", "damaged", BACKUP.slice().fill(0xab, 100, 4096)],
+	["a ruined table", "damaged", ruined("moodEntries")],
+	["a ruined index", "damaged", ruined("moodEntriesByDay")],
+	["a mood of 6", "damaged", altered("UPDATE moodEntries SET score = 6")],
+	["a reminder without its category", "damaged", altered("DELETE FROM reminderCategories")],
+	["a draft that is not JSON", "damaged", altered("INSERT INTO moodDrafts VALUES ('c', '{')")],
+	["weekdays that are not JSON", "damaged", altered("UPDATE reminders SET weekdays = ']['")],
+	[
+		"a mood of 6 in a table without constraints",
+		"damaged",
+		altered(`CREATE TABLE loose AS SELECT * FROM moodEntries; UPDATE loose SET score = 6;
+			DROP TABLE moodEntries; ALTER TABLE loose RENAME TO moodEntries`),
+	],
+	[
+		"a view in a table's place",
+		"foreign",
+		altered("ALTER TABLE waterEntries RENAME TO real; CREATE VIEW waterEntries AS SELECT * FROM real"),
+	],
+	[
+		"a generated column in a stored one's place",
+		"foreign",
+		altered("ALTER TABLE moodEntries DROP COLUMN note; ALTER TABLE moodEntries ADD COLUMN note TEXT AS ('made up')"),
+	],
+])("%s is refused as %s", (_, reason, bytes) => expect(read(bytes)).rejects.toMatchObject({ reason }));
+
+test("nothing in the file's schema runs or comes along", async () => {
+	const file = altered(`
+		ALTER TABLE moodEntries ADD COLUMN checked INTEGER DEFAULT 1 CHECK (spy(checked));
+		ALTER TABLE moodEntries ADD COLUMN generated INTEGER NOT NULL AS (spy(id));
+		CREATE INDEX spying ON reminders (spy(title)) WHERE spy(id);
+		CREATE TRIGGER spyOnAdding AFTER INSERT ON moodEntries BEGIN SELECT spy(); END;
+		CREATE TRIGGER spyOnChanging AFTER UPDATE ON reminders BEGIN SELECT spy(); END;
+		CREATE VIEW json_each AS SELECT spy();
+		CREATE TABLE extra (value CHECK (spy(value))); INSERT INTO extra VALUES (1);
+	`);
+	const spy = jest.fn(() => 1);
+	sqlite.onOpen = (database) => database.function("spy", { deterministic: true, varargs: true }, spy);
+	const copy = await read(file).finally(() => (sqlite.onOpen = undefined));
+	expect(spy).not.toHaveBeenCalled();
+	expect(schemaOf(copy)).toEqual(schemaOf(openBytes(EMPTY_APP)));
+	expect(dump(copy)).toEqual(dump(openBytes(BACKUP)));
+});
+
+test("a file with any stretch overwritten is read or refused by name, and never fails otherwise", () => {
+	const file = fileOf(fc.sample(life, 1)[0]);
+	const place = fc.noBias(fc.nat(file.length - 1));
+	return fc.assert(
+		fc.asyncProperty(fc.oneof(place, fc.nat(200)), fc.nat(600), fc.nat(255), async (start, length, byte) => {
+			const outcome = await read(file.slice().fill(byte, start, start + length)).then(
+				() => "read",
+				(error) => error.reason ?? error.message,
+			);
+			expect(outcome).toMatch(/^(read|damaged|foreign|cutOff|newer)$/);
+		}),
+	);
+});
