@@ -2,6 +2,7 @@ import { showDayHeading, showTime, t } from "@/i18n";
 import type { Day, Instant } from "@/types/time";
 import { alertInstant, type DueAlert } from "@/utils/alerts";
 import { shiftDay } from "@/utils/days";
+import { soonestFirst } from "@/utils/soonestFirst";
 import { dayOf, stampAt } from "@/utils/timestamps";
 import { deviceZone } from "@/utils/zone";
 import { alertingTasks, takenDays } from "./database";
@@ -35,8 +36,6 @@ function worded({ task, day, at }: Ringing): DueAlert {
 	};
 }
 
-const bySoonest = (a: Ringing, b: Ringing): number => a.at - b.at;
-
 /** Every task's next alert, and those of repeats' later dates that are among the first `limit`. Soonest first. */
 export async function taskAlerts(now: Instant, limit: number): Promise<DueAlert[]> {
 	const today = dayOf(stampAt(now));
@@ -50,13 +49,5 @@ export async function taskAlerts(now: Instant, limit: number): Promise<DueAlert[
 		ringing.at > now ? [ringing] : following(ringing).flatMap(firstAhead);
 
 	const firsts = tasks.flatMap((task) => ringingOn(task.dueDate, task)).flatMap(firstAhead);
-	const waiting = [...firsts];
-	const soonest: Ringing[] = [];
-	while (soonest.length < limit) {
-		const next = waiting.sort(bySoonest).shift();
-		if (!next) break;
-		soonest.push(next);
-		waiting.push(...following(next));
-	}
-	return [...new Set([...soonest, ...firsts])].sort(bySoonest).map(worded);
+	return soonestFirst(firsts, following, limit).map(worded);
 }

@@ -13,13 +13,13 @@ export default function GoalProgress(count: Count) {
 			<Stack gap="rows">
 				<ProgressBar percent={percent} label={t("goals.progress")} />
 				<Stack row wrap gap="hair">
-					<AppText kind="metaLine" tone="muted" style={sheet.figure} testID="goal-progress">
+					<AppText kind="secondary" tone="muted" style={sheet.figure} testID="goal-progress">
 						{`${showCount(count)} (${percent}%)`}
 					</AppText>
 					{isReached(count) && (
 						<Stack row gap="hair" testID="goal-reached">
 							<Icon name="checkmark-circle" size={16} />
-							<AppText kind="metaLine" tone="accent">
+							<AppText kind="buttonLabel" tone="accent">
 								{t("goals.reached")}
 							</AppText>
 						</Stack>

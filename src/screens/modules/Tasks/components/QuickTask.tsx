@@ -32,8 +32,10 @@ export default function QuickTask({ list }: { list: TaskFilter | undefined }) {
 	const input = useRef<TextInputInstance>(null);
 	const [text, setText] = useState("");
 	const [refusal, setRefusal] = useState<string>();
+	const [isFocused, setIsFocused] = useState(false);
 	// A return can come before the render that its last key caused.
 	const latest = useRef("");
+	if (!list && isFocused) setIsFocused(false);
 	if (!list) return null;
 
 	function change(typed: string): void {
@@ -61,7 +63,7 @@ export default function QuickTask({ list }: { list: TaskFilter | undefined }) {
 
 	return (
 		<Stack gap="hair">
-			<View style={sheet.bar}>
+			<View style={[sheet.bar, isFocused && sheet.focused]}>
 				<Icon name="add-circle-outline" />
 				<TextInput
 					ref={input}
@@ -70,6 +72,8 @@ export default function QuickTask({ list }: { list: TaskFilter | undefined }) {
 					value={text}
 					onChangeText={(typed) => (typed.length > NOTE_LIMIT ? refuse(new Problem("pasteTooLong")) : change(typed))}
 					onSubmitEditing={() => (isBlank(latest.current) ? Keyboard.dismiss() : void submit())}
+					onFocus={() => setIsFocused(true)}
+					onBlur={() => setIsFocused(false)}
 					blurOnSubmit={false}
 					enterKeyHint="done"
 					placeholderTextColor={colors.muted}
@@ -109,6 +113,7 @@ const useSheet = themedSheet((colors) => ({
 		borderColor: colors.hairline,
 		backgroundColor: colors.card,
 	},
+	focused: { borderColor: colors.strong },
 	input: {
 		...textStyle("barTitle"),
 		fontFamily: FONT.regular,
@@ -117,5 +122,7 @@ const useSheet = themedSheet((colors) => ({
 		minHeight: TARGET,
 		paddingHorizontal: SPACE.rows,
 		color: colors.text,
+		outlineStyle: "solid",
+		outlineWidth: 0,
 	},
 }));
