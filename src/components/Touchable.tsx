@@ -8,7 +8,7 @@ import {
 	type StyleProp,
 	type ViewStyle,
 } from "react-native";
-import { DOUBLE_TAP_MS, noteTap } from "@/hooks";
+import { isEchoOf, noteTap, type Tap } from "@/hooks";
 import { TARGET } from "@/theme";
 import { reportFault } from "@/utils/faults";
 
@@ -31,27 +31,27 @@ function chosenState(role: PressableProps["role"], chosen: boolean): object {
 /** All that can be tapped. A double tap acts once: here on the button itself, and by `TapShield` on its successor. */
 export default function Touchable(props: TouchableProps) {
 	const { role = "button", chosen, disabled, style, onPress, repeats = false, ...rest } = props;
-	const last = useRef({ at: -Infinity, isPending: false });
+	const own = useRef<{ tap?: Tap; isPending: boolean }>({ isPending: false });
 
-	function press({ nativeEvent: { pageX: x, pageY: y }, timeStamp }: GestureResponderEvent): void {
+	function answer({ nativeEvent: { pageX: x, pageY: y }, timeStamp }: GestureResponderEvent): void {
 		// VoiceOver and a keyboard press without touching a spot.
 		const isTouch = x > 0 || y > 0;
-		const isEcho = isTouch && Math.abs(timeStamp - last.current.at) < DOUBLE_TAP_MS;
-		if (!repeats && (isEcho || last.current.isPending)) return;
-		if (isTouch) noteTap({ x, y, repeats });
+		const tap = { x, y, at: timeStamp, repeats };
+		if (!repeats && (own.current.isPending || (isTouch && isEchoOf(own.current.tap, tap)))) return;
+		if (isTouch) noteTap(tap);
 
-		const tap = { at: timeStamp, isPending: true };
-		last.current = tap;
+		const press = { tap, isPending: true };
+		own.current = press;
 		void (async () => onPress?.())()
 			.catch(reportFault)
-			.finally(() => (tap.isPending = false));
+			.finally(() => (press.isPending = false));
 	}
 
 	return (
 		<Pressable
 			role={role}
 			disabled={disabled}
-			onPress={press}
+			onPress={answer}
 			style={({ pressed }) => [sheet.target, style, pressed && sheet.pressed, disabled && sheet.disabled]}
 			{...(chosen !== undefined && chosenState(role, chosen))}
 			{...rest}

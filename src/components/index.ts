@@ -4,7 +4,6 @@ export { default as Banner } from "./Banner";
 export { default as Card } from "./Card";
 export { axisAround } from "./chart/axis";
 export { default as TrendChart } from "./chart/TrendChart";
-export { useSelectedDay, type Period } from "./chart/useSelectedDay";
 export { default as Chip } from "./Chip";
 export { default as ChipGroup } from "./ChipGroup";
 export { default as DayStepper } from "./DayStepper";

@@ -11,7 +11,7 @@ export type ByDay<Value> = Partial<Record<Day, Value>>;
 export type DailySource<Value> = { table: { name: string }; sql: string; gives?: Value };
 
 /** What several sources hold for a range of days, with the dates that it was read for. */
-export type DailyLog<Sources> = { first: Day; last: Day } & {
+export type DayByDay<Sources> = { first: Day; last: Day } & {
 	[Name in keyof Sources]: Sources[Name] extends DailySource<infer Value> ? ByDay<Value> : never;
 };
 
@@ -29,14 +29,14 @@ export function perDay<Value>(table: { name: string }, aggregate: string, day = 
 /** Reads all the sources in one statement, so that their figures always belong together. */
 export function dailyLogQuery<Sources extends Record<string, DailySource<unknown>>>(
 	sources: Sources,
-): (first: Day, last: Day) => Query<DailyLog<Sources>> {
+): (first: Day, last: Day) => Query<DayByDay<Sources>> {
 	const parts = Object.entries(sources).map(
 		([name, { sql }]) => `'${name}', json((SELECT json_group_object(day, json(value)) FROM (${sql})))`,
 	);
 	const tables = Object.values(sources).map(({ table }) => table);
 	return defineQuery(tables, async (first: Day, last: Day) => {
 		const [row] = await selectRows<{ log: string }>(`SELECT json_object(${parts}) AS log`, first, last);
-		return { ...JSON.parse(row?.log ?? "{}"), first, last } as DailyLog<Sources>;
+		return { ...JSON.parse(row?.log ?? "{}"), first, last } as DayByDay<Sources>;
 	});
 }
 

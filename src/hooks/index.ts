@@ -2,7 +2,7 @@ export { ask } from "./ask";
 export { askToConfirm } from "./askToConfirm";
 export { readClock, useClock, useToday, useZone } from "./clock";
 export { feelReached, feelTap } from "./haptics";
-export { DOUBLE_TAP_MS, noteTap, useLastTap } from "./lastTap";
+export { isEchoOf, noteTap, useLastTap, type Tap } from "./lastTap";
 export { placeOfEntry } from "./placeOfEntry";
 export { createRedrawGate, ScreenGate } from "./redrawGate";
 export { relaunch, useLaunchCount } from "./relaunch";

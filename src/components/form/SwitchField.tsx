@@ -1,4 +1,4 @@
-import { Switch } from "react-native";
+import { Platform, Switch } from "react-native";
 import type { FieldProps } from "@/hooks";
 import { RADIUS, SPACE, themedSheet, useLook } from "@/theme";
 import AppText from "../AppText";
@@ -19,6 +19,8 @@ export default function SwitchField({ name, label, value, onChange }: Props) {
 				value={value}
 				onValueChange={onChange}
 				trackColor={{ true: colors.bright, false: colors.hairline }}
+				// A browser would otherwise give the thumb a colour of its own.
+				{...(Platform.OS === "web" && { activeThumbColor: "white" })}
 				style={sheet.control}
 				testID={`field-${name}`}
 			/>
