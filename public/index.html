@@ -35,6 +35,9 @@
 				text-align: center;
 				overflow-wrap: anywhere;
 			}
+			dialog p {
+				white-space: pre-line;
+			}
 			dialog h2 {
 				margin: 0;
 				font: 1.06rem Inter_600SemiBold;

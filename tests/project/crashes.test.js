@@ -2,8 +2,8 @@ import { spawn } from "node:child_process";
 import fs from "node:fs";
 import path from "node:path";
 import { DatabaseSync } from "node:sqlite";
-import { build } from "esbuild";
 import { MIGRATIONS } from "@/database/migrations";
+import { bundleForNode } from "../support/bundleForNode";
 import { scratchFolder, writeDatabase } from "../support/databaseFile";
 import { fc } from "../support/property";
 import { TODAY } from "../support/rows";
@@ -13,32 +13,8 @@ const KILLS = Number(process.env.KILLS ?? 8);
 const folder = scratchFolder();
 const writer = path.join(folder, "writer.js");
 
-/** Only the native modules are replaced: the library's JavaScript and the app's code are the real ones. */
-const nativeStandIns = {
-	name: "native stand-ins",
-	setup({ onResolve, onLoad }) {
-		onResolve({ filter: /\/ExpoSQLite$/ }, () => ({ path: path.resolve("tests/support/nodeSqlite.js") }));
-		onResolve({ filter: /^(react-native|expo|expo-asset|expo-crypto)$|SQLiteDevToolsClient$/ }, () => ({
-			path: "none",
-			namespace: "empty",
-		}));
-		onLoad({ filter: /./, namespace: "empty" }, () => ({
-			contents: "module.exports = { registerDatabaseForDevToolsAsync() {} }",
-		}));
-	},
-};
-
 jest.useRealTimers();
-beforeAll(() =>
-	build({
-		entryPoints: ["tests/project/crashingWriter.js"],
-		outfile: writer,
-		bundle: true,
-		platform: "node",
-		plugins: [nativeStandIns],
-		logLevel: "error",
-	}),
-);
+beforeAll(() => bundleForNode("tests/project/crashingWriter.js", writer));
 afterAll(() => fs.rmSync(folder, { recursive: true }));
 
 /** Kills the writer some microseconds after it prints `cue`, unless it kills itself first, and gives all that it printed. */

@@ -1,6 +1,5 @@
 import { FIRST_RELEASE } from "./firstRelease";
 import { KEPT_HISTORY } from "./keptHistory";
-import { BACKUPS } from "./backups";
 import { REMINDER_TICKS } from "./reminderTicks";
 import { REPEATING_EVENTS } from "./repeatingEvents";
 import { REPEATING_TASKS } from "./repeatingTasks";
@@ -17,5 +16,4 @@ export const MIGRATIONS: readonly string[] = [
 	REPEATING_TASKS,
 	REPEATING_EVENTS,
 	REMINDER_TICKS,
-	BACKUPS,
 ];
