@@ -41,7 +41,9 @@ export default function MetricCard({ metric, value, detail = " ", percent, isRea
 				<AppText kind="metaLine" tone="muted">
 					{detail}
 				</AppText>
-				{percent !== undefined && <ProgressBar percent={percent} label={title} />}
+				<AreaTheme area={isReached ? "reached" : undefined}>
+					{percent !== undefined && <ProgressBar percent={percent} label={title} />}
+				</AreaTheme>
 			</Card>
 		</AreaTheme>
 	);

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { FAINT_SHADOW, RADIUS, SPACE, themedSheet, useLargeText } from "@/theme";
 import AppText from "./AppText";
 import Emoji from "./Emoji";
@@ -13,21 +14,33 @@ type Props = Pick<TouchableProps, "onPress" | "testID" | "aria-label" | "accessi
 	/** Stands in place of a null value. */
 	invitation: string;
 	isReached?: boolean;
+	/** Names the label and the value together. */
+	wordsTestID?: string;
 };
 
-/** One of the four tiles in Today's compact row. It fills with its area's tint once it has something to show. */
-export default function QuickTile({ emoji, label, value, invitation, isReached, ...touch }: Props) {
+/** One of the four tiles in Today's compact row: a figure in its area's accent, or an invitation shaped like a button. */
+export default function QuickTile({ emoji, label, value, invitation, isReached, wordsTestID, ...touch }: Props) {
 	const sheet = useSheet();
-	const isLogged = value !== null && value !== undefined;
+	const invites = value === null;
 	return (
-		<Touchable style={[sheet.tile, useLargeText() && sheet.half, isLogged && sheet.logged]} {...touch}>
-			<Emoji symbol={emoji} size={20} />
-			<AppText kind="statCaption" tone={isLogged ? "text" : "muted"} centered>
-				{label}
-			</AppText>
-			<AppText kind="buttonLabel" tone="accent" centered numberOfLines={1} adjustsFontSizeToFit style={sheet.value}>
-				{value === null ? invitation : (value ?? " ")}
-			</AppText>
+		<Touchable style={[sheet.tile, useLargeText() && sheet.half]} {...touch}>
+			<Emoji symbol={emoji} size={22} />
+			<View style={sheet.words} testID={wordsTestID}>
+				<AppText kind="statCaption" tone="muted" centered>
+					{label}
+				</AppText>
+				<View style={[sheet.foot, invites && sheet.invitation]}>
+					<AppText
+						kind={invites ? "metaLine" : "buttonLabel"}
+						tone="accent"
+						numberOfLines={1}
+						adjustsFontSizeToFit
+						style={sheet.value}
+					>
+						{invites ? invitation : (value ?? " ")}
+					</AppText>
+				</View>
+			</View>
 			{isReached && <ReachedMark size={16} style={sheet.mark} />}
 		</Touchable>
 	);
@@ -39,15 +52,16 @@ const useSheet = themedSheet((colors) => ({
 		flexBasis: "20%",
 		alignSelf: "stretch",
 		alignItems: "center",
-		justifyContent: "center",
-		gap: 1,
+		gap: 2,
 		paddingVertical: SPACE.tight,
 		borderRadius: RADIUS.card,
 		backgroundColor: colors.card,
 		boxShadow: FAINT_SHADOW,
 	},
 	half: { flexBasis: "40%", paddingHorizontal: SPACE.hair },
-	logged: { backgroundColor: colors.tint },
+	words: { alignSelf: "stretch", alignItems: "center", gap: 2 },
+	foot: { minHeight: 22, maxWidth: "100%", justifyContent: "center" },
+	invitation: { paddingHorizontal: SPACE.snug, borderRadius: RADIUS.card, backgroundColor: colors.tint },
 	value: { fontVariant: ["tabular-nums"] },
 	mark: { position: "absolute", top: SPACE.rows, right: SPACE.rows },
 }));

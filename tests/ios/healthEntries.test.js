@@ -31,7 +31,7 @@ test("on a slow database, each frame of a step in Health is wholly one day or wh
 	const user = await launch({ records });
 	await user.tap("tab-health");
 	const frame = () =>
-		all(/^(day-title|card-\w+|open-summary)$/)
+		all(/^(day-title|card-\w+|open-summary|mood-row)$/)
 			.map(textOf)
 			.join("|");
 	const frames = new Set([frame()]);

@@ -72,7 +72,7 @@ export default function HealthTab() {
 					onPress={() => router.navigate("MoodHistory")}
 					testID="open-mood-history"
 				/>
-				<MoodEntries date={date} />
+				<MoodEntries date={wanted} />
 			</Page>
 			<ReachedHaptic date={date} />
 		</TabFrame>

@@ -1,21 +1,16 @@
 import { IconButton, Page, TabFrame } from "@/components";
 import { useRouter, useToday } from "@/hooks";
 import { showDayHeading, t } from "@/i18n";
-import BackupPrompt from "@/screens/backup/BackupPrompt";
+import { QuickFast } from "@/screens/modules/Fasting";
 import { QuickMood } from "@/screens/modules/Mood";
-import SummaryCard from "@/screens/summary/SummaryCard";
+import { DayTasks } from "@/screens/modules/Tasks";
 import { AreaTheme } from "@/theme";
 import AddButton from "./AddButton";
 import DayHealth from "./DayHealth";
-import DayPlan from "./DayPlan";
-import { useTodaySummary } from "./useTodaySummary";
+import EmptyDay from "./EmptyDay";
+import RestOfDay from "./RestOfDay";
 
-function TodaySummary() {
-	const today = useToday();
-	const summary = useTodaySummary(today);
-	return summary && <SummaryCard summary={summary} testID="summary-card" />;
-}
-
+/** It reads no records itself, so a write redraws only the parts that show them. */
 export default function TodayTab() {
 	const router = useRouter();
 	const today = useToday();
@@ -30,19 +25,21 @@ export default function TodayTab() {
 			<AddButton />
 		</>
 	);
-	// Mood comes first, so that it is in sight however busy the day.
+	// What is logged in passing comes first, so that it is in sight however busy the day.
 	return (
 		<TabFrame title={t("tabs.Today")} subtitle={showDayHeading(today, "full")} actions={actions}>
 			<Page>
 				<AreaTheme area="health">
 					<QuickMood />
 				</AreaTheme>
-				<DayHealth today={today}>{null}</DayHealth>
-				<DayPlan today={today} />
-				<AreaTheme area="health">
-					<TodaySummary />
-				</AreaTheme>
-				<BackupPrompt />
+				<DayHealth today={today}>
+					<AreaTheme area="fasting">
+						<QuickFast />
+					</AreaTheme>
+				</DayHealth>
+				<EmptyDay today={today} />
+				<DayTasks today={today} />
+				<RestOfDay today={today} />
 			</Page>
 		</TabFrame>
 	);

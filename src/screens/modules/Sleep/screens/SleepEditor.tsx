@@ -1,9 +1,11 @@
-import { EntryFrame, Field, PickerField, Segmented } from "@/components";
+import { StyleSheet, View } from "react-native";
+import { EntryFrame, Field, PickerField, Segmented, Stack } from "@/components";
 import withEntry, { type EntryProps } from "@/components/form/withEntry";
 import { askToConfirm, placeOfEntry, useForm } from "@/hooks";
 import { oneADay } from "@/hooks/oneADay";
 import { showDuration, showTime, t } from "@/i18n";
 import { goalsOn, useSettings } from "@/settings";
+import { useLargeText } from "@/theme";
 import { isDay } from "@/utils/days";
 import { timeOf } from "@/utils/timestamps";
 import SleepLength from "../components/SleepLength";
@@ -33,6 +35,7 @@ function describe(night: SleepEntry) {
 
 function SleepEditor({ date, saved, last }: EntryProps<SleepEntry>) {
 	const settings = useSettings();
+	const isStacked = useLargeText();
 	// A form that starts from its day's logged night keeps that night's zone, as a correction does.
 	const logged = saved ?? (last?.date === date ? last : undefined);
 	const form = useForm({
@@ -46,8 +49,13 @@ function SleepEditor({ date, saved, last }: EntryProps<SleepEntry>) {
 	return (
 		<EntryFrame form={form} table={sleepTable} query={sleepOn} restore={putNight} date={draft.date} describe={describe}>
 			<SleepLength minutes={sleepLength(draft, logged)} goalHours={sleepGoalH} />
-			<PickerField {...form.field("bedtime")} mode="time" label={t("sleep.bedtime")} />
-			<PickerField {...form.field("wakeTime")} mode="time" label={t("sleep.wakeTime")} />
+			<Stack gap="normal" style={!isStacked && sheet.pair}>
+				{(["bedtime", "wakeTime"] as const).map((name) => (
+					<View key={name} style={!isStacked && sheet.half}>
+						<PickerField {...form.field(name)} mode="time" label={t(`sleep.${name}`)} />
+					</View>
+				))}
+			</Stack>
 			<Field name="quality" label={t("sleep.quality")}>
 				<Segmented {...form.field("quality")} label={t("sleep.quality")} choices={QUALITIES} testID="field-quality" />
 			</Field>
@@ -57,3 +65,8 @@ function SleepEditor({ date, saved, last }: EntryProps<SleepEntry>) {
 }
 
 export default withEntry(sleepTable, lastSleep, SleepEditor);
+
+const sheet = StyleSheet.create({
+	pair: { flexDirection: "row" },
+	half: { flex: 1 },
+});

@@ -56,7 +56,7 @@ function Hydration({ date, ml: total, form }: Props) {
 				percent={percent}
 				testID="water-total"
 			/>
-			<Stack row wrap gap="rows">
+			<Stack row wrap centered gap="rows">
 				{QUICK_ML.map((ml) => (
 					<ActionButton
 						key={ml}
