@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useToday } from "@/hooks";
 import { showDay, showWeekdayBriefly, t } from "@/i18n";
 import { useSettings } from "@/settings";
-import { FONT, RADIUS, TARGET, themedSheet } from "@/theme";
+import { FONT, RADIUS, SPACE, TARGET, themedSheet } from "@/theme";
 import type { Day } from "@/types/time";
 import { isoWeekday, monthFirstDay, monthWeeks } from "@/utils/days";
 import AppText from "./AppText";
@@ -90,7 +90,7 @@ const useSheet = themedSheet((colors) => ({
 	tile: {
 		width: TARGET,
 		alignItems: "center",
-		gap: 1,
+		marginTop: SPACE.hair,
 		paddingBottom: 2,
 		borderRadius: RADIUS.control,
 		borderWidth: 1.5,

@@ -9,4 +9,7 @@ export const MOOD_TAGS = `
 	-- An id that names no tag is passed over, so removing a tag rewrites no entry.
 	ALTER TABLE moodEntries ADD COLUMN tagIds TEXT NOT NULL DEFAULT '[]'
 		CHECK (json_valid(tagIds) AND tagIds GLOB '[[]*]');
+
+	-- A search reads the notes from here, in far fewer pages than the table has. SQLite keeps it in step however a row arrives.
+	CREATE INDEX moodNotes ON moodEntries (date, julianday(at), note) WHERE note IS NOT NULL;
 `;

@@ -1,10 +1,11 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { EmptyNotice, PagedList, SectionTitle, Stack } from "@/components";
 import { useLoaded, usePages, useToday } from "@/hooks";
 import { showNearDay, t } from "@/i18n";
-import { DayHeading, MoodRow, moodsMatching, type MoodFilter } from "@/screens/modules/Mood";
+import { DayHeading, MoodRow, moodsMatching, prepareSearch, type MoodFilter } from "@/screens/modules/Mood";
 import { SPACE } from "@/theme";
+import { inBackground } from "@/utils/faults";
 import { isBlank } from "@/utils/readNumber";
 import FilterChips from "./components/FilterChips";
 import SearchBox from "./components/SearchBox";
@@ -40,7 +41,13 @@ export default function NotesView() {
 	const change = (part: Partial<MoodFilter>): void => setFilter((before) => ({ ...before, ...part }));
 	// The last matches stay, marked by their own search, until the next have loaded.
 	const read = (json: string): MoodFilter => JSON.parse(json) as MoodFilter;
-	const [shown] = useLoaded(JSON.stringify(filter), (json) => moodsMatching(read(json), FIRST_PAGE + 1, 0));
+	const [shown, firstPage] = useLoaded(JSON.stringify(filter), (json) => moodsMatching(read(json), FIRST_PAGE + 1, 0));
+
+	const isListed = firstPage !== undefined;
+	useEffect(() => {
+		if (isListed) inBackground(prepareSearch());
+	}, [isListed]);
+
 	return (
 		<>
 			<Stack gap="rows" style={sheet.controls}>

@@ -1,4 +1,4 @@
-import { commit, dayQuery, defineQuery, dailyLogQuery, defineTable, perDay, selectRows } from "@/database";
+import { commit, defineQuery, dailyLogQuery, defineTable, perDay, selectRows } from "@/database";
 import type { Day } from "@/types/time";
 import type { KeptDraft, MoodEntry, MoodMoment, MoodScore, MoodTag, StoredTag, UnsavedMood } from "./types";
 import { isStarter } from "./utils/tags";
@@ -18,8 +18,6 @@ const draftTable = defineTable<{ id: string; draft: KeptDraft }>("moodDrafts", {
 const tagTable = defineTable<StoredTag>("moodTags", { id: "plain", name: "plain" });
 
 export const STORED_TAGS = defineQuery([tagTable], () => tagTable.select("ORDER BY rowid"))();
-
-export const moodsOn = dayQuery(moodTable, "julianday(at)");
 
 export const moodPageOn = defineQuery([moodTable], (date: Day, notesOnly: number, limit: number, offset: number) =>
 	moodTable.select(

@@ -1,30 +1,39 @@
-import { defineQuery, type Query } from "@/database";
+import { defineQuery, selectRows, type Query } from "@/database";
 import { moodTable } from "./database";
 import type { MoodEntry, MoodScore } from "./types";
-import { globFor } from "./utils/search";
+import { globFor, outlineOf } from "./utils/search";
 
 /** No scores means any score. */
 export type MoodFilter = { text: string; scores: MoodScore[]; tagId: string | null };
 
-// Pasted text can hold an accent as a sign of its own after the letter. In UTF-8 each of those starts with byte CC.
-const LOOSE_ACCENTS = [..."\u0300\u0301\u0302\u0303\u0304\u0306\u0307\u0308\u030a\u030b\u030c\u0327\u0328"];
-const STRIPPED = LOOSE_ACCENTS.reduce((text, accent) => `replace(${text}, char(${accent.charCodeAt(0)}), '')`, "note");
-const NOTE = `iif(instr(CAST(note AS BLOB), x'CC'), ${STRIPPED}, note)`;
+// Pasted text can hold an accent as a sign of its own after the letter.
+const LOOSE_ACCENTS = [0x300, 0x301, 0x302, 0x303, 0x304, 0x306, 0x307, 0x308, 0x30a, 0x30b, 0x30c, 0x327, 0x328];
+const STRIPPED = LOOSE_ACCENTS.reduce((text, accent) => `replace(${text}, char(${accent}), '')`, "note");
 
-// The notes themselves are searched, so there is no second copy of them to keep in step or to leave a trace in.
-const page = defineQuery([moodTable], (glob: string, scores: string, tag: string, limit: number, offset: number) =>
-	moodTable.select(
-		`WHERE (?2 = '' OR instr(?2, score)) AND (?3 = '' OR instr(tagIds, ?3)) AND (?1 = '' OR ${NOTE} GLOB ?1)
-		ORDER BY date DESC, julianday(at) DESC, rowid DESC LIMIT ?4 OFFSET ?5`,
-		glob,
-		scores,
-		tag,
-		limit,
-		offset,
-	),
-);
+// In UTF-8, loose accents and the letters just past Latin-1 (ř, ś) start with these bytes.
+const IS_UNUSUAL = ["CC", "C4", "C5"].map((byte) => `instr(CAST(note AS BLOB), x'${byte}')`).join(" OR ");
+
+// GLOB is exact but slow, so LIKE first rules out most of the usual notes.
+const MATCHES = `CASE WHEN ${IS_UNUSUAL} THEN ${STRIPPED} GLOB ?5 WHEN note LIKE ?6 THEN note GLOB ?5 END`;
+
+const IN_NOTES = "INDEXED BY moodNotes WHERE note IS NOT NULL";
+const FILTERED = "(?1 = '' OR instr(?1, score)) AND (?2 = '' OR instr(tagIds, ?2))";
+const NEWEST_FIRST = "ORDER BY date DESC, julianday(at) DESC";
+const PAGE = "LIMIT ?3 OFFSET ?4";
+
+const page = defineQuery([moodTable], (text: string, ...params: (string | number)[]) => {
+	const glob = globFor(text);
+	if (glob === "") return moodTable.select(`WHERE ${FILTERED} ${NEWEST_FIRST}, rowid DESC ${PAGE}`, ...params);
+	const clauses = `${IN_NOTES} AND ${MATCHES} AND ${FILTERED} ${NEWEST_FIRST} ${PAGE}`;
+	return moodTable.select(clauses, ...params, glob, outlineOf(text));
+});
 
 /** Newest first. */
 export function moodsMatching({ text, scores, tagId }: MoodFilter, limit: number, offset: number): Query<MoodEntry[]> {
-	return page(globFor(text), scores.join(""), tagId === null ? "" : JSON.stringify(tagId), limit, offset);
+	return page(text.trim(), scores.join(""), tagId === null ? "" : JSON.stringify(tagId), limit, offset);
+}
+
+/** Brings the notes from disk into SQLite's cache, so that the first search is as quick as the next. */
+export async function prepareSearch(): Promise<void> {
+	await selectRows(`SELECT count(*) FROM moodEntries ${IN_NOTES}`);
 }

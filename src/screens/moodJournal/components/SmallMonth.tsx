@@ -1,3 +1,4 @@
+import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { AppText, Stack, Touchable } from "@/components";
@@ -13,11 +14,9 @@ import { showDays, showFigure, speakMean } from "../wording";
 
 const CELL = 14;
 
-/** A cell fills from the bottom with its score, so that colour is never the only sign. Without one it is a dot. */
-function cellPath(column: number, row: number, score: MoodScore | undefined): string {
-	if (!score) return `M${column * CELL + 5.5} ${row * CELL + 9}h3v3h-3z`;
-	return `M${column * CELL + 2} ${(row + 1) * CELL - 2}h10v${-2 * score}h-10z`;
-}
+/** A cell, up to a score's height. It is filled that far, so that colour is never the only sign. */
+const cellPath = ({ column, row }: { column: number; row: number }, score: MoodScore): string =>
+	`M${column * CELL + 2} ${(row + 1) * CELL - 2}h10v${-2 * score}h-10z`;
 
 type Props = { month: Day; scores: Partial<Record<Day, MoodScore[]>>; onPress: () => void };
 
@@ -30,7 +29,7 @@ export default function SmallMonth({ month, scores, onPress }: Props) {
 			if (monthFirstDay(day) !== month) return [];
 			const mean = dailyAverage(scores[day] ?? [])?.mean;
 			const score = mean && nearestScore(mean);
-			return { mean, score, path: cellPath(column, row, score) };
+			return { mean, score, column, row };
 		}),
 	);
 	const average = figureOf(cells.flatMap(({ mean }) => mean ?? []));
@@ -53,12 +52,17 @@ export default function SmallMonth({ month, scores, onPress }: Props) {
 			<View style={sheet.days}>
 				<Svg width="100%" height="100%" viewBox={`0 0 ${7 * CELL} ${6 * CELL}`}>
 					{[undefined, ...MOOD_SCORES].map((score) => {
-						const outline = cells.flatMap((cell) => (cell.score === score ? cell.path : [])).join("");
+						// One path for all the cells of a colour keeps a year to few views. Its stroke rounds their corners.
+						const own = cells.filter((cell) => cell.score === score);
+						const upTo = (height: MoodScore): string => own.map((cell) => cellPath(cell, height)).join("");
 						const color = score ? moodColors[score].bright : colors.track;
-						// One path for each colour keeps a year to a few dozen views. Its stroke rounds the corners.
+						const paint = { fill: color, stroke: color, strokeWidth: 2, strokeLinejoin: "round" } as const;
 						return (
-							outline !== "" && (
-								<Path key={score ?? 0} d={outline} fill={color} stroke={color} strokeWidth={2} strokeLinejoin="round" />
+							own.length > 0 && (
+								<Fragment key={score ?? 0}>
+									<Path d={upTo(5)} opacity={0.45} {...paint} />
+									{score && <Path d={upTo(score)} {...paint} />}
+								</Fragment>
 							)
 						);
 					})}
@@ -69,7 +73,7 @@ export default function SmallMonth({ month, scores, onPress }: Props) {
 }
 
 const sheet = StyleSheet.create({
-	month: { width: "33.3%", gap: 2, paddingHorizontal: SPACE.rows, paddingTop: SPACE.hair },
+	month: { width: "33.3%", gap: 2, paddingHorizontal: SPACE.rows, paddingVertical: SPACE.hair },
 	heading: { justifyContent: "space-between", paddingHorizontal: 1 },
 	days: { aspectRatio: 7 / 6 },
 });

@@ -1,5 +1,6 @@
 import type { MoodMoment, MoodTag } from "@/screens/modules/Mood";
 import type { DayFacts } from "@/screens/summary/utils/facts";
+import { isMet, progressOn, type GoalPart } from "@/screens/summary/utils/progress";
 import { isoWeekday } from "@/utils/days";
 
 export type JournalDay = DayFacts & { moments: MoodMoment[]; isOver: boolean };
@@ -16,12 +17,23 @@ const reached =
 	(day) =>
 		test(day) || (day.isOver ? test(day) : undefined);
 
+const goalMet = (part: GoalPart): Test =>
+	reached((day) => {
+		const progress = progressOn(day)[part];
+		return progress && isMet(progress);
+	});
+
+function isShortNight(day: JournalDay): boolean | undefined {
+	const { sleep } = progressOn(day);
+	return sleep && sleep.amount <= sleep.goal - SHORT_BY_MIN;
+}
+
 const TESTS = {
-	sleep: ({ sleep, goals }) => sleep && sleep.minutes <= Math.round(goals.sleepGoalH * 60) - SHORT_BY_MIN,
+	sleep: isShortNight,
 	activity: reached(({ activity }) => (activity?.minutes ?? 0) >= ACTIVE_MIN),
-	water: reached(({ water }) => water && water.total >= water.goal),
+	water: goalMet("water"),
 	fast: reached(({ fasts }) => fasts.some(({ isCompleted }) => isCompleted)),
-	tasks: reached(({ tasks }) => (tasks.due > 0 ? tasks.done === tasks.due : undefined)),
+	tasks: goalMet("tasks"),
 	weekend: ({ date }) => isoWeekday(date) >= 6,
 } satisfies Record<string, Test>;
 

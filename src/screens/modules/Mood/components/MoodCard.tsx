@@ -3,23 +3,14 @@ import { useRouter } from "@/hooks";
 import { t } from "@/i18n";
 import type { Day } from "@/types/time";
 import { useMoodColors } from "../colors";
-import { useMoodAverage } from "../useMoodAverage";
 import { nearestScore, type DailyAverage } from "../utils/average";
 import { moodWord, showMean } from "../wording";
 import MoodFace from "./MoodFace";
 
-type Props = { date: Day; average?: DailyAverage | null };
+/** `average` is null for a day without moods, and undefined while that is not known. */
+type Props = { date: Day; average: DailyAverage | null | undefined };
 
-function OwnAverage({ date }: Props) {
-	return <AverageCard date={date} average={useMoodAverage(date)} />;
-}
-
-/** It reads the day's average itself only if it is given no `average` prop. */
-export default function MoodCard(props: Props) {
-	return "average" in props ? <AverageCard {...props} /> : <OwnAverage {...props} />;
-}
-
-function AverageCard({ date, average }: Props) {
+export default function MoodCard({ date, average }: Props) {
 	const router = useRouter();
 	const colors = useMoodColors();
 	const score = average ? nearestScore(average.mean) : undefined;

@@ -53,5 +53,5 @@ export default function QuickMood() {
 }
 
 const sheet = StyleSheet.create({
-	card: { gap: SPACE.hair, paddingHorizontal: SPACE.snug, paddingVertical: SPACE.tight },
+	card: { gap: SPACE.rows, paddingVertical: 11 },
 });

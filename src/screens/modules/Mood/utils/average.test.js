@@ -1,6 +1,6 @@
 import { rounded } from "@/utils/fraction";
 import { fc, holdsFor } from "../../../../../tests/support/property";
-import { dailyAverage, nearestScore, periodStats } from "./average";
+import { dailyAverage, nearestScore } from "./average";
 
 test("the average is shown half up, within its scores, in any order", () => {
 	holdsFor(fc.array(fc.integer({ min: 1, max: 5 }), { minLength: 1, maxLength: 60, size: "max" }), (scores) => {
@@ -10,12 +10,4 @@ test("the average is shown half up, within its scores, in any order", () => {
 		expect(nearestScore(mean)).toBeGreaterThanOrEqual(Math.min(...scores));
 		expect(nearestScore(mean)).toBeLessThanOrEqual(Math.max(...scores));
 	});
-});
-
-test("a period's average is the mean of its daily averages", () => {
-	const { mean, daysLogged, change } = periodStats(
-		[[1, 1, 1], [], [5]].map(dailyAverage),
-		[[3, 3, 3, 4]].map(dailyAverage),
-	);
-	expect([rounded(mean, 1), daysLogged, rounded(change, 1)]).toEqual([3, 2, -0.3]);
 });

@@ -1,4 +1,4 @@
-import { fraction, meanOf, minus, rounded, type Fraction } from "@/utils/fraction";
+import { fraction, rounded, type Fraction } from "@/utils/fraction";
 import { sum } from "@/utils/sum";
 import type { MoodScore } from "../types";
 
@@ -13,14 +13,4 @@ export function dailyAverage(scores: readonly number[]): DailyAverage | null {
 /** Taken from the figure as it is shown, so that the same figure always has the same face. */
 export function nearestScore(mean: Fraction): MoodScore {
 	return Math.round(rounded(mean, 1)) as MoodScore;
-}
-
-type PeriodStats = { mean: Fraction | null; daysLogged: number; change: Fraction | null };
-
-/** A period's average is the mean of its daily averages, so a day of many entries weighs as much as a day of one. */
-export function periodStats(days: (DailyAverage | null)[], daysBefore: (DailyAverage | null)[]): PeriodStats {
-	const meansOf = (averages: (DailyAverage | null)[]): Fraction[] => averages.flatMap((day) => day?.mean ?? []);
-	const mean = meanOf(meansOf(days));
-	const meanBefore = meanOf(meansOf(daysBefore));
-	return { mean, daysLogged: meansOf(days).length, change: mean && meanBefore && minus(mean, meanBefore) };
 }

@@ -25,10 +25,14 @@ function accentedLetters(): Map<string, string> {
 	return letters;
 }
 
+const signsOf = (typed: string): string[] => [
+	...typed.replaceAll("\0", "").trim().normalize("NFC").replace(ACCENTS, ""),
+];
+
 /** For each sign that was typed, all the signs that count as it. */
 function spellingsOf(typed: string): string[][] {
 	const letters = (accented ??= accentedLetters());
-	return [...typed.replaceAll("\0", "").trim().normalize("NFC").replace(ACCENTS, "")].map((sign) => {
+	return signsOf(typed).map((sign) => {
 		const cases = [sign, plain(sign)].flatMap((form) => [form.toLowerCase(), form.toUpperCase()]);
 		const others = ALIKE.find((signs) => signs.includes(sign)) ?? letters.get(plain(sign)) ?? "";
 		return [...new Set([...cases.filter((form) => [...form].length === 1), sign, ...others])];
@@ -39,6 +43,13 @@ function spellingsOf(typed: string): string[][] {
 export function globFor(typed: string): string {
 	const signs = spellingsOf(typed).map((forms) => forms.join("").replace(/^(.{2,}|[*?[])$/su, "[$1]"));
 	return signs.length > 0 ? `*${signs.join("")}*` : "";
+}
+
+/** A looser LIKE pattern, of only the digits and the letters that Latin-1 never accents. */
+export function outlineOf(typed: string): string {
+	return `%${signsOf(typed)
+		.map((sign) => (/[\dbdfghj-mp-tvwxz]/i.test(sign) ? sign : "_"))
+		.join("")}%`;
 }
 
 function matchIn(note: string, typed: string): RegExpExecArray | null {
