@@ -1,4 +1,5 @@
 import { commit, defineQuery, defineTable, selectRows, useOutcomes, type Change } from "@/database";
+import { ENTRY_TABLES } from "@/database/entryTables";
 import type { Day } from "@/types/time";
 import { shiftDay } from "@/utils/days";
 import { goalsOn } from "./goals";
@@ -33,7 +34,7 @@ export function useSettings(): SettingsHistory {
 }
 
 async function isAnythingLoggedBefore(day: Day): Promise<boolean> {
-	const entries = ["mood", "sleep", "activity", "weight", "water"].map((kind) => `${kind}Entries WHERE date < ?1`);
+	const entries = ENTRY_TABLES.map((table) => `${table} WHERE date < ?1`);
 	const anyOf = [...entries, "tasks WHERE dueDate < ?1"].map((rows) => `EXISTS (SELECT 1 FROM ${rows})`);
 	return (await selectRows(`SELECT 1 WHERE ${anyOf.join(" OR ")}`, day)).length > 0;
 }

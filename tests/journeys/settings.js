@@ -55,7 +55,7 @@ export const settings = [
 			await user.sees("water-total", "1000/2500 ml (40%)");
 			await tapAll(user, "tab-health", "day-previous", "open-summary");
 			await user.sees("summary-score", "75");
-			await user.sees("line-weight", "target 70.0 kg");
+			await user.sees("line-weight", "Your target is 70.0 kg");
 		},
 	),
 

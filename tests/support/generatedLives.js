@@ -23,6 +23,8 @@ const shaped = (fields, shape) => record(fields).map((row) => ({ ...row, ...shap
 const hoursAfter = (start, hours) =>
 	new Date(Date.parse(start) + (hours - 3) * 3_600_000).toISOString().replace("Z", "-03:00");
 
+export const draftOf = (fields) => JSON.stringify({ id: "draft", note: "", at: { date: TODAY }, ...fields });
+
 /** One row of each table. Parents stand before their children. */
 export const ROWS = {
 	settings: record({
@@ -42,7 +44,7 @@ export const ROWS = {
 		note: maybe(text),
 		tagIds: tagIds.map(JSON.stringify),
 	}),
-	moodDrafts: record({ id, draft: record({ note: text, tagIds }).map(JSON.stringify) }),
+	moodDrafts: record({ id, draft: record({ note: text, tagIds }).map(draftOf) }),
 	sleepEntries: record({
 		id,
 		date: day,

@@ -1,4 +1,5 @@
 import { defineQuery, selectRows } from "@/database";
+import { ENTRY_TABLES } from "@/database/entryTables";
 import { useQuery, useToday } from "@/hooks";
 import { remember, usePreferences } from "@/settings";
 import type { Day } from "@/types/time";
@@ -9,7 +10,7 @@ const RECORD_DAYS = 14;
 const QUIET_DAYS = 30;
 
 const OLD_RECORDS = [
-	...["mood", "sleep", "activity", "weight", "water"].map((kind) => `${kind}Entries WHERE date <= ?1`),
+	...ENTRY_TABLES.map((table) => `${table} WHERE date <= ?1`),
 	"tasks WHERE dueDate <= ?1",
 	"fasts WHERE endRank < julianday(?1) + 1",
 ].map((rows) => `EXISTS (SELECT 1 FROM ${rows})`);

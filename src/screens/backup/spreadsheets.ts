@@ -1,4 +1,5 @@
 import { selectRows } from "@/database";
+import { ENTRY_TABLES } from "@/database/entryTables";
 import { t } from "@/i18n";
 import { loadMoodTags, moodWord, tagNamesOf, type MoodScore } from "@/screens/modules/Mood";
 import { dailyFacts, factsBetween } from "@/screens/summary/factsBetween";
@@ -55,8 +56,7 @@ function dayColumns(units: Units): [string, (facts: DayFacts) => Cell][] {
 
 /** From the first record to today, or to an entry that a flight west has left ahead of it. */
 async function loggedRange(today: Day): Promise<{ first: Day; last: Day }> {
-	const ofEntries = (edge: string): string[] =>
-		["mood", "sleep", "activity", "weight", "water"].map((kind) => `SELECT ${edge}(date) FROM ${kind}Entries`);
+	const ofEntries = (edge: string): string[] => ENTRY_TABLES.map((table) => `SELECT ${edge}(date) FROM ${table}`);
 	const edges = [
 		"SELECT ?1 AS day",
 		...ofEntries("min"),

@@ -1,3 +1,4 @@
+import { ENTRY_TABLES } from "@/database/entryTables";
 import type { Day } from "@/types/time";
 
 export type Job = "save" | "restore" | "export";
@@ -9,18 +10,7 @@ export type OnProgress = (fraction: number) => void;
 export type SaveFile = (stem: string, extension: string, bytes: Uint8Array<ArrayBuffer>) => Promise<string>;
 
 /** The tables whose rows the user knows as records, in the order that they are named. */
-export const KINDS = [
-	"moodEntries",
-	"sleepEntries",
-	"activityEntries",
-	"weightEntries",
-	"waterEntries",
-	"tasks",
-	"events",
-	"weeklyGoals",
-	"fasts",
-	"reminders",
-] as const;
+export const KINDS = [...ENTRY_TABLES, "tasks", "events", "weeklyGoals", "fasts", "reminders"] as const;
 
 export type Counts = Record<(typeof KINDS)[number], number>;
 

@@ -1,13 +1,12 @@
+import { ENTRY_TABLES } from "@/database/entryTables";
 import type { Handle } from "@/database/handle";
 import type { Day } from "@/types/time";
 import type { Contents } from "../types";
 import { countsOf } from "./tables";
 
-const ENTRIES = ["mood", "sleep", "activity", "weight", "water"].map((kind) => `${kind}Entries`);
-
 /** Each is a day and the table that it is read from. Plans for days ahead say nothing of when a backup was made. */
 const DAYS = [
-	...ENTRIES.map((table) => ["date", table]),
+	...ENTRY_TABLES.map((table) => ["date", table]),
 	["substr(coalesce(doneAt, createdAt), 1, 10)", "tasks"],
 	["substr(start, 1, 10)", "fasts"],
 ];

@@ -50,6 +50,7 @@ test.each([
 	["a mood of 6", "damaged", altered("UPDATE moodEntries SET score = 6")],
 	["a reminder without its category", "damaged", altered("DELETE FROM reminderCategories")],
 	["a draft that is not JSON", "damaged", altered("INSERT INTO moodDrafts VALUES ('c', '{')")],
+	["a draft without its fields", "damaged", altered("INSERT INTO moodDrafts VALUES ('c', '{}')")],
 	["weekdays that are not JSON", "damaged", altered("UPDATE reminders SET weekdays = ']['")],
 	[
 		"a mood of 6 in a table without constraints",

@@ -10,7 +10,8 @@ import { columnsOf, forEachTable, tablesOf, type SchemaEntry } from "./tables";
 const BAD_ROW = /constraint failed|cannot store|malformed JSON/;
 
 /** JSON that the format's constraints let through, and that no screen could read. */
-const UNREADABLE = `SELECT 1 FROM moodDrafts WHERE json_type(draft) <> 'object'
+const UNREADABLE = `SELECT 1 FROM moodDrafts
+	WHERE (json_type(draft, '$.id'), json_type(draft, '$.note'), json_type(draft, '$.at.date')) IS NOT ('text', 'text', 'text')
 	UNION ALL SELECT 1 FROM reminders WHERE NOT json_valid(weekdays)`;
 
 /** Gives the file's tables that are declared exactly as the app's own. Any other may differ in all but its columns. */
