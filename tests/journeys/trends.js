@@ -119,19 +119,20 @@ export const trends = [
 				["water", "750 ml", "ml", "750 ml", "+250 ml", "Goal 2000 ml"],
 				["weight", "72.4 kg", "kg", "72.4 kg", "−9.7 kg", /Target 70\.0 kg$/],
 			]) {
-				await tapAll(user, `metric-${metric}`, "range-7");
+				await user.tap(`metric-${metric}`);
 				await user.sees("stat-change", change);
 				await user.sees("stat-average", average);
 				await user.sees("trend-value", value);
 				await user.sees("trend-unit", unit);
 				await user.sees("trend-goal", goal);
 				await user.sees("goal-line");
-				await user.tap("range-30");
 				await user.hears(`trend-day-${TODAY}`, new RegExp(`: ${value}$`));
 			}
-			await tapAll(user, "range-7", "period-previous");
+			await user.tap("period-previous");
 			await user.sees("trend-goal", "Target 70.0 kg, outside the chart");
 			await user.misses("goal-line");
+			await user.tap("range-30");
+			await user.sees("stat-days", "2/30");
 		},
 	),
 ];

@@ -12,6 +12,7 @@ export const week = [
 					mood("2027-01-04", 5, "Back at work"),
 					mood(TODAY, 3),
 				],
+				weeklyGoals: [2, 7].map((progress) => ({ title: "Run", weekStart: "2027-01-04", target: 3, progress })),
 				sleepEntries: [sleep("2027-01-02", 360)],
 			},
 		},
@@ -22,15 +23,18 @@ export const week = [
 				"week-standout",
 				"Your mood averaged 2.0 higher than the week before. Monday had the highest score, 100.",
 			);
-			await user.sees("week-mood", /4\.0.*Average of 2 days\s1 not logged.*Before: 2\.0.*\+2\.0/);
+			await user.sees("week-mood", /4\.0\+2\.0Average of 2 days\s1 not logged.*Before: 2\.0/);
 			await user.sees("week-sleep", /Not logged.*Nothing to compare/);
+			await user.sees("week-goals", /1 of 2.*reached\s83% of the way/);
 			await user.hears("week-day-2027-01-05", "Tuesday, January 5: No score");
 			await user.hears("week-day-2027-01-07", "Thursday, January 7: Still to come");
 
 			await user.tap("week-day-2027-01-04");
 			await user.sees("summary-score", /^100$/);
 			await user.tap("mood-row");
-			await tapAll(user, "field-score-4", "save", "back");
+			await tapAll(user, "field-score-4", "save");
+			await user.sees("summary-score", /^75$/);
+			await user.back();
 			await user.hears("week-day-2027-01-04", "Monday, January 4: Score 75 of 100");
 
 			await user.tap("week-previous");

@@ -54,7 +54,7 @@ export default function MetricTrend({ metric, period }: { metric: Metric; period
 			{metric === "mood" && (
 				<>
 					<DayAtAGlance facts={selected} />
-					<MoodEntries date={selected.date} />
+					<MoodEntries date={selected.date} heading={null} />
 				</>
 			)}
 		</>

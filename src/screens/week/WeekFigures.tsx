@@ -26,6 +26,7 @@ export default function WeekFigures({ review: { days, stats, totals, totalsBefor
 	const { units } = useSettings();
 	const moodColors = useMoodColors();
 	const { colors } = useLook();
+	const details = { length: showDuration(totals.fasts.averageMin), percent: totals.goals.percent };
 
 	function drawAverage(metric: (typeof AVERAGED)[number]) {
 		const { area, show } = scaleOf(metric, units);
@@ -58,7 +59,7 @@ export default function WeekFigures({ review: { days, stats, totals, totalsBefor
 					title={t(`week.${kind}.title`)}
 					value={value}
 					color={isReached || area ? undefined : colors.text}
-					basis={t(`week.${kind}.${value ? "basis" : "none"}`, { length: showDuration(totals.fasts.averageMin) })}
+					basis={t(`week.${kind}.${value ? "basis" : "none"}`, details)}
 					reached={isReached ? t(`week.${kind}.all`) : undefined}
 					before={describeBefore(before)}
 					testID={`week-${kind}`}

@@ -45,9 +45,11 @@ export default function WeekScreen({ route: { params } }: ScreenProps<"Week">) {
 					</AppText>
 				) : (
 					<Stack accessible gap="none" testID="week-score">
-						<AppText kind="buttonLabel">{t("week.score", { score: score.average })}</AppText>
+						<AppText kind="buttonLabel">
+							{t("week.score", { score: score.average }) + (change ? ` (${change})` : "")}
+						</AppText>
 						<AppText kind="metaLine" tone="muted">
-							{[...describeBasis(score, days.length), before, change].filter(Boolean).join(" · ")}
+							{[...describeBasis(score, days.length), before].join(" · ")}
 						</AppText>
 					</Stack>
 				)}

@@ -27,26 +27,26 @@ export default function WeekTile({ picture, title, value, color, basis, reached,
 		<Card accessible style={[sheet.tile, isStacked && sheet.whole]} testID={testID}>
 			<Stack row gap="rows">
 				{picture}
-				<AppText kind="buttonLabel" style={sheet.shrinks}>
+				<AppText kind="buttonLabel" style={sheet.title}>
 					{title}
 				</AppText>
 			</Stack>
 			{value !== undefined && (
-				<AppText kind="statValue" tone="accent" style={color !== undefined && { color }}>
-					{value}
-				</AppText>
+				<Stack row wrap gap="none" style={sheet.figures}>
+					<AppText kind="statValue" tone="accent" style={color !== undefined && { color }}>
+						{value}
+					</AppText>
+					{change !== undefined && <AppText kind="metaLine">{change}</AppText>}
+				</Stack>
 			)}
 			<AppText kind="metaLine" tone="muted">
 				{basis}
 			</AppText>
 			{reached !== undefined && <ReachedMark label={reached} />}
 			<View style={sheet.rule} />
-			<Stack row wrap style={sheet.comparison}>
-				<AppText kind="metaLine" tone="muted" style={sheet.shrinks}>
-					{before}
-				</AppText>
-				{change !== undefined && <AppText kind="metaLine">{change}</AppText>}
-			</Stack>
+			<AppText kind="metaLine" tone="muted">
+				{before}
+			</AppText>
 		</Card>
 	);
 }
@@ -54,7 +54,7 @@ export default function WeekTile({ picture, title, value, color, basis, reached,
 const useSheet = themedSheet((colors) => ({
 	tile: { flexGrow: 1, flexBasis: "40%", alignSelf: "stretch", gap: SPACE.hair, padding: SPACE.snug },
 	whole: { flexBasis: "100%" },
-	shrinks: { flexShrink: 1 },
-	comparison: { justifyContent: "space-between", rowGap: 0 },
+	title: { flexShrink: 1 },
+	figures: { justifyContent: "space-between", alignItems: "baseline" },
 	rule: { flexGrow: 1, minHeight: SPACE.hair, marginBottom: 2, borderBottomWidth: 1, borderColor: colors.track },
 }));

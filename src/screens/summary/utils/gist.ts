@@ -19,6 +19,7 @@ export function gistOf(facts: DayFacts): Gist {
 	if (mood && sleep && sleep.minutes < SHORT_SLEEP_MIN && !isMet(progress.sleep)) {
 		return { followsShortNight: true, mentions: met.slice(0, MOST_MENTIONS - 1) };
 	}
-	const mentions = mood && met.length > 0 ? met : [...met, ...unmet];
+	// Beside a mood, an amount short of its goal is told only when no goal was met.
+	const mentions = [...met, ...(mood ? unmet.slice(0, met.length > 0 ? 0 : 1) : unmet)];
 	return { followsShortNight: false, mentions: mentions.slice(0, MOST_MENTIONS) };
 }

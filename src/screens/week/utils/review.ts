@@ -2,6 +2,7 @@ import type { DayFacts } from "@/screens/summary/utils/facts";
 import { scoreDay } from "@/screens/summary/utils/score";
 import { periodStats, type Measure, type PeriodStats } from "@/screens/trends/utils/periodStats";
 import type { Day } from "@/types/time";
+import { percentOf } from "@/utils/percent";
 import { sum } from "@/utils/sum";
 import type { Units } from "@/utils/units";
 
@@ -12,7 +13,7 @@ type Logged = { facts: DayFacts[]; goals: Goal[]; goalsBefore: Goal[] };
 
 export type Tally = { done: number; of: number };
 
-type Totals = { tasks: Tally; goals: Tally; fasts: Tally & { averageMin: number } };
+type Totals = { tasks: Tally; goals: Tally & { percent: number }; fasts: Tally & { averageMin: number } };
 
 export type WeekReview = {
 	/** All seven. A day that is still to come has no score. */
@@ -28,9 +29,14 @@ export const WEEK_DAYS = 7;
 
 function totalsOf(days: DayFacts[], goals: Goal[]): Totals {
 	const fasts = days.flatMap((facts) => facts.fasts);
+	const percents = goals.map(({ progress, target }) => Math.min(percentOf(progress, target), 100));
 	return {
 		tasks: { done: sum(days.map(({ tasks }) => tasks.done)), of: sum(days.map(({ tasks }) => tasks.due)) },
-		goals: { done: goals.filter(({ progress, target }) => progress >= target).length, of: goals.length },
+		goals: {
+			done: goals.filter(({ progress, target }) => progress >= target).length,
+			of: goals.length,
+			percent: Math.floor(sum(percents) / Math.max(goals.length, 1)),
+		},
 		fasts: {
 			done: fasts.filter(({ isCompleted }) => isCompleted).length,
 			of: fasts.length,
