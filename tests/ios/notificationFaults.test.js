@@ -6,7 +6,7 @@ import { expectFaults } from "../support/faults";
 import { all, launch, settle } from "../support/iosUser";
 import { saveWith, tapAll } from "../support/journey";
 import { sqlite } from "../support/nodeSqlite";
-import { reminder, TODAY } from "../support/rows";
+import { reminder, task, TODAY } from "../support/rows";
 
 const MINUTE = 60_000;
 const DEADLINE = 4000;
@@ -159,10 +159,12 @@ describe("iPhone's 64", () => {
 });
 
 test("a write hands over only what it changed", async () => {
-	const user = await withPill();
+	const tasks = [task("Plain", TODAY), task("Alerting", "2027-01-08", { alert: 0 })];
+	const user = await launch({ records: { reminders: [reminder("Pill", "15:00")], tasks } });
 	const spies = ["schedule", "cancel", "pendingIds"].map((method) => jest.spyOn(device.notifier, method));
 	await addReminder(user, "Walk");
 	await settle(() => commit(reminderTable.change("UPDATE reminders SET enabled = 1")));
+	await tapAll(user, "tab-today", "task-checkbox");
 	expect(spies.map(({ mock }) => mock.calls.length)).toEqual([1, 0, 0]);
 });
 

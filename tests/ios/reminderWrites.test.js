@@ -14,6 +14,7 @@ testFailedWrites({
 			reminderTicks: [{ reminderId: "pill", date: TODAY, at: stamp(TODAY, "08:05") }],
 		},
 	],
+	"adding the check-in": [["tab-health", "open-mood-history"], {}, ["check-in-offer"]],
 	"renaming a category": [TO_CATEGORIES, { name: "Pills" }, ["save"]],
 	"deleting a category": [
 		TO_CATEGORIES,

@@ -1,6 +1,6 @@
 export { actOnReminder } from "./actOnReminder";
 export { default as CheckInOffer } from "./components/CheckInOffer";
-export { default as NextReminders, default as TodayReminders } from "./components/TodayReminders";
+export { default as TodayReminders } from "./components/TodayReminders";
 export { recordNotificationIds, REMINDER_TABLES, reminderTable } from "./database";
 export { planReminderNotifications, planSnoozes, ringSkippedReminders } from "./notifications";
 export { default as Categories } from "./screens/Categories";
