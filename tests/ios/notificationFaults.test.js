@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { commit } from "@/database";
+import { commit, useOutcomes } from "@/database";
 import { reminderTable } from "@/screens/modules/Reminders";
 import { device } from "../support/device";
 import { expectFaults } from "../support/faults";
@@ -168,14 +168,14 @@ test("a write hands over only what it changed", async () => {
 	expect(spies.map(({ mock }) => mock.calls.length)).toEqual([1, 0, 0]);
 });
 
-test("at launch, Today's reads come before the scheduling's", async () => {
+test("at launch, Today has its data before scheduling reads anything", async () => {
 	const user = await withPill();
-	const statements = [];
-	sqlite.beforeStatement = (sql) => statements.push(sql);
+	let loaded;
+	sqlite.beforeStatement = (sql) => {
+		if (/scheduledReminders/.test(sql)) loaded ??= JSON.stringify(useOutcomes.getState());
+	};
 	await user.restart();
-	const firstOf = (pattern) => statements.findIndex((sql) => pattern.test(sql));
-	expect(firstOf(/FROM reminderTicks/)).toBeGreaterThan(0);
-	expect(firstOf(/scheduledReminders/)).toBeGreaterThan(firstOf(/FROM reminderTicks/));
+	expect(loaded).toContain("Pill");
 });
 
 describe("Delete all data", () => {
