@@ -1,6 +1,6 @@
-import { commit, defineQuery, defineTable } from "@/database";
+import { commit, defineQuery, defineTable, type Query } from "@/database";
 import type { Day } from "@/types/time";
-import { shiftDay } from "@/utils/days";
+import { monthFirstDay, shiftDay, shiftMonth } from "@/utils/days";
 import type { CalendarEvent } from "./types";
 import { ZONE_DAYS } from "./utils/occurrences";
 
@@ -23,8 +23,7 @@ export const eventTable = defineTable<CalendarEvent>("events", {
 /** The format's `isLasting` is true of an event that repeats or runs longer than this. */
 const SHORT_EVENT_DAYS = 7;
 
-/** Every event that may touch a range of days; `occurrencesOn` tells which do. */
-export const eventsAround = defineQuery([eventTable], (first: Day, last: Day) =>
+const eventsAround = defineQuery([eventTable], (first: Day, until: Day) =>
 	eventTable.select(
 		`WHERE rowid IN (
 			SELECT rowid FROM events WHERE NOT isLasting AND start >= ?1 AND start < ?2
@@ -32,9 +31,14 @@ export const eventsAround = defineQuery([eventTable], (first: Day, last: Day) =>
 			SELECT rowid FROM events WHERE isLasting AND reach >= ?1 AND start < ?2
 		) ORDER BY rowid`,
 		shiftDay(first, -SHORT_EVENT_DAYS - ZONE_DAYS),
-		shiftDay(last, ZONE_DAYS + 1),
+		shiftDay(until, ZONE_DAYS),
 	),
 );
+
+/** Every event that may touch a day's month; `occurrencesOn` tells which do. */
+export function eventsOfMonth(day: Day): Query<CalendarEvent[]> {
+	return eventsAround(monthFirstDay(day), shiftMonth(monthFirstDay(day), 1));
+}
 
 /** Every event that may still have an alert ahead. */
 export function alertingEvents(today: Day): Promise<CalendarEvent[]> {

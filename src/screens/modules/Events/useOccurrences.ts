@@ -1,16 +1,13 @@
-import { defineQuery } from "@/database";
+import { useMemo } from "react";
 import { useQuery, useZone } from "@/hooks";
-import type { Day, Zone } from "@/types/time";
-import { eventsAround, eventTable } from "./database";
+import type { Day } from "@/types/time";
+import { eventsOfMonth } from "./database";
 import type { Occurrence } from "./types";
 import { occurrencesOn } from "./utils/occurrences";
 
-// As a query, they are worked out once for all their readers.
-const occurrencesOfDay = defineQuery([eventTable], async (day: Day, zone: Zone) =>
-	occurrencesOn(await eventsAround(day, day).load(), day, zone),
-);
-
-/** A day's events; undefined until they have loaded. */
+/** A day's events; undefined until they have loaded. It shares the calendar's read, which then opens without one. */
 export function useOccurrences(day: Day): Occurrence[] | undefined {
-	return useQuery(occurrencesOfDay(day, useZone()));
+	const zone = useZone();
+	const events = useQuery(eventsOfMonth(day));
+	return useMemo(() => events && occurrencesOn(events, day, zone), [events, day, zone]);
 }

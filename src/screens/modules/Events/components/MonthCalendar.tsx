@@ -5,7 +5,7 @@ import { showDayHeading, t } from "@/i18n";
 import { useLook } from "@/theme";
 import type { Day } from "@/types/time";
 import { monthFirstDay, shiftDay, shiftMonth } from "@/utils/days";
-import { eventsAround } from "../database";
+import { eventsOfMonth } from "../database";
 import { daysWithEvents, occurrencesOn } from "../utils/occurrences";
 import DayEvents from "./DayEvents";
 
@@ -17,7 +17,7 @@ export default function MonthCalendar({ day: wanted, onChange }: Props) {
 	const { colors } = useLook();
 	const zone = useZone();
 	const today = useToday();
-	const [day, events] = useLoaded(wanted, (picked) => eventsAround(monthFirstDay(picked), monthLastDay(picked)));
+	const [day, events] = useLoaded(wanted, eventsOfMonth);
 	const month = monthFirstDay(day);
 	const marked = useMemo(() => daysWithEvents(events ?? [], month, monthLastDay(month), zone), [events, month, zone]);
 	const occurrences = useMemo(() => occurrencesOn(events ?? [], day, zone), [events, day, zone]);

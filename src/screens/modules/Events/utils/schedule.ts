@@ -1,7 +1,8 @@
 import type { Day, Time, Timestamp, Zone } from "@/types/time";
 import { daysBetween, shiftDay } from "@/utils/days";
 import { scheduledOnOrAfter } from "@/utils/repeats";
-import { dayOf, instantOf, stampAt, stampOn, timeOf } from "@/utils/timestamps";
+import { dayOf, instantOf, MINUTE, stampAt, stampOn, timeOf } from "@/utils/timestamps";
+import { offsetAt } from "@/utils/zone";
 import type { CalendarEvent } from "../types";
 
 /** The wall times that every occurrence has, and the number of midnights between them. */
@@ -12,10 +13,19 @@ export type Schedule = Shape & { event: CalendarEvent; firstDay: Day };
 
 export type Span = { start: Timestamp; end: Timestamp };
 
+function wallOf({ allDay, zone }: CalendarEvent, stamp: Timestamp): Timestamp {
+	if (allDay) return stamp;
+	// Nearly every stamp was written in its event's zone, and checking that costs far less than writing it anew.
+	const instant = instantOf(stamp);
+	const offset = (Date.parse(`${stamp.slice(0, -6)}Z`) - instant) / MINUTE;
+	return offset === offsetAt(instant, zone) ? stamp : stampAt(instant, zone);
+}
+
 export function scheduleOf(event: CalendarEvent): Schedule {
-	const wall = (stamp: Timestamp): Timestamp => (event.allDay ? stamp : stampAt(instantOf(stamp), event.zone));
-	const [start, end] = [wall(event.start), wall(event.end)];
-	const [firstDay, nights] = [dayOf(start), daysBetween(dayOf(start), dayOf(end))];
+	const start = wallOf(event, event.start);
+	const end = wallOf(event, event.end);
+	const firstDay = dayOf(start);
+	const nights = dayOf(end) === firstDay ? 0 : daysBetween(firstDay, dayOf(end));
 	return { event, firstDay, nights, startTime: timeOf(start), endTime: timeOf(end) };
 }
 

@@ -2,14 +2,14 @@ import { Section } from "@/components";
 import { useClock, useToday } from "@/hooks";
 import { showDuration, showMoment, t } from "@/i18n";
 import type { Day, Timestamp } from "@/types/time";
-import { instantOf, MINUTE } from "@/utils/timestamps";
 import type { Fast } from "../types";
+import { minuteOf } from "../utils/timer";
 import FastRow from "./FastRow";
 
 const DAY_MIN = 1440;
 
 function showTimeSince(end: Timestamp, now: Timestamp, today: Day): string {
-	const minutes = Math.trunc((instantOf(now) - instantOf(end)) / MINUTE);
+	const minutes = minuteOf(now) - minuteOf(end);
 	// A clock that was set back leaves the end ahead.
 	if (minutes < 0) return showMoment(end, today);
 	if (minutes === 0) return t("fasting.endedNow");

@@ -38,8 +38,8 @@ function TimeFields({ field, draft }: Pick<Form<FastDraft>, "field" | "draft">) 
 			<MomentField {...field("start")} label={t("form.start")} />
 			{draft.end && <MomentField {...field("end")} value={draft.end} label={t("form.end")} />}
 			{minutes !== undefined && (
-				<AppText kind="statValue" tone="accent" centered testID="fast-length">
-					{showDuration(minutes)}
+				<AppText kind="cardHeading" tone="accent" testID="fast-length">
+					{t("fasting.length", { time: showDuration(minutes) })}
 				</AppText>
 			)}
 		</>

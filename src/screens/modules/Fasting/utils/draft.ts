@@ -3,9 +3,9 @@ import type { Timestamp } from "@/types/time";
 import { shiftDay } from "@/utils/days";
 import { andThen, checkAll, Problem, refuse, type Checked } from "@/utils/problems";
 import { momentOf, readMoment, readPastMoment, type Moment } from "@/utils/readMoment";
-import { dayOf, HOUR, instantOf, MINUTE, offsetTextOf, stampAt, stampOn, timeOf } from "@/utils/timestamps";
+import { dayOf, HOUR, instantOf, offsetTextOf, stampAt, stampOn, timeOf } from "@/utils/timestamps";
 import type { Fast } from "../types";
-import { endedAt, plannedEnd } from "./timer";
+import { endedAt, minuteOf, plannedEnd } from "./timer";
 
 const EVENING = "20:00";
 
@@ -30,8 +30,6 @@ export function checkFastTimes(draft: FastDraft, saved: Fast, now: Timestamp): C
 		return { value: endedAt({ ...saved, start }, end) };
 	});
 }
-
-const minuteOf = (stamp: Timestamp): number => Math.floor(instantOf(stamp) / MINUTE);
 
 /** The length that the form's times give, if they give one. */
 export function minutesIn({ start, end }: FastDraft): number | undefined {

@@ -19,6 +19,9 @@ const FAR_PAST_MS = 4 * HOUR;
 
 export const isFarPastTarget = (fast: Span, now: Instant): boolean => now - plannedEnd(fast) > FAR_PAST_MS;
 
+/** The minute since 1970 that a screen shows for a timestamp. */
+export const minuteOf = (stamp: Timestamp): number => Math.floor(instantOf(stamp) / MINUTE);
+
 /** An ended fast's length. */
 export function minutesOf(fast: Fast): number {
 	return Math.floor(elapsedAt(fast, instantOf(fast.end ?? fast.start)) / MINUTE);
