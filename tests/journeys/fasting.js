@@ -41,7 +41,7 @@ export const fasting = [
 		await user.wait(6 * 60_000);
 		await user.isNotified("You have fasted for 16 h.");
 		await user.tap("tab-today");
-		await user.sees("fast-card", /16:0\d:\d\d \(100%\)/);
+		await user.sees("fast-card", /\(100%\)16:0\d:\d\d/);
 		await user.misses("empty");
 	}),
 
@@ -207,7 +207,7 @@ export const fasting = [
 			await user.tap("undo");
 			await user.misses("fast-card");
 			await user.tap("quick-fast");
-			await user.sees("fast-progress", /^00:00:\d\d \(0%\)/);
+			await user.sees("fast-progress", /00:00:\d\d/);
 			await user.wait(1000);
 			await user.tap("quick-fast");
 			await user.sees("fast-planned-end", "Tomorrow, 8:00 AM");

@@ -4,4 +4,3 @@ export { default as TodayEvents } from "./components/TodayEvents";
 export { eventTable } from "./database";
 export { default as EventEditor } from "./screens/EventEditor";
 export { useOccurrences } from "./useOccurrences";
-export { default as EventRow } from "./components/EventRow";

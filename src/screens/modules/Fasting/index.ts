@@ -1,4 +1,3 @@
-export { default as FastCard } from "./components/FastCard";
 export { default as QuickFast } from "./components/QuickFast";
 export { activeFast, DAILY_FASTS, fastTable } from "./database";
 export { planFastNotification } from "./notification";

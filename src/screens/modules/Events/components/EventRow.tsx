@@ -14,9 +14,9 @@ function showStanding(standing: Standing | undefined): string | undefined {
 	return standing?.is === "on" ? t("events.now") : undefined;
 }
 
-type Props = { occurrence: Occurrence; listedOn?: Day; standing?: Standing };
+type Props = { occurrence: Occurrence; listedOn: Day; standing?: Standing };
 
-export default function EventRow({ occurrence, listedOn = occurrence.day, standing }: Props) {
+export default function EventRow({ occurrence, listedOn, standing }: Props) {
 	const sheet = useSheet();
 	const router = useRouter();
 	const today = useToday();

@@ -1,5 +1,4 @@
 import { Text } from "react-native";
-import { AppText } from "@/components";
 import QuickTile from "@/components/QuickTile";
 import { attempt, useQuery, useRouter } from "@/hooks";
 import { t } from "@/i18n";
@@ -20,17 +19,12 @@ const tile = () => ({
 function RunningTile({ fast }: { fast: Fast }) {
 	const router = useRouter();
 	const { elapsed, percent, isReached } = useRunningFast(fast);
-	const progress = (
-		<Text testID="fast-card">
-			<Text testID="fast-progress">
-				{timerText(elapsed)} <AppText kind="statCaption">{`(${percent}%)`}</AppText>
-			</Text>
-		</Text>
-	);
 	return (
 		<QuickTile
 			{...tile()}
-			value={progress}
+			label={`${t("fasting.one")} (${percent}%)`}
+			value={<Text testID="fast-progress">{timerText(elapsed)}</Text>}
+			wordsTestID="fast-card"
 			isReached={isReached}
 			accessibilityHint={t("fasting.openHint")}
 			onPress={() => router.navigate("Tabs", { screen: "Fasting" })}
