@@ -7,7 +7,7 @@ import { dayOf, stampNow } from "@/utils/timestamps";
 import { moving, openOccurrence, overdueMoves, type Move } from "./database";
 import type { Task } from "./types";
 import { hasLapsed, isOccurrence } from "./utils/series";
-import { deleteTask, markTask, restoreTask, restoreTick } from "./writes";
+import { dropTask, markTask, restoreTask, restoreTick } from "./writes";
 
 function tellWithUndo(about: string, message: string, undo: () => Promise<void>): void {
 	// The quick-add bar's keyboard would hide the toast.
@@ -54,7 +54,7 @@ export async function deleteWithUndo(task: Task): Promise<void | false> {
 	const scope = isOccurrence(task) && !task.done ? await askWhatToDelete(task) : "scope-all";
 	if (scope === null) return false;
 	const isSkip = scope === "scope-one";
-	const deleted = await deleteTask(task, isSkip, stampNow());
+	const deleted = await dropTask(task, isSkip, stampNow());
 	if (!deleted) return;
 	const message = t(isSkip ? "tasks.skipped" : "tasks.deleted", { title: deleted.title });
 	tellWithUndo(deleted.id, message, () => restoreTask(deleted, stampNow()));

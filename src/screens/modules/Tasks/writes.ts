@@ -95,7 +95,7 @@ export function saveTask(edited: Task, from: Task, now: Timestamp): Promise<void
 }
 
 /** Gives the task as it was stored. An open occurrence is skipped, or else its repeat stops. */
-export async function deleteTask(shown: Task, isSkip: boolean, now: Timestamp): Promise<Task | null> {
+export async function dropTask(shown: Task, isSkip: boolean, now: Timestamp): Promise<Task | null> {
 	let deleted: Task | null = null;
 	await commit(async () => {
 		// Midnight may have passed while the question stood, and it is still the repeat that must stop.

@@ -74,6 +74,7 @@ export default function QuickTask({ list }: { list: TaskFilter | undefined }) {
 					onSubmitEditing={() => (isBlank(latest.current) ? Keyboard.dismiss() : void submit())}
 					onFocus={() => setIsFocused(true)}
 					onBlur={() => setIsFocused(false)}
+					// iOS reads this as submitBehavior="submit", which the browser lacks.
 					blurOnSubmit={false}
 					enterKeyHint="done"
 					placeholderTextColor={colors.muted}
