@@ -1,4 +1,4 @@
-import { dailyLogQuery, type DailyLog, type Query } from "@/database";
+import { dailyLogQuery, type DayByDay, type Query } from "@/database";
 import { DAILY_ACTIVITY } from "@/screens/modules/Activity";
 import { DAILY_FASTS } from "@/screens/modules/Fasting";
 import { DAILY_MOODS, dailyAverage } from "@/screens/modules/Mood";
@@ -22,7 +22,7 @@ const SOURCES = {
 	fasts: DAILY_FASTS,
 };
 
-export type FactsLog = DailyLog<typeof SOURCES>;
+export type FactsLog = DayByDay<typeof SOURCES>;
 
 const logBetween = dailyLogQuery(SOURCES);
 

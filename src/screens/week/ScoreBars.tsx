@@ -18,23 +18,25 @@ function ScoreBar({ date, score }: WeekReview["scores"][number]) {
 	const isAhead = date > today;
 	const spoken = score === null ? t(isAhead ? "week.ahead" : "week.noScore") : t("summary.scoreOf", { score });
 	return (
-		<Touchable
-			aria-label={`${showDay(date, "full")}: ${spoken}`}
-			disabled={isAhead}
-			onPress={() => router.navigate("Summary", { date })}
-			style={[sheet.day, date === today && sheet.today]}
-			testID={`week-day-${date}`}
-		>
-			<AppText kind="gridLabel" tone={score === null ? "muted" : "text"}>
+		<View style={[sheet.day, date === today && sheet.today]}>
+			<AppText aria-hidden kind="gridLabel" tone={score === null ? "muted" : "text"}>
 				{score ?? (isAhead ? " " : "–")}
 			</AppText>
-			<View style={sheet.track}>
-				{score !== null && <View style={[sheet.bar, { height: Math.max(LEAST_HEIGHT, (HEIGHT * score) / 100) }]} />}
-			</View>
-			<AppText kind="axisLabel" tone={date === today ? "text" : "muted"} centered>
+			<Touchable
+				aria-label={`${showDay(date, "full")}: ${spoken}`}
+				disabled={isAhead}
+				onPress={() => router.navigate("Summary", { date })}
+				style={sheet.target}
+				testID={`week-day-${date}`}
+			>
+				<View style={sheet.track}>
+					{score !== null && <View style={[sheet.bar, { height: Math.max(LEAST_HEIGHT, (HEIGHT * score) / 100) }]} />}
+				</View>
+			</Touchable>
+			<AppText aria-hidden kind="axisLabel" tone={date === today ? "text" : "muted"} centered>
 				{`${showWeekdayBriefly(isoWeekday(date))}\n${Number(date.slice(8))}`}
 			</AppText>
-		</Touchable>
+		</View>
 	);
 }
 
@@ -56,6 +58,14 @@ const useSheet = themedSheet((colors) => ({
 	days: { flexDirection: "row", marginHorizontal: -SPACE.tight },
 	day: { flex: 1, alignItems: "center", gap: SPACE.hair, paddingVertical: SPACE.rows, borderRadius: RADIUS.control },
 	today: { backgroundColor: colors.tint },
+	// It reaches over the figure above and the date below.
+	target: {
+		zIndex: 1,
+		alignSelf: "stretch",
+		alignItems: "center",
+		marginVertical: -SPACE.wide,
+		paddingVertical: SPACE.wide,
+	},
 	track: {
 		width: SPACE.wide,
 		height: HEIGHT,
