@@ -55,7 +55,9 @@ export const alerts = [
 		await user.wait(5 * MINUTE);
 		await user.isNotified("Health: How was your day?");
 		await user.respond("open");
-		await tapAll(user, "field-score-4", "save", "back", "tab-reminders");
+		await tapAll(user, "field-score-4", "save");
+		await user.sees("check-in");
+		await tapAll(user, "back", "tab-reminders");
 		await user.seesAll("reminder-row", ["How was your day?"]);
 	}),
 
