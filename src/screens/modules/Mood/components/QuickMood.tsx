@@ -53,5 +53,5 @@ export default function QuickMood() {
 }
 
 const sheet = StyleSheet.create({
-	card: { gap: SPACE.rows, paddingVertical: 11 },
+	card: { paddingVertical: SPACE.snug },
 });
