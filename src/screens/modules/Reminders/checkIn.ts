@@ -1,5 +1,5 @@
 import { commit, newId } from "@/database";
-import { offerUndo } from "@/hooks";
+import { speak } from "@/hooks";
 import { showTime, t } from "@/i18n";
 import type { Time } from "@/types/time";
 import { stampNow } from "@/utils/timestamps";
@@ -10,7 +10,6 @@ export const CHECK_IN_TIME: Time = "20:00";
 
 /** Makes the mood check-in, unless there is one. It goes under Health, which is made anew if it was removed. */
 export async function addCheckIn(): Promise<void> {
-	const id = newId();
 	await commit(async () => {
 		if (await checkInReminder().load()) return [];
 		const categories = await allCategories().load();
@@ -20,7 +19,7 @@ export async function addCheckIn(): Promise<void> {
 		return [
 			categoryTable.put(category),
 			reminderTable.put({
-				id,
+				id: newId(),
 				title: t("checkIn.question"),
 				time: CHECK_IN_TIME,
 				date: null,
@@ -34,6 +33,5 @@ export async function addCheckIn(): Promise<void> {
 			}),
 		];
 	});
-	const message = t("checkIn.added", { time: showTime(CHECK_IN_TIME) });
-	offerUndo({ about: id, message }, () => commit(reminderTable.remove(id)));
+	speak(t("checkIn.added", { time: showTime(CHECK_IN_TIME) }));
 }
