@@ -91,6 +91,20 @@ test.each(["open", "done", "snooze"])("%s on a deleted reminder says so, and wri
 	expect(dump(sqlite.database)).toEqual(before);
 });
 
+test("Done works on a reminder that was wiped and then put back, and not in between", async () => {
+	const user = await afterPillRang();
+	const [[delivery], saved] = [device.notifier.delivered, await reminderTable.byId("pill").load()];
+	await tapAll(user, "open-settings", "delete-all");
+	await user.type("field-confirmation", "DELETE");
+	await user.tap("confirm");
+	await settle(() => device.notifier.respond(delivery, "snooze"));
+	await user.seesAll("toast", ["has been deleted"]);
+
+	await settle(() => commit(reminderTable.put(saved)));
+	await settle(() => device.notifier.respond(delivery, "done"));
+	await user.sees("due-reminder", "Done 2:01 PM");
+});
+
 test.each(["done", "snooze"])("a %s that cannot be written says so", async (action) => {
 	expectFaults(/disk I\/O error/);
 	const user = await afterPillRang();
