@@ -1,4 +1,3 @@
-import type { ReactNode } from "react";
 import { View } from "react-native";
 import { FAINT_SHADOW, RADIUS, SPACE, themedSheet, useLargeText } from "@/theme";
 import AppText from "./AppText";
@@ -9,36 +8,40 @@ import Touchable, { type TouchableProps } from "./Touchable";
 type Props = Pick<TouchableProps, "onPress" | "testID" | "aria-label" | "accessibilityHint"> & {
 	emoji: string;
 	label: string;
-	/** What is logged, as inline text of about eight characters. Null when nothing is, undefined while that is not known. */
-	value: ReactNode;
+	/** What is logged, in about eight characters. Null when nothing is, undefined while that is not known. */
+	value: string | null | undefined;
 	/** Stands in place of a null value. */
 	invitation: string;
 	isReached?: boolean;
-	/** Names the label and the value together. */
+	/** These name all that the tile shows, and its label and value alone. */
+	contentsTestID?: string;
 	wordsTestID?: string;
 };
 
 /** One of the four tiles in Today's compact row: a figure in its area's accent, or an invitation shaped like a button. */
-export default function QuickTile({ emoji, label, value, invitation, isReached, wordsTestID, ...touch }: Props) {
+export default function QuickTile(props: Props) {
+	const { emoji, label, value, invitation, isReached, contentsTestID, wordsTestID, ...touch } = props;
 	const sheet = useSheet();
 	const invites = value === null;
 	return (
 		<Touchable style={[sheet.tile, useLargeText() && sheet.half]} {...touch}>
-			<Emoji symbol={emoji} size={22} />
-			<View style={sheet.words} testID={wordsTestID}>
-				<AppText kind="statCaption" tone="muted" centered>
-					{label}
-				</AppText>
-				<View style={[sheet.foot, invites && sheet.invitation]}>
-					<AppText
-						kind={invites ? "metaLine" : "buttonLabel"}
-						tone="accent"
-						numberOfLines={1}
-						adjustsFontSizeToFit
-						style={sheet.value}
-					>
-						{invites ? invitation : (value ?? " ")}
+			<View style={sheet.column} testID={contentsTestID}>
+				<Emoji symbol={emoji} size={22} />
+				<View style={sheet.column} testID={wordsTestID}>
+					<AppText kind="statCaption" tone="muted" centered>
+						{label}
 					</AppText>
+					<View style={[sheet.foot, invites && sheet.invitation]}>
+						<AppText
+							kind={invites ? "metaLine" : "buttonLabel"}
+							tone="accent"
+							numberOfLines={1}
+							adjustsFontSizeToFit
+							style={sheet.value}
+						>
+							{invites ? invitation : (value ?? " ")}
+						</AppText>
+					</View>
 				</View>
 			</View>
 			{isReached && <ReachedMark size={16} style={sheet.mark} />}
@@ -51,15 +54,13 @@ const useSheet = themedSheet((colors) => ({
 		flexGrow: 1,
 		flexBasis: "20%",
 		alignSelf: "stretch",
-		alignItems: "center",
-		gap: 2,
 		paddingVertical: SPACE.tight,
 		borderRadius: RADIUS.card,
 		backgroundColor: colors.card,
 		boxShadow: FAINT_SHADOW,
 	},
 	half: { flexBasis: "40%", paddingHorizontal: SPACE.hair },
-	words: { alignSelf: "stretch", alignItems: "center", gap: 2 },
+	column: { alignSelf: "stretch", alignItems: "center", gap: 2 },
 	foot: { minHeight: 22, maxWidth: "100%", justifyContent: "center" },
 	invitation: { paddingHorizontal: SPACE.snug, borderRadius: RADIUS.card, backgroundColor: colors.tint },
 	value: { fontVariant: ["tabular-nums"] },

@@ -1,4 +1,3 @@
-import { Text } from "react-native";
 import QuickTile from "@/components/QuickTile";
 import { attempt, useQuery, useRouter } from "@/hooks";
 import { t } from "@/i18n";
@@ -23,8 +22,9 @@ function RunningTile({ fast }: { fast: Fast }) {
 		<QuickTile
 			{...tile()}
 			label={`${t("fasting.one")} (${percent}%)`}
-			value={<Text testID="fast-progress">{timerText(elapsed)}</Text>}
-			wordsTestID="fast-card"
+			value={timerText(elapsed)}
+			contentsTestID="fast-card"
+			wordsTestID="fast-progress"
 			isReached={isReached}
 			accessibilityHint={t("fasting.openHint")}
 			onPress={() => router.navigate("Tabs", { screen: "Fasting" })}
