@@ -45,11 +45,13 @@ export function globFor(typed: string): string {
 	return signs.length > 0 ? `*${signs.join("")}*` : "";
 }
 
-/** A looser LIKE pattern, of only the digits and the letters that Latin-1 never accents. */
-export function outlineOf(typed: string): string {
-	return `%${signsOf(typed)
-		.map((sign) => (/[\dbdfghj-mp-tvwxz]/i.test(sign) ? sign : "_"))
-		.join("")}%`;
+/**
+ * A looser pattern for a note in lower case, from the first digit or letter that Latin-1 never accents. SQLite skips
+ * straight to such a fixed sign, where it must try a set of signs at every place.
+ */
+export function anchoredGlobFor(typed: string): string {
+	const [, anchor = "", rest = ""] = /([\dbdfghj-mp-tvwxz])(\S*)/i.exec(signsOf(typed).join("")) ?? [];
+	return `*${anchor.toLowerCase()}${globFor(rest).slice(1) || "*"}`;
 }
 
 function matchIn(note: string, typed: string): RegExpExecArray | null {
