@@ -37,7 +37,7 @@ export default function EventRow({ occurrence, listedOn, standing }: Props) {
 					{event.title}
 				</AppText>
 				<View style={sheet.details}>
-					<AppText kind="metaLine" tone={cue ? "text" : "muted"} style={sheet.span}>
+					<AppText kind="metaLine" tone="muted" style={sheet.span}>
 						{showSpan(occurrence, listedOn, today) + repeat}
 					</AppText>
 					{cue !== undefined && (
@@ -60,11 +60,13 @@ const useSheet = themedSheet((colors) => ({
 		gap: SPACE.snug,
 		paddingLeft: SPACE.snug,
 		paddingRight: SPACE.normal,
-		paddingVertical: 10,
+		paddingVertical: SPACE.tight,
+		borderWidth: 2,
+		borderColor: colors.card,
 		borderRadius: RADIUS.control,
 		backgroundColor: colors.card,
 	},
-	cued: { backgroundColor: colors.tint },
+	cued: { borderColor: colors.bright },
 	stripe: { alignSelf: "stretch", width: 4, borderRadius: 2, backgroundColor: colors.bright },
 	faded: { backgroundColor: colors.hairline },
 	details: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.tight },
