@@ -43,8 +43,7 @@ test("an alert opens its own occurrence, and says so when that one is gone", asy
 	await user.back();
 	await user.returnAt("2027-01-13T14:21:00-03:00");
 	await user.wait(0);
-	await tapAll(user, "event-row", "delete");
-	await user.answer("scope-one");
+	await tapAll(user, "event-row", "delete", "scope-one");
 	await user.respond("open");
 	await user.sees("empty", "moved or deleted");
 });
@@ -54,7 +53,7 @@ test("an occurrence whose series is deleted under its form is still saved", asyn
 	await user.tap("event-row");
 	await settle(() => commit(eventTable.remove("yoga")));
 	await saveWith(user, { title: "Typed" });
-	await user.answer("scope-one");
+	await user.answer("scope-all");
 	await user.seesAll("event-row", ["Typed"]);
 });
 

@@ -118,7 +118,7 @@ export const events = [
 		"a repeat keeps its wall time in the zone where it was made, also when it is edited from another",
 		{ zone: "America/New_York" },
 		async (user) => {
-			await tapAll(user, "add", "add-event", "field-repeat-weekly");
+			await tapAll(user, "tab-plan", "plan-calendar", "new-in-plan", "field-repeat-weekly");
 			await saveWith(user, { title: "Choir", "start-time": "18:00" });
 			await user.sees("event-row", "6:00 PM – 7:00 PM");
 			await user.travel("America/Sao_Paulo");
