@@ -13,7 +13,8 @@ function contentsOf(file) {
 	const database = new DatabaseSync(file, { readOnly: true });
 	const contents = dump(database);
 	database.close();
-	return contents;
+	// Each profile schedules its own notifications.
+	return { ...contents, reminders: contents.reminders.map((row) => ({ ...row, notificationIds: null })) };
 }
 
 test("a whole life moves from one profile to another", async ({ launch, browser, baseURL }) => {

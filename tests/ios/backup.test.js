@@ -1,11 +1,10 @@
 import fs from "node:fs";
 import path from "node:path";
-import { DatabaseSync } from "node:sqlite";
 import { useDamage } from "@/database";
 import { damageTable, dump, overwrite, scratchFolder, writeDatabase } from "../support/databaseFile";
 import { device } from "../support/device";
 import { expectFaults } from "../support/faults";
-import { openBytes } from "../support/generatedLives";
+import { changed, withFile } from "../support/generatedLives";
 import { launch } from "../support/iosUser";
 import { tapAll } from "../support/journey";
 import { files, FOLDER, INBOX, resetFiles } from "../support/nodeFiles";
@@ -43,7 +42,7 @@ describe("saving", () => {
 		await user.sees("save-backup", "Whoever has the file can read it.None saved yet");
 		await user.tap("save-backup");
 		expect(files.calls).toEqual(["pickDirectoryAsync", `create ${SAVED}`, `write ${SAVED}`, `digest ${SAVED}`]);
-		expect(dump(openBytes(files.stored.get(SAVED)))).toEqual(dump(sqlite.database));
+		expect(withFile(files.stored.get(SAVED), dump)).toEqual(dump(sqlite.database));
 		await user.sees("backup-outcome", `Backup saved as routine-backup-${TODAY}.sqlite`);
 
 		files.stored.set(`${FOLDER}/.routine-backup-${TODAY}-2.sqlite.icloud`, new Uint8Array());
@@ -141,11 +140,11 @@ describe("restoring", () => {
 	});
 
 	test("a bare database of format 3 restores whole", async () => {
-		const old = new DatabaseSync(":memory:");
-		old.exec(fs.readFileSync(path.join(__dirname, "../fixtures/format-3.sql"), "utf8"));
-		const { reminders, ...stored } = dump(old);
+		const fixture = fs.readFileSync(path.join(__dirname, "../fixtures/format-3.sql"), "utf8");
+		const old = changed(undefined, (database) => database.exec(fixture));
+		const { reminders, ...stored } = withFile(old, dump);
 		// As the app left it, marked for a write-ahead log.
-		files.picked = { bytes: new Uint8Array(old.serialize()).fill(2, 18, 20) };
+		files.picked = { bytes: old.fill(2, 18, 20) };
 		await tapAll(await inSettings(), "restore-backup", "yes");
 		expect(dump(sqlite.database)).toMatchObject({ ...stored, reminders: reminders.map(({ title }) => ({ title })) });
 	});
@@ -185,7 +184,7 @@ describe("restoring", () => {
 		const user = await launch({ records: sampleLife(TODAY, 2), prepareFile: (file) => overwrite(file, 0, 100) });
 		const damaged = fs.readFileSync(sqlite.file);
 		files.picked = { bytes: fileWith({ ...sampleLife(TODAY, 120), waterEntries: [water(TODAY, 750)] }) };
-		sqlite.onOpen = (database) => database.location() && database.exec("PRAGMA max_page_count = 90");
+		sqlite.onOpen = (database, name) => name === "spare.db" && database.exec("PRAGMA max_page_count = 90");
 		await tapAll(user, "restore-backup", "yes");
 		await user.sees("backup-outcome", "isn't enough free space");
 		expect(sqliteFolder.names()).toEqual(["organizer.db"]);

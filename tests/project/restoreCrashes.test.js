@@ -22,6 +22,7 @@ function restoreUntil(statement) {
 	fs.copyFileSync(phone, file);
 	const { signal } = spawnSync(process.execPath, ["--no-warnings", restorer, file, backup, statement], {
 		stdio: "inherit",
+		env: { ...process.env, TMPDIR: folder },
 	});
 	return { signal, contents: contentsOf(file) };
 }

@@ -1,8 +1,8 @@
 // Small made-up databases whose ids, days and names come from so few choices that any two collide in every way.
-import { DatabaseSync } from "node:sqlite";
 import { MIGRATIONS } from "@/database/migrations";
 import { fc } from "./property";
 import { CATEGORIES, dayFrom, SIXTEEN_EIGHT, stamp, TODAY } from "./rows";
+import { bytesOf, openScratch } from "./scratchDatabases";
 
 const { constantFrom: oneOf, integer, record } = fc;
 const uuid = (number) => `11111111-0000-4000-8000-00000000000${number}`;
@@ -152,20 +152,29 @@ export const CLASHES = {
 	reminders: pairs("reminders", "a.isCheckIn AND b.isCheckIn"),
 };
 
-export function openBytes(bytes) {
-	const database = new DatabaseSync(":memory:");
-	database.deserialize(bytes);
+/** Gives what `work` makes of a database file. Its SQL has `fold`, which ignores the case of any letter. */
+export function withFile(bytes, work) {
+	const database = openScratch(bytes);
 	database.function("fold", (value) => value?.toLowerCase() ?? null);
-	return database;
+	try {
+		return work(database);
+	} finally {
+		database.close();
+	}
 }
 
-const empty = new DatabaseSync(":memory:");
-empty.exec(`${MIGRATIONS.join("")} PRAGMA user_version = ${MIGRATIONS.length}`);
-export const EMPTY_APP = empty.serialize();
+/** A database file after `change`. */
+export const changed = (bytes, change) =>
+	withFile(bytes, (database) => {
+		change(database);
+		return bytesOf(database);
+	});
 
-/** A database file of those rows that can stand together. */
-export function fileOf({ removedCategories = [], ...life }) {
-	const database = openBytes(EMPTY_APP);
+export const EMPTY_APP = changed(undefined, (database) =>
+	database.exec(`${MIGRATIONS.join("")} PRAGMA user_version = ${MIGRATIONS.length}`),
+);
+
+function addRows(database, { removedCategories = [], ...life }) {
 	for (const gone of removedCategories) database.prepare("DELETE FROM reminderCategories WHERE id = ?").run(gone);
 	for (const [table, rows] of Object.entries(life)) {
 		for (const row of rows) {
@@ -185,8 +194,10 @@ export function fileOf({ removedCategories = [], ...life }) {
 			}
 		}
 	}
-	return new Uint8Array(database.serialize());
 }
+
+/** A database file of those rows that can stand together. */
+export const fileOf = (life) => changed(EMPTY_APP, (database) => addRows(database, life));
 
 export const life = record({
 	removedCategories: fc.subarray(CATEGORIES, { maxLength: 1 }),

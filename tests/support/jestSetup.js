@@ -60,4 +60,6 @@ const { warn } = console;
 console.warn = (message, ...rest) =>
 	/should only be used on the web|scrollable node handle/.test(message) || warn(message, ...rest);
 
+afterAll(require("./scratchDatabases").removeScratch);
+
 require("./faults").failOnFaults();

@@ -1,7 +1,7 @@
 // Stands in for expo-sqlite's native module with real SQLite, under the library's real JavaScript.
 const fs = require("node:fs");
 const path = require("node:path");
-const { DatabaseSync } = require("node:sqlite");
+const { bytesOf, copyInto, openFile, openScratch } = require("./scratchDatabases");
 
 const sqlite = {
 	/** The file that the app opens. */
@@ -10,7 +10,7 @@ const sqlite = {
 	database: undefined,
 	/** Called with each statement before it runs. It may throw. */
 	beforeStatement: undefined,
-	/** Called with each database as it is opened. */
+	/** Called with each database and its name as it is opened. */
 	onOpen: undefined,
 	/** How long each statement takes, for a slow phone. */
 	delayMs: 0,
@@ -33,32 +33,27 @@ function folderNames() {
 
 class NativeDatabase {
 	constructor(file, _options, bytes) {
-		Object.assign(this, { name: path.basename(file), bytes, statements: new Map() });
+		Object.assign(this, { name: path.basename(file), bytes });
 	}
 	async initAsync() {
-		const file = this.name === ":memory:" ? this.name : realPath(this.name);
-		this.database = new DatabaseSync(file, { enableForeignKeyConstraints: false });
-		if (this.bytes) this.database.deserialize(this.bytes);
+		const options = { enableForeignKeyConstraints: false };
+		this.database =
+			this.name === ":memory:" ? openScratch(this.bytes, options) : openFile(realPath(this.name), options);
 		if (this.name === LIVE) sqlite.database = this.database;
-		sqlite.onOpen?.(this.database);
+		sqlite.onOpen?.(this.database, this.name);
 	}
-	async serializeAsync(dbName) {
-		return new Uint8Array(this.database.serialize(dbName));
+	async serializeAsync() {
+		return bytesOf(this.database);
 	}
 	async execAsync(sql) {
 		sqlite.beforeStatement?.(sql, []);
 		this.database.exec(sql);
 	}
 	async prepareAsync(native, sql) {
-		native.sql = sql;
-		this.statementOf(sql);
-	}
-	statementOf(sql) {
-		if (!this.statements.has(sql)) this.statements.set(sql, this.database.prepare(sql));
-		return this.statements.get(sql);
+		native.statement = this.database.prepare(sql);
 	}
 	async closeAsync() {
-		if (this.database.isOpen) this.database.close();
+		if (this.database.isOpen !== false) this.database.close();
 	}
 }
 
@@ -66,12 +61,12 @@ class NativeDatabase {
 const asOnIos = (value) => (typeof value === "string" ? value.split("\0")[0] : value);
 
 class NativeStatement {
-	async runAsync(database, params) {
-		const { sql } = this;
+	async runAsync(_database, params) {
+		const sql = this.statement.sourceSQL;
 		const values = Object.values(params).map(asOnIos);
 		if (sqlite.delayMs) await new Promise((resolve) => setTimeout(resolve, sqlite.delayMs));
 		sqlite.beforeStatement?.(sql, values);
-		const rows = database.statementOf(sql).all(...bindings(sql, values));
+		const rows = this.statement.all(...bindings(sql, values));
 		this.columns = Object.keys(rows[0] ?? {});
 		[this.first = [], ...this.rest] = rows.map(Object.values);
 		return { firstRowValues: this.first };
@@ -97,10 +92,8 @@ module.exports = {
 		NativeStatement,
 		defaultDatabaseDirectory: FOLDER,
 		async ensureDatabasePathExistsAsync() {},
-		async backupDatabaseAsync(target, dbName, source, sourceName) {
-			target.database.deserialize(source.database.serialize(sourceName), { dbName });
-			// That finalizes the target's statements, which SQLite's own backup does not.
-			target.statements.clear();
+		async backupDatabaseAsync(target, schema, source) {
+			copyInto(target.database, schema, source.database);
 		},
 		async deleteDatabaseAsync(file) {
 			const real = realPath(path.basename(file));

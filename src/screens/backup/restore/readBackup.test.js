@@ -1,6 +1,6 @@
 import { MIGRATIONS } from "@/database/migrations";
 import { dump } from "../../../../tests/support/databaseFile";
-import { EMPTY_APP, fileOf, life, openBytes } from "../../../../tests/support/generatedLives";
+import { changed, EMPTY_APP, fileOf, life, withFile } from "../../../../tests/support/generatedLives";
 import { sqlite } from "../../../../tests/support/nodeSqlite";
 import { fc } from "../../../../tests/support/property";
 import { mood, reminder, TODAY } from "../../../../tests/support/rows";
@@ -12,16 +12,16 @@ const BACKUP = fileOf({
 });
 
 /** The file after SQL, in which `spy()` is a function that any expression may hold. */
-function altered(sql, file = BACKUP) {
-	const database = openBytes(file);
-	database.enableDefensive(false);
-	database.function("spy", { deterministic: true, varargs: true }, () => 1);
-	database.exec(`PRAGMA foreign_keys = OFF; PRAGMA ignore_check_constraints = ON; ${sql}`);
-	return new Uint8Array(database.serialize());
-}
+const altered = (sql) =>
+	changed(BACKUP, (database) => {
+		database.function("spy", { deterministic: true, varargs: true }, () => 1);
+		database.exec(`PRAGMA foreign_keys = OFF; PRAGMA ignore_check_constraints = ON; ${sql}`);
+	});
 
 function ruined(name) {
-	const { rootpage } = openBytes(BACKUP).prepare("SELECT rootpage FROM sqlite_schema WHERE name = ?").get(name);
+	const { rootpage } = withFile(BACKUP, (database) =>
+		database.prepare("SELECT rootpage FROM sqlite_schema WHERE name = ?").get(name),
+	);
 	return BACKUP.slice().fill(0xab, (rootpage - 1) * 4096, rootpage * 4096);
 }
 
@@ -29,7 +29,7 @@ async function read(bytes) {
 	const copy = await readBackup(bytes.slice(), () => {});
 	const file = await copy.database.serializeAsync();
 	await copy.close();
-	return openBytes(file);
+	return file;
 }
 
 const schemaOf = (database) => database.prepare("SELECT name, sql FROM sqlite_schema ORDER BY name").all();
@@ -66,7 +66,7 @@ test.each([
 	[
 		"a generated column in a stored one's place",
 		"foreign",
-		altered("ALTER TABLE moodEntries DROP COLUMN note; ALTER TABLE moodEntries ADD COLUMN note TEXT AS ('made up')"),
+		altered("ALTER TABLE moodEntries RENAME note TO old; ALTER TABLE moodEntries ADD COLUMN note TEXT AS ('made up')"),
 	],
 ])("%s is refused as %s", (_, reason, bytes) => expect(read(bytes)).rejects.toMatchObject({ reason }));
 
@@ -84,8 +84,8 @@ test("nothing in the file's schema runs or comes along", async () => {
 	sqlite.onOpen = (database) => database.function("spy", { deterministic: true, varargs: true }, spy);
 	const copy = await read(file).finally(() => (sqlite.onOpen = undefined));
 	expect(spy).not.toHaveBeenCalled();
-	expect(schemaOf(copy)).toEqual(schemaOf(openBytes(EMPTY_APP)));
-	expect(dump(copy)).toEqual(dump(openBytes(BACKUP)));
+	expect(withFile(copy, schemaOf)).toEqual(withFile(EMPTY_APP, schemaOf));
+	expect(withFile(copy, dump)).toEqual(withFile(BACKUP, dump));
 });
 
 test("a file with any stretch overwritten is read or refused by name, and never fails otherwise", () => {
