@@ -1,7 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 import { test } from "../support/browserUser";
-import { tour, tourRecords } from "../support/tour";
+import { tour, fullTourRecords } from "../support/tour";
 
 /** Text that runs off the screen or out of its box, or breaks inside a word. A row that scrolls sideways may pass the edge. */
 function findClippedText() {
@@ -37,15 +37,15 @@ for (const { name, colorScheme, locale, width, textScale, audits } of LOOKS) {
 		test(
 			audits ? "axe finds no serious fault on any screen" : "the largest text is clipped on no screen",
 			async ({ launch }) => {
-				test.slow();
-				const user = await launch({ records: tourRecords(), textScale, deniesNotifications: !audits });
+				test.setTimeout(600_000);
+				const user = await launch({ records: fullTourRecords(), textScale, deniesNotifications: !audits });
 				const { page } = user;
 				await tour(user, async (stop) => {
 					await page.waitForTimeout(250);
 					if (process.env.SCREENSHOTS)
 						await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}/${stop}.png` });
 					expect.soft(await page.evaluate(findClippedText), stop).toEqual([]);
-					if (!audits || stop === "quick-mood") return;
+					if (!audits) return;
 					const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
 					const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
 					expect

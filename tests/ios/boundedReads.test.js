@@ -7,7 +7,7 @@ import { saveWith, tapAll } from "../support/journey";
 import { bindings, sqlite } from "../support/nodeSqlite";
 import { TODAY } from "../support/rows";
 import { sampleLife } from "../support/sampleLife";
-import { tour, tourRecords } from "../support/tour";
+import { tour, fullTourRecords } from "../support/tour";
 
 /** The statements whose work grows by more than a fifth from two years of records to eight. Both end in the same days. */
 function growing(statements) {
@@ -26,7 +26,7 @@ function growing(statements) {
 }
 
 test("no statement behind a screen does more work as the years add up", async () => {
-	const user = await launch({ records: tourRecords() });
+	const user = await launch({ records: fullTourRecords() });
 	const statements = new Set();
 	sqlite.beforeStatement = (sql, values) => {
 		if (!/^\s*(SELECT|WITH|UPDATE|DELETE FROM)/.test(sql)) return;
@@ -42,7 +42,8 @@ test("no statement behind a screen does more work as the years add up", async ()
 	await saveWith(user, { waterGoalMl: "2500" });
 	await tour(user, () => {});
 
-	const seen = [...statements];
+	// A search has to read every note. The benchmark times it.
+	const seen = [...statements].filter((sql) => !sql.includes("INDEXED BY moodNotes"));
 	expect(seen.some((sql) => /endRank > julianday/.test(sql))).toBe(true);
 	expect(seen.length).toBeGreaterThan(40);
 

@@ -1,5 +1,6 @@
 import { tapAll } from "./journey";
-import { fast, mood, sleep, stamp, task, TODAY } from "./rows";
+import { repeating, weekly } from "./routineRows";
+import { event, fast, mood, sleep, stamp, task, TODAY } from "./rows";
 import { sampleLife } from "./sampleLife";
 
 /** A fortnight with gaps, a running fast and a day that raises notes. */
@@ -21,48 +22,89 @@ export function tourRecords() {
 	};
 }
 
-/** Every screen, as the taps that lead to it from the one before. */
+/** The tour's records with all that can be added to them: tags, a pattern, repeats, alerts and a backlog. */
+export function fullTourRecords() {
+	const life = sampleLife(TODAY, 45, 7);
+	const records = tourRecords();
+	const isEarly = ({ date }) => date < "2026-12-24";
+	const nights = [...life.sleepEntries.filter(isEarly), ...records.sleepEntries];
+	const isShort = (day) => nights.some(({ date, durationMin }) => date === day && durationMin <= 420);
+	const moods = [...life.moodEntries.filter(isEarly), ...records.moodEntries].map((entry, index) => ({
+		...entry,
+		score: entry.date === TODAY ? entry.score : (isShort(entry.date) ? 1 : 3) + (index % 7 < 3 ? 2 : index % 2),
+		tagIds: JSON.stringify([["work"], [], ["family", "outdoors"], []][index % 4]),
+	}));
+	const gym = { repeat: "weekdays", alert: 10, lastDay: "2027-03-31" };
+	return {
+		...records,
+		sleepEntries: nights,
+		moodEntries: moods,
+		tasks: [
+			...records.tasks,
+			task("Renew the passport", "2026-12-30", { priority: "high" }),
+			repeating("Take the bins out", TODAY, "weekly", { dueTime: "19:00", alert: 10, priority: "high" }),
+		],
+		events: [event("Stand-up", stamp("2027-01-04", "09:30"), stamp("2027-01-04", "09:45"), gym), ...records.events],
+		weeklyGoals: [...records.weeklyGoals, weekly("Read before bed", "2027-01-04", 2, 2, { unit: "nights" })],
+	};
+}
+
+/** Every screen, as the steps that lead to it from the one before. A pair is a field and what is typed into it. */
 const STOPS = {
 	today: [],
 	"quick-mood": ["quick-mood-4"],
-	add: ["undo", "add"],
+	overdue: ["undo", "overdue"],
+	add: ["add"],
 	"add-health": ["add-health"],
 	"mood-form": ["add-mood"],
 	"mood-refused": ["save"],
-	summary: ["back", "summary-card"],
+	tags: ["edit-tags"],
+	tag: ["tag-row"],
+	summary: ["back", "back", "back", "summary-card"],
+	scoring: ["how-scored"],
+	week: ["back", "open-week"],
+	"week-before": ["week-previous"],
 	settings: ["back", "open-settings"],
 	"delete-all": ["delete-all", "confirm"],
 	health: ["back", "back", "tab-health"],
 	"mood-entry": ["mood-row"],
-	"mood-history": ["back", "open-mood-history"],
+	"mood-calendar": ["back", "open-mood-history"],
+	"mood-year": ["open-year"],
+	"mood-notes": ["mood-view-notes"],
+	"mood-search": [["mood-search", "garlic"]],
+	patterns: ["mood-view-patterns"],
 	sleep: ["back", "card-sleep"],
-	activity: ["back", "card-activity", "save"],
+	activity: ["back", "card-activity"],
 	weight: ["back", "card-weight"],
 	water: ["back", "card-water"],
 	"trend-week": ["back", "open-trends"],
 	"trend-month": ["range-30"],
 	"trend-weight": ["metric-weight"],
 	"trend-water": ["range-7", "metric-water"],
-	"trend-empty": ["metric-mood", "range-30", "period-previous"],
-	tasks: ["back", "tab-plan"],
+	"trend-empty": ["range-30", "period-previous"],
+	"day-picker": ["back", "day-title"],
+	tasks: ["tab-plan"],
 	task: ["task-open"],
 	confirmation: ["delete"],
 	calendar: ["no", "back", "plan-calendar"],
 	event: ["event-row"],
-	goals: ["back", "plan-goals"],
+	scope: ["delete"],
+	goals: ["no", "back", "plan-goals"],
 	goal: ["goal-row"],
 	fasting: ["back", "tab-fasting"],
 	"fast-history": ["open-history"],
 	fast: ["fast-row"],
 	protocols: ["back", "back", "open-protocols"],
-	"fasting-idle": ["back", "fast-toggle", "yes"],
+	"fast-result": ["back", "fast-toggle", "yes"],
 	reminders: ["tab-reminders"],
-	reminder: ["reminder-row", "field-repeat-custom"],
+	categories: ["open-categories"],
+	category: ["category-row"],
+	reminder: ["back", "back", "reminder-row", "field-repeat-custom"],
 };
 
 export async function tour(user, atStop) {
 	for (const [name, steps] of Object.entries(STOPS)) {
-		await tapAll(user, ...steps);
+		for (const step of steps) await (Array.isArray(step) ? user.type(...step) : tapAll(user, step));
 		await atStop(name);
 	}
 }
