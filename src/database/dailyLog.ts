@@ -1,11 +1,8 @@
 import type { Day } from "@/types/time";
-import type { Change } from "./changes";
 import { defineQuery, type Query } from "./query";
-import { selectRows, type Table } from "./table";
+import { selectRows } from "./table";
 
-type Dated = { id: string; date: Day };
-
-export type ByDay<Value> = Partial<Record<Day, Value>>;
+type ByDay<Value> = Partial<Record<Day, Value>>;
 
 /** A SELECT of one `day` and one JSON `value` for each day from ?1 to ?2 that has any. `gives` is only its type. */
 export type DailySource<Value> = { table: { name: string }; sql: string; gives?: Value };
@@ -14,11 +11,6 @@ export type DailySource<Value> = { table: { name: string }; sql: string; gives?:
 export type DayByDay<Sources> = { first: Day; last: Day } & {
 	[Name in keyof Sources]: Sources[Name] extends DailySource<infer Value> ? ByDay<Value> : never;
 };
-
-/** A day's entries, by `order` and then as they were written. */
-export function dayQuery<Entry extends Dated>(table: Table<Entry>, order = "date"): (date: Day) => Query<Entry[]> {
-	return defineQuery([table], (date: Day) => table.select(`WHERE date = ? ORDER BY ${order}, rowid`, date));
-}
 
 /** One aggregate of each day's rows. */
 export function perDay<Value>(table: { name: string }, aggregate: string, day = "date"): DailySource<Value> {
@@ -38,10 +30,4 @@ export function dailyLogQuery<Sources extends Record<string, DailySource<unknown
 		const [row] = await selectRows<{ log: string }>(`SELECT json_object(${parts}) AS log`, first, last);
 		return { ...JSON.parse(row?.log ?? "{}"), first, last } as DayByDay<Sources>;
 	});
-}
-
-/** For a table with one entry a day: the changes that make this entry that one. */
-export function replacingDay<Entry extends Dated>(table: Table<Entry>, entry: Entry, from?: Entry): Change[] {
-	const clearDay = table.change(`DELETE FROM ${table.name} WHERE date = ? AND id <> ?`, entry.date, entry.id);
-	return [clearDay, table.put(entry, from)];
 }

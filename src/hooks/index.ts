@@ -3,11 +3,20 @@ export { askToConfirm } from "./askToConfirm";
 export { readClock, useClock, useToday, useZone } from "./clock";
 export { feelReached, feelTap } from "./haptics";
 export { isEchoOf, noteTap, useLastTap, type Tap } from "./lastTap";
+export { oneADay } from "./oneADay";
 export { placeOfEntry } from "./placeOfEntry";
 export { createRedrawGate, ScreenGate } from "./redrawGate";
 export { relaunch, useLaunchCount } from "./relaunch";
 export { speak } from "./speak";
-export { dismissAllToasts, runToastAction, showToast, useToasts, type ToastAction } from "./toasts";
+export {
+	dismissAllToasts,
+	dismissToast,
+	runToastAction,
+	showToast,
+	toastAbout,
+	useToasts,
+	type ToastAction,
+} from "./toasts";
 export { useForm, useUnsavedFormCount, type FieldProps, type Form, type FormActions } from "./useForm";
 export { usePages, type Pages } from "./usePages";
 export { usePickedDay } from "./usePickedDay";

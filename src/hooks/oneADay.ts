@@ -1,5 +1,4 @@
-import { commit, type Table } from "@/database";
-import type { Dated } from "@/database/dayEntries";
+import { commit, type Dated, type Table } from "@/database";
 import { t } from "@/i18n";
 import { offerUndo } from "./writes";
 

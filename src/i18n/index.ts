@@ -12,5 +12,5 @@ export {
 	showWeekdayBriefly,
 } from "./dates";
 export { readLocale, useLocaleKey } from "./deviceLocale";
-export { showAmount, showChange, showFigure, showNumber } from "./numbers";
+export { showAmount, showFigure, showNumber } from "./numbers";
 export { t, type MessageKey } from "./translate";

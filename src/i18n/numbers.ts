@@ -10,10 +10,6 @@ export function showNumber(value: number, decimals?: number): string {
 	return `${value < 0 ? "−" : ""}${grouped}${part ? decimalMark + part : ""}`;
 }
 
-export function showChange(value: number, decimals: number): string {
-	return `${value > 0 ? "+" : ""}${showNumber(value, decimals)}`;
-}
-
 /** A stored kg or ml figure in the user's unit, without the symbol. */
 export function showFigure(stored: number, unit: Unit): string {
 	return showNumber(inUnit(stored, unit), unit.decimals);

@@ -1,5 +1,4 @@
-import { commit, defineQuery, defineTable, selectRows, useOutcomes, type Change } from "@/database";
-import { ENTRY_TABLES } from "@/database/entryTables";
+import { commit, defineQuery, defineTable, ENTRY_TABLES, selectRows, useOutcomes, type Change } from "@/database";
 import type { Day } from "@/types/time";
 import { shiftDay } from "@/utils/days";
 import { goalsOn } from "./goals";

@@ -79,6 +79,7 @@ test("pickers get no minimum or maximum, which could throw, and follow a zone th
 
 test("the permission row opens the system settings", async () => {
 	const user = await launch();
+	Linking.openSettings.mockResolvedValue();
 	await tapAll(user, "open-settings", "permission-status");
 	expect(Linking.openSettings).toHaveBeenCalled();
 });

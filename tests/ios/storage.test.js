@@ -59,7 +59,7 @@ describe("a database that cannot be used is explained and left untouched", () =>
 });
 
 test.each([...MIGRATIONS.keys()].slice(1))("format %i is migrated with its entries", async (version) => {
-	const entry = `INSERT INTO moodEntries VALUES ('a', '${TODAY}', '${stamp(TODAY, "09:00")}', 5, 'Kept')`;
+	const entry = `INSERT INTO moodEntries (id, date, at, score, note) VALUES ('a', '${TODAY}', '${stamp(TODAY, "09:00")}', 5, 'Kept')`;
 	const user = await launch({
 		prepareFile: withSql(`${MIGRATIONS.slice(0, version).join("")} ${entry}; PRAGMA user_version = ${version}`),
 	});

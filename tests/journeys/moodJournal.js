@@ -43,7 +43,7 @@ export const moodJournal = [
 			await user.sees("history-average", "4.0 · Good · 1 entry");
 			await user.sees("month-average", "3.3");
 			await tapAll(user, "open-year", "year-previous");
-			await user.hears("mood-month-2026-03", "March 2026, Good, 4.0, 1 day");
+			await user.hears("mood-month-2026-03", "March, 4.0, Good, 1 day");
 			await user.tap("mood-month-2026-03");
 			await user.tap("mood-day-2026-03-14");
 			await user.seesAll("mood-row", ["Spring"]);

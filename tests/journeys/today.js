@@ -30,7 +30,7 @@ export const today = [
 			},
 		},
 		async (user) => {
-			await user.hears("quick-sleep", "Sleep, Not logged");
+			await user.hears("quick-sleep", "Sleep, Log, Not logged");
 			await tapAll(user, "quick-sleep", "save", "quick-weight", "save", "quick-activity", "save");
 			await user.sees("quick-sleep", "7 h 05");
 			await user.hears("quick-sleep", "Sleep, 7 h 5 min");

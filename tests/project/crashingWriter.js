@@ -1,6 +1,6 @@
 // Runs the app's own storage code until it is killed, and prints each write once it is reported as saved.
 import fs from "node:fs";
-import { commit, openDatabase, replacingDay } from "@/database";
+import { commit, openDatabase } from "@/database";
 import { moodTable } from "@/screens/modules/Mood/database";
 import { weightTable } from "@/screens/modules/Weight/database";
 import { sqlite } from "../support/nodeSqlite";
@@ -27,7 +27,8 @@ async function writeUntilKilled() {
 			...mood(TODAY, 3, ".".repeat(1900)),
 		}));
 		await commit([
-			...replacingDay(weightTable, { id, date: TODAY, kg: 70 }),
+			weightTable.change("DELETE FROM weightEntries WHERE date = ?", TODAY),
+			weightTable.put({ id, date: TODAY, kg: 70 }),
 			...moods.map((entry) => moodTable.put(entry)),
 		]);
 		report(`saved ${id}`);

@@ -73,6 +73,8 @@ async function launch(page, options) {
 		async tap(id, which) {
 			await one(id, which).evaluate(uncover);
 			await one(id, which).tap();
+			// The sheet starts to slide only once it has measured itself.
+			if (id === "add") await expect(all("add-health")).toBeInViewport({ ratio: 1 }).then(pause);
 		},
 		async tapTwice(id, which, gap = 200) {
 			await one(id, which).tap({ trial: true });

@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from "react";
-import type { DayPageQuery } from "@/database/dayEntries";
+import { type DayPageQuery } from "@/database";
 import { useLoaded, usePages, useToday } from "@/hooks";
 import { showNearDay } from "@/i18n";
 import type { Day } from "@/types/time";

@@ -1,7 +1,6 @@
 import { StackActions, useRoute } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import type { Table } from "@/database";
-import type { Dated, DayPageQuery } from "@/database/dayEntries";
+import { type Dated, type DayPageQuery, type Table } from "@/database";
 import { removeWithUndo, useRouter, type FormActions } from "@/hooks";
 import { t } from "@/i18n";
 import type { EntryParams } from "@/types/routes";

@@ -1,5 +1,4 @@
-import { defineQuery, selectRows } from "@/database";
-import { ENTRY_TABLES } from "@/database/entryTables";
+import { defineQuery, ENTRY_TABLES, selectRows } from "@/database";
 import { useQuery, useToday } from "@/hooks";
 import { remember, usePreferences } from "@/settings";
 import type { Day } from "@/types/time";

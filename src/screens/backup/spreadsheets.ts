@@ -1,5 +1,4 @@
-import { selectRows } from "@/database";
-import { ENTRY_TABLES } from "@/database/entryTables";
+import { ENTRY_TABLES, selectRows } from "@/database";
 import { t } from "@/i18n";
 import { loadMoodTags, moodWord, tagNamesOf, type MoodScore } from "@/screens/modules/Mood";
 import { dailyFacts, factsBetween } from "@/screens/summary/factsBetween";

@@ -1,4 +1,4 @@
-import { ENTRY_TABLES } from "@/database/entryTables";
+import { ENTRY_TABLES } from "@/database";
 import type { Day } from "@/types/time";
 
 export type Job = "save" | "restore" | "export";

@@ -1,4 +1,4 @@
-import WallPicker from "@/components/form/WallPicker";
+import { WallPicker } from "@/components";
 import { t } from "@/i18n";
 import { isDay } from "@/utils/days";
 import type { CalendarProps } from "./DayCalendar";

@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from "react";
-import { Stack } from "@/components";
-import QuickTile from "@/components/QuickTile";
+import { QuickTile, Stack } from "@/components";
 import { useRouter } from "@/hooks";
 import { t } from "@/i18n";
 import { PLAIN_METRICS } from "@/screens/health/metrics";
@@ -19,7 +18,11 @@ type TileProps = (typeof TILES)[number] & { date: Day; value?: string | null; br
 const MetricTile = memo(function MetricTile({ metric, route, date, value, brief, isReached }: TileProps) {
 	const router = useRouter();
 	const label = t(`${metric}.title`);
-	const spoken = [label, value === null ? t("common.notLogged") : value, isReached && t("entries.reached")];
+	const spoken = [
+		label,
+		...(value === null ? [t("entries.log"), t("common.notLogged")] : [value]),
+		isReached && t("entries.reached"),
+	];
 	return (
 		<AreaTheme area={metric}>
 			<QuickTile

@@ -1,8 +1,17 @@
 import { StyleSheet } from "react-native";
-import { AppText, axisAround, Card, DayStepper, Stack, TrendChart } from "@/components";
-import { axisTowards, holds, type Axis } from "@/components/chart/axis";
-import { GoalKey } from "@/components/chart/GoalLine";
-import type { PointColor } from "@/components/chart/TrendLine";
+import {
+	AppText,
+	axisAround,
+	axisTowards,
+	Card,
+	DayStepper,
+	GoalKey,
+	holds,
+	Stack,
+	TrendChart,
+	type Axis,
+	type PointColor,
+} from "@/components";
 import { showNumber, t } from "@/i18n";
 import type { Metric } from "@/screens/health/metrics";
 import {

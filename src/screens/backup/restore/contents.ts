@@ -1,4 +1,4 @@
-import { ENTRY_TABLES } from "@/database/entryTables";
+import { ENTRY_TABLES } from "@/database";
 import type { Handle } from "@/database/handle";
 import type { Day } from "@/types/time";
 import type { Contents } from "../types";

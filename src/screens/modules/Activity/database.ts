@@ -1,5 +1,4 @@
-import { defineTable, perDay } from "@/database";
-import { dayPageQuery, lastEntryQuery } from "@/database/dayEntries";
+import { dayPageQuery, defineTable, lastEntryQuery, perDay } from "@/database";
 import type { ActivityEntry } from "./types";
 
 export const activityTable = defineTable<ActivityEntry>("activityEntries", {

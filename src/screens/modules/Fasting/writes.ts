@@ -1,6 +1,5 @@
 import { commit, newId } from "@/database";
-import { addWithUndo, ask, askToConfirm, feelTap, showToast } from "@/hooks";
-import { dismissToast, toastAbout } from "@/hooks/toasts";
+import { addWithUndo, ask, askToConfirm, dismissToast, feelTap, showToast, toastAbout } from "@/hooks";
 import { showMoment, t } from "@/i18n";
 import type { Timestamp } from "@/types/time";
 import { dayOf, stampAt, stampNow } from "@/utils/timestamps";

@@ -1,5 +1,4 @@
-import { defineTable, perDay } from "@/database";
-import { dayPageQuery, lastEntryQuery } from "@/database/dayEntries";
+import { dayPageQuery, defineTable, lastEntryQuery, perDay } from "@/database";
 import type { SleepEntry } from "./types";
 
 export const sleepTable = defineTable<SleepEntry>("sleepEntries", {

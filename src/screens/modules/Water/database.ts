@@ -1,5 +1,4 @@
-import { dailyLogQuery, defineTable, perDay } from "@/database";
-import { dayPageQuery, lastEntryQuery } from "@/database/dayEntries";
+import { dailyLogQuery, dayPageQuery, defineTable, lastEntryQuery, perDay } from "@/database";
 import type { WaterEntry } from "./types";
 
 export const waterTable = defineTable<WaterEntry>("waterEntries", {

@@ -1,5 +1,4 @@
-import { defineTable, perDay } from "@/database";
-import { dayPageQuery, lastEntryQuery } from "@/database/dayEntries";
+import { dayPageQuery, defineTable, lastEntryQuery, perDay } from "@/database";
 import type { WeightEntry } from "./types";
 
 export const weightTable = defineTable<WeightEntry>("weightEntries", { id: "plain", date: "plain", kg: "plain" });

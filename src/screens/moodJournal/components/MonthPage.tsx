@@ -1,6 +1,5 @@
 import { View } from "react-native";
-import { Card, MonthGrid, Page } from "@/components";
-import type { DayMark } from "@/components/MonthGrid";
+import { Card, MonthGrid, Page, type DayMark } from "@/components";
 import { useLoaded, useToday } from "@/hooks";
 import { showDayHeading, t } from "@/i18n";
 import { dailyAverage, describeAverage, MoodFace, nearestScore, scoresBetween } from "@/screens/modules/Mood";

@@ -3,14 +3,21 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { AppText, Stack, Touchable } from "@/components";
 import { useToday } from "@/hooks";
-import { showDayHeading } from "@/i18n";
-import { dailyAverage, MOOD_SCORES, nearestScore, useMoodColors, type MoodScore } from "@/screens/modules/Mood";
+import { showDayHeading, t } from "@/i18n";
+import {
+	dailyAverage,
+	MOOD_SCORES,
+	moodWord,
+	nearestScore,
+	useMoodColors,
+	type MoodScore,
+} from "@/screens/modules/Mood";
 import { useSettings } from "@/settings";
 import { SPACE, useLook } from "@/theme";
 import type { Day } from "@/types/time";
 import { monthFirstDay, monthWeeks } from "@/utils/days";
 import { figureOf } from "../utils/patterns";
-import { showDays, showFigure, speakMean } from "../wording";
+import { showDays, showFigure } from "../wording";
 
 const CELL = 14;
 
@@ -33,18 +40,21 @@ export default function SmallMonth({ month, scores, onPress }: Props) {
 		}),
 	);
 	const average = figureOf(cells.flatMap(({ mean }) => mean ?? []));
-	const spoken = [showDayHeading(month, "month"), speakMean(average.mean), average.mean && showDays(average.count)];
+	const name = showDayHeading(month, "monthName");
+	const spoken = average.mean
+		? [name, showFigure(average), moodWord(nearestScore(average.mean)), showDays(average.count)]
+		: [name, t("common.notLogged")];
 
 	return (
 		<Touchable
-			aria-label={spoken.filter(Boolean).join(", ")}
+			aria-label={spoken.join(", ")}
 			disabled={month > today}
 			onPress={onPress}
 			style={sheet.month}
 			testID={`mood-month-${month.slice(0, 7)}`}
 		>
 			<Stack row wrap gap="none" style={sheet.heading}>
-				<AppText kind="tileLabel">{showDayHeading(month, "monthName")}</AppText>
+				<AppText kind="tileLabel">{name}</AppText>
 				<AppText kind="tileLabel" tone="muted">
 					{average.mean && showFigure(average)}
 				</AppText>

@@ -1,6 +1,4 @@
-import { ChoiceField, EntryFrame, PickerField, TextField } from "@/components";
-import AmountField from "@/components/form/AmountField";
-import withEntry, { type EntryProps } from "@/components/form/withEntry";
+import { AmountField, ChoiceField, EntryFrame, PickerField, TextField, withEntry, type EntryProps } from "@/components";
 import { commit } from "@/database";
 import { placeOfEntry, useForm } from "@/hooks";
 import { showDuration, t } from "@/i18n";

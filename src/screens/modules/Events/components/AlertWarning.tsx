@@ -1,4 +1,4 @@
-import ScheduleWarning from "@/components/ScheduleWarning";
+import { ScheduleWarning } from "@/components";
 import { useClock } from "@/hooks";
 import { instantOf } from "@/utils/timestamps";
 import type { Occurrence } from "../types";

@@ -1,7 +1,5 @@
 import { useRef } from "react";
-import { MomentField, PickerField, SwitchField, TextField } from "@/components";
-import AlertField from "@/components/form/AlertField";
-import RepeatField from "@/components/form/RepeatField";
+import { AlertField, MomentField, PickerField, RepeatField, SwitchField, TextField } from "@/components";
 import type { Form } from "@/hooks";
 import { t } from "@/i18n";
 import { Problem } from "@/utils/problems";

@@ -1,4 +1,4 @@
-import QuickTile from "@/components/QuickTile";
+import { QuickTile } from "@/components";
 import { attempt, useQuery, useRouter } from "@/hooks";
 import { t } from "@/i18n";
 import { activeFast } from "../database";

@@ -1,6 +1,4 @@
-import { ActionButton, Icon, ListRow, Stack } from "@/components";
-import PermissionBanner from "@/components/PermissionBanner";
-import ScheduleWarning from "@/components/ScheduleWarning";
+import { ActionButton, Icon, ListRow, PermissionBanner, ScheduleWarning, Stack } from "@/components";
 import { attempt, useClock, useRouter, useToday, useZone } from "@/hooks";
 import { showMoment, t } from "@/i18n";
 import { instantOf, stampAt } from "@/utils/timestamps";

@@ -2,6 +2,7 @@ import { AppText, Card, Icon, Stack } from "@/components";
 import { useRouter } from "@/hooks";
 import { t } from "@/i18n";
 import type { Day } from "@/types/time";
+import { useMoodTags } from "../tags";
 import { useMoodColors } from "../colors";
 import { nearestScore, type DailyAverage } from "../utils/average";
 import { moodWord, showMean } from "../wording";
@@ -12,6 +13,8 @@ type Props = { date: Day; average: DailyAverage | null | undefined };
 
 export default function MoodCard({ date, average }: Props) {
 	const router = useRouter();
+	// With the tags loaded, the form opens without waiting for the database.
+	useMoodTags();
 	const colors = useMoodColors();
 	const score = average ? nearestScore(average.mean) : undefined;
 	return (

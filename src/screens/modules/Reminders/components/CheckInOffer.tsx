@@ -1,5 +1,4 @@
-import { Icon, ListRow } from "@/components";
-import ScheduleWarning from "@/components/ScheduleWarning";
+import { Icon, ListRow, ScheduleWarning } from "@/components";
 import { attempt, useQuery, useRouter, useToday } from "@/hooks";
 import { showTime, t } from "@/i18n";
 import { addCheckIn, CHECK_IN_TIME } from "../checkIn";

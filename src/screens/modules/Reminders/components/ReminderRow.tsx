@@ -1,5 +1,4 @@
-import { AppText, Icon, ListRow } from "@/components";
-import ScheduleWarning from "@/components/ScheduleWarning";
+import { AppText, Icon, ListRow, ScheduleWarning } from "@/components";
 import { useRouter } from "@/hooks";
 import type { Reminder } from "../types";
 

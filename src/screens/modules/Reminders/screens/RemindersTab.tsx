@@ -1,5 +1,4 @@
-import { Dot, EmptyNotice, IconButton, PagedList, SectionTitle, TabFrame } from "@/components";
-import PermissionBanner from "@/components/PermissionBanner";
+import { Dot, EmptyNotice, IconButton, PagedList, PermissionBanner, SectionTitle, TabFrame } from "@/components";
 import { useClock, usePages, useQuery, useRouter } from "@/hooks";
 import { showTime, t } from "@/i18n";
 import { dayOf, instantOf } from "@/utils/timestamps";

@@ -1,8 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { EntryFrame, Field, PickerField, Segmented, Stack } from "@/components";
-import withEntry, { type EntryProps } from "@/components/form/withEntry";
-import { askToConfirm, placeOfEntry, useForm } from "@/hooks";
-import { oneADay } from "@/hooks/oneADay";
+import { EntryFrame, Field, PickerField, Segmented, Stack, withEntry, type EntryProps } from "@/components";
+import { askToConfirm, oneADay, placeOfEntry, useForm } from "@/hooks";
 import { showDuration, showTime, t } from "@/i18n";
 import { goalsOn, useSettings } from "@/settings";
 import { useLargeText } from "@/theme";

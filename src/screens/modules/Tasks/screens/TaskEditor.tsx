@@ -1,15 +1,15 @@
 import { useState } from "react";
 import {
+	AlertField,
 	ChoiceField,
 	EditorFrame,
 	PickerField,
+	RepeatField,
 	SwitchField,
 	TextField,
 	withRecord,
 	type EditorProps,
 } from "@/components";
-import AlertField from "@/components/form/AlertField";
-import RepeatField from "@/components/form/RepeatField";
 import { newId } from "@/database";
 import { removeIfConfirmed, useForm, useToday } from "@/hooks";
 import { t } from "@/i18n";

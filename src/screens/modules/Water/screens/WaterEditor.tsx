@@ -1,8 +1,6 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import { EntryFrame, MomentField } from "@/components";
-import AmountField from "@/components/form/AmountField";
-import withEntry, { type EntryProps } from "@/components/form/withEntry";
+import { AmountField, EntryFrame, MomentField, withEntry, type EntryProps } from "@/components";
 import { commit } from "@/database";
 import { placeOfEntry, useForm } from "@/hooks";
 import { showAmount, showFigure, showTime, t } from "@/i18n";

@@ -1,8 +1,5 @@
-import { EntryFrame, PickerField } from "@/components";
-import AmountField from "@/components/form/AmountField";
-import withEntry, { type EntryProps } from "@/components/form/withEntry";
-import { placeOfEntry, useForm } from "@/hooks";
-import { oneADay } from "@/hooks/oneADay";
+import { AmountField, EntryFrame, PickerField, withEntry, type EntryProps } from "@/components";
+import { oneADay, placeOfEntry, useForm } from "@/hooks";
 import { showAmount, showFigure, t } from "@/i18n";
 import { useSettings } from "@/settings";
 import { checkAll } from "@/utils/problems";
