@@ -49,12 +49,12 @@ function uncover(node) {
 }
 
 async function launch(page, options) {
-	const { now, zone, records, deniesNotifications, textScale } = { ...START, ...options };
+	const { now, zone, records, format, deniesNotifications, textScale } = { ...START, ...options };
 	const devTools = await page.context().newCDPSession(page);
 	const setZone = (timezoneId) => devTools.send("Emulation.setTimezoneOverride", { timezoneId });
 	await setZone(zone);
 	if (textScale) await devTools.send("Page.setFontSizes", { fontSizes: { standard: 16 * textScale } });
-	if (records) await installRecords(page, records);
+	if (records) await installRecords(page, records, format);
 	await page.clock.install({ time: new Date(now) });
 	await page.addInitScript(holdToastTimers);
 

@@ -187,6 +187,7 @@ export async function launch(options) {
 		zone,
 		locale,
 		records,
+		format,
 		prepareFile,
 		deniesNotifications,
 		textScale = 1,
@@ -201,7 +202,7 @@ export async function launch(options) {
 		notifier: createMemoryNotifier({ answer: deniesNotifications ? "denied" : "granted" }),
 	});
 	Object.assign(sqlite, { file: path.join(scratch, `${++launchCount}.db`), beforeStatement: undefined, delayMs: 0 });
-	if (records) writeDatabase(sqlite.file, records);
+	if (records) writeDatabase(sqlite.file, records, format);
 	prepareFile?.(sqlite.file);
 	question = undefined;
 	await AsyncStorage.clear();
