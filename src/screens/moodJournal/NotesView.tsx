@@ -60,5 +60,5 @@ export default function NotesView() {
 }
 
 const sheet = StyleSheet.create({
-	controls: { paddingTop: SPACE.hair },
+	controls: { paddingTop: SPACE.hair, paddingHorizontal: SPACE.normal },
 });

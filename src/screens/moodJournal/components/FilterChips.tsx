@@ -18,7 +18,12 @@ export default function FilterChips({ filter: { scores, tagId }, onChange }: Pro
 	}, [isGone, onChange]);
 
 	return (
-		<ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+		<ScrollView
+			horizontal
+			showsHorizontalScrollIndicator={false}
+			keyboardShouldPersistTaps="handled"
+			style={sheet.edgeToEdge}
+		>
 			<Stack row gap="hair" role="group" aria-label={t("journal.filters")} style={sheet.line}>
 				{MOOD_SCORES.map((score) => (
 					<Touchable
@@ -49,6 +54,7 @@ export default function FilterChips({ filter: { scores, tagId }, onChange }: Pro
 }
 
 const useSheet = themedSheet((colors) => ({
+	edgeToEdge: { marginHorizontal: -SPACE.normal },
 	line: { paddingHorizontal: SPACE.normal },
 	face: {
 		alignItems: "center",

@@ -1,33 +1,25 @@
-import { TextInput } from "react-native";
-import { Icon, IconButton, Stack } from "@/components";
+import { IconButton } from "@/components";
+import InputBar from "@/components/InputBar";
 import { t } from "@/i18n";
-import { RADIUS, SPACE, TARGET, TEXT_KINDS, textStyle, themedSheet, useLook } from "@/theme";
 import { TITLE_LIMIT } from "@/utils/readText";
 
 type Props = { value: string; onChange: (text: string) => void };
 
 export default function SearchBox({ value, onChange }: Props) {
-	const sheet = useSheet();
-	const { colors } = useLook();
 	return (
-		<Stack row gap="hair" style={sheet.box}>
-			<Icon name="search" size={18} tone="muted" />
-			<TextInput
-				role="searchbox"
-				aria-label={t("journal.search")}
-				placeholder={t("journal.search")}
-				value={value}
-				onChangeText={onChange}
-				maxLength={TITLE_LIMIT}
-				autoCapitalize="none"
-				autoCorrect={false}
-				enterKeyHint="search"
-				placeholderTextColor={colors.muted}
-				selectionColor={colors.strong}
-				maxFontSizeMultiplier={TEXT_KINDS.body.growth}
-				style={sheet.input}
-				testID="mood-search"
-			/>
+		<InputBar
+			icon="search"
+			role="searchbox"
+			aria-label={t("journal.search")}
+			placeholder={t("journal.search")}
+			value={value}
+			onChangeText={onChange}
+			maxLength={TITLE_LIMIT}
+			autoCapitalize="none"
+			autoCorrect={false}
+			enterKeyHint="search"
+			testID="mood-search"
+		>
 			{value !== "" && (
 				<IconButton
 					look="bare"
@@ -37,23 +29,6 @@ export default function SearchBox({ value, onChange }: Props) {
 					testID="clear-search"
 				/>
 			)}
-		</Stack>
+		</InputBar>
 	);
 }
-
-const useSheet = themedSheet((colors) => ({
-	box: {
-		marginHorizontal: SPACE.normal,
-		paddingLeft: SPACE.snug,
-		borderRadius: RADIUS.control,
-		backgroundColor: colors.card,
-	},
-	input: {
-		...textStyle("body"),
-		flex: 1,
-		minWidth: 0,
-		minHeight: TARGET,
-		paddingHorizontal: SPACE.hair,
-		color: colors.text,
-	},
-}));
