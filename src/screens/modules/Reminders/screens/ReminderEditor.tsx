@@ -7,27 +7,19 @@ import {
 	withRecord,
 	type EditorProps,
 } from "@/components";
-import { commit } from "@/database";
 import { removeIfConfirmed, useForm, useQuery, useToday } from "@/hooks";
 import { t } from "@/i18n";
 import type { Routes } from "@/types/routes";
 import { NAME_LIMIT, TITLE_LIMIT } from "@/utils/readText";
 import { stampNow } from "@/utils/timestamps";
-import { categoryLabel, categoryNamed } from "../categories";
+import { categoryLabel } from "../categories";
 import TickHistory from "../components/TickHistory";
 import WeekdaysField from "../components/WeekdaysField";
-import { allCategories, categoryTable, currentReminders, reminderTable, ticksOn } from "../database";
+import { allCategories, currentReminders, reminderTable, ticksOn } from "../database";
+import { saveReminder } from "../saveReminder";
 import { REMINDER_REPEATS, type Reminder } from "../types";
-import { checkReminder, NEW_CATEGORY, newReminderDraft, reminderDraftOf, type CheckedReminder } from "../utils/draft";
+import { checkReminder, NEW_CATEGORY, newReminderDraft, reminderDraftOf } from "../utils/draft";
 import { isOnToday } from "../utils/due";
-
-function saveReminder({ reminder, categoryName }: CheckedReminder, saved: Reminder | undefined): Promise<void> {
-	return commit(async () => {
-		if (categoryName === null) return reminderTable.put(reminder, saved);
-		const category = categoryNamed(await allCategories().load(), categoryName);
-		return [categoryTable.put(category), reminderTable.put({ ...reminder, categoryId: category.id }, saved)];
-	});
-}
 
 function ReminderEditor({ saved, isListed }: EditorProps<Routes["ReminderEditor"], Reminder>) {
 	const today = useToday();
