@@ -15,34 +15,20 @@ export const NOTIFYING_TABLES = [fastTable, ...REMINDER_TABLES, taskTable, event
 
 const countOf = (groups: RequestGroup[]): number => sum(groups.map(({ requests }) => requests.length));
 
-async function planFast(now: Instant): Promise<RequestGroup[]> {
-	return (await planFastNotification(now)).map(({ owner, requests }) => ({
-		owner,
-		requests: requests.map((request) => ({ ...request, subject: { kind: "fast" } })),
-	}));
-}
-
-function groupOf({
-	kind,
-	recordId,
-	day,
-	at,
-	isWallTime,
-	title,
-	body,
-}: DueAlert & { kind: "task" | "event" }): RequestGroup {
+function groupOf({ kind, recordId, day, at, isWallTime, title, describe }: DueAlert): RequestGroup {
 	const trigger = isWallTime ? wallTrigger(at) : ({ type: "date", at } as const);
 	const subject = { kind, id: recordId, day };
-	return { owner: recordId, requests: [{ id: `${kind}:${recordId}:${day}`, title, body, trigger, subject }] };
+	return {
+		owner: recordId,
+		requests: [{ id: `${kind}:${recordId}:${day}`, title, body: describe(), trigger, subject }],
+	};
 }
 
 /** Soonest first. A repeat is over the limit only if not even its next alert fits. */
 async function planAlerts(now: Instant, slots: number): Promise<NotificationPlan> {
-	const [ofTasks, ofEvents] = await Promise.all([taskAlerts(now, slots), eventAlerts(now, slots)]);
-	const alerts = [
-		...ofTasks.map((alert) => ({ ...alert, kind: "task" as const })),
-		...ofEvents.map((alert) => ({ ...alert, kind: "event" as const })),
-	].sort((a, b) => a.at - b.at);
+	const alerts = (await Promise.all([taskAlerts(now, slots), eventAlerts(now, slots)]))
+		.flat()
+		.sort((a, b) => a.at - b.at);
 	const groups = alerts.slice(0, slots).map(groupOf);
 
 	const left = new Map(alerts.map(({ recordId, title }) => [recordId, { id: recordId, title }]));
@@ -52,8 +38,8 @@ async function planAlerts(now: Instant, slots: number): Promise<NotificationPlan
 
 /** What the records call for, within the system's limit: the fast and snoozes, then reminders, then alerts. */
 export async function planNotifications(now: Instant): Promise<NotificationPlan> {
-	const first = (await Promise.all([planFast(now), planSnoozes(now)])).flat().slice(0, PENDING_LIMIT);
-	// One place is always kept, so that starting a fast pushes nothing out.
+	const first = (await Promise.all([planFastNotification(now), planSnoozes(now)])).flat().slice(0, PENDING_LIMIT);
+	// One place is always kept, for a fast or a snooze.
 	const room = PENDING_LIMIT - Math.max(1, countOf(first));
 	const reminders = await planReminderNotifications(now, room);
 	const alerts = await planAlerts(now, room - countOf(reminders.groups));

@@ -118,6 +118,18 @@ test("a tick is felt, and so is the +1 that reaches a goal", async () => {
 	expect([impactAsync, notificationAsync].map(({ mock }) => mock.calls.length)).toEqual([3, 1]);
 });
 
+test("a tick is shown before anything is read for missed repeats or for alerts", async () => {
+	const user = await launch({ records: { tasks: [task("Call", TODAY)] } });
+	const statements = [];
+	sqlite.delayMs = 50;
+	sqlite.beforeStatement = (sql) => statements.push(sql);
+	await user.tap("task-checkbox");
+	await user.wait(5000);
+	const lastForScreen = statements.findLastIndex((sql) => /AS overdue|AS log|LIMIT/.test(sql));
+	const firstOther = statements.findIndex((sql) => /openOccurrences|status = 'active'/.test(sql));
+	expect(firstOther).toBeGreaterThan(lastForScreen);
+});
+
 test("a repeat on weekdays needs a date, and starts on a weekday", async () => {
 	const user = await launch({ now: "2027-01-09T10:00:00-03:00" });
 	await tapAll(user, "tab-plan", "filter-undated", "new-in-plan", "field-repeat-weekdays", "clear-dueDate");

@@ -10,8 +10,8 @@ import { ringingsAfter } from "./utils/ringings";
 export async function eventAlerts(now: Instant, limit: number): Promise<DueAlert[]> {
 	const events = await alertingEvents(dayOf(stampAt(now)));
 	return ringingsAfter(events, now, limit, deviceZone()).map(({ occurrence: { event, day, start }, at }) => {
-		const time = event.allDay ? t("events.allDay") : showTime(timeOf(start));
-		const body = `${showDayHeading(dayOf(start), "medium")} · ${time}`;
-		return { recordId: event.id, day, at, isWallTime: event.allDay, title: event.title, body };
+		const time = (): string => (event.allDay ? t("events.allDay") : showTime(timeOf(start)));
+		const describe = (): string => `${showDayHeading(dayOf(start), "medium")} · ${time()}`;
+		return { kind: "event", recordId: event.id, day, at, isWallTime: event.allDay, title: event.title, describe };
 	});
 }

@@ -1,5 +1,5 @@
 import { showHours, t } from "@/i18n";
-import type { RequestGroup } from "@/notifications";
+import type { NotificationRequest, RequestGroup } from "@/notifications";
 import type { Instant } from "@/types/time";
 import { activeFast } from "./database";
 import { plannedEnd } from "./utils/timer";
@@ -8,7 +8,12 @@ import { plannedEnd } from "./utils/timer";
 export async function planFastNotification(now: Instant): Promise<RequestGroup[]> {
 	const fast = await activeFast().load();
 	if (!fast || plannedEnd(fast) <= now) return [];
-	const body = t("fasting.reachedBody", { target: showHours(fast.targetHours) });
-	const trigger = { type: "date", at: plannedEnd(fast) } as const;
-	return [{ owner: fast.id, requests: [{ id: `fast:${fast.id}`, title: t("fasting.reached"), body, trigger }] }];
+	const request: NotificationRequest = {
+		id: `fast:${fast.id}`,
+		title: t("fasting.reached"),
+		body: t("fasting.reachedBody", { target: showHours(fast.targetHours) }),
+		trigger: { type: "date", at: plannedEnd(fast) },
+		subject: { kind: "fast" },
+	};
+	return [{ owner: fast.id, requests: [request] }];
 }

@@ -25,15 +25,10 @@ export function hasAlertAhead(task: Task, now: Instant): boolean {
 
 // It is read in Notification Centre long after it rang, so it names its day and never says "today".
 function worded({ task, day, at }: Ringing): DueAlert {
-	const when = [showDayHeading(day, "medium"), task.dueTime && showTime(task.dueTime)].filter(Boolean).join(", ");
-	return {
-		recordId: alertOwnerOf(task),
-		day,
-		at,
-		isWallTime: true,
-		title: task.title,
-		body: t("tasks.dueOn", { when }),
-	};
+	const when = (): string =>
+		[showDayHeading(day, "medium"), task.dueTime && showTime(task.dueTime)].filter(Boolean).join(", ");
+	const describe = (): string => t("tasks.dueOn", { when: when() });
+	return { kind: "task", recordId: alertOwnerOf(task), day, at, isWallTime: true, title: task.title, describe };
 }
 
 /** Every task's next alert, and those of repeats' later dates that are among the first `limit`. Soonest first. */

@@ -25,7 +25,7 @@ export function lastDayTouched({ start, end }: Span): Day {
 
 const touches = (span: Span, day: Day): boolean => dayOf(span.start) <= day && day <= lastDayTouched(span);
 
-const keepsDates = ({ allDay, zone }: CalendarEvent, phoneZone: Zone): boolean => allDay || zone === phoneZone;
+export const keepsDates = ({ allDay, zone }: CalendarEvent, phoneZone: Zone): boolean => allDay || zone === phoneZone;
 
 /** The days of the occurrences that may touch a range. */
 function daysNear(schedule: Schedule, first: Day, last: Day, zone: Zone): Day[] {

@@ -1,21 +1,19 @@
 import type { Day, Instant, Zone } from "@/types/time";
-import { alertInstant } from "@/utils/alerts";
+import { A_DAY, alertInstant } from "@/utils/alerts";
 import { shiftDay } from "@/utils/days";
 import { soonestFirst } from "@/utils/soonestFirst";
-import { dayOf, instantOf, stampAt, stampOn, timeOf } from "@/utils/timestamps";
+import { dayOf, instantOf, MINUTE, stampAt, timeOf } from "@/utils/timestamps";
 import type { CalendarEvent, Occurrence } from "../types";
-import { occurrenceOf, ZONE_DAYS } from "./occurrences";
+import { keepsDates, occurrenceOf, ZONE_DAYS } from "./occurrences";
 import { nextDay, scheduleOf, type Schedule } from "./schedule";
 
 type Ringing = { occurrence: Occurrence; at: Instant };
 
 /** Null without an alert. */
-export function ringsAt({ event, start }: Occurrence, zone: Zone): Instant | null {
-	if (event.alert === null) return null;
-	const time = event.allDay ? null : timeOf(start);
-	// A start in the second of a repeated hour is that much later than its wall time says.
-	const lateBy = time ? instantOf(start) - instantOf(stampOn(dayOf(start), time, zone)) : 0;
-	return alertInstant(event.alert, dayOf(start), time, zone) + lateBy;
+export function ringsAt({ event: { alert, allDay }, start }: Occurrence, zone: Zone): Instant | null {
+	if (alert === null) return null;
+	if (!allDay && alert !== A_DAY) return instantOf(start) - alert * MINUTE;
+	return alertInstant(alert, dayOf(start), allDay ? null : timeOf(start), zone);
 }
 
 function nextRinging(schedule: Schedule, from: Day, now: Instant, zone: Zone): Ringing[] {
@@ -30,9 +28,10 @@ function nextRinging(schedule: Schedule, from: Day, now: Instant, zone: Zone): R
 
 /** Soonest first: the next `limit` alerts, and the first of each event that has none among those. */
 export function ringingsAfter(events: readonly CalendarEvent[], now: Instant, limit: number, zone: Zone): Ringing[] {
-	const from = shiftDay(dayOf(stampAt(now, zone)), -ZONE_DAYS);
+	const today = dayOf(stampAt(now, zone));
+	const from = (event: CalendarEvent): Day => (keepsDates(event, zone) ? today : shiftDay(today, -ZONE_DAYS));
 	return soonestFirst(
-		events.flatMap((event) => nextRinging(scheduleOf(event), from, now, zone)),
+		events.flatMap((event) => nextRinging(scheduleOf(event), from(event), now, zone)),
 		({ occurrence: { event, day } }) => nextRinging(scheduleOf(event), shiftDay(day, 1), now, zone),
 		limit,
 	);

@@ -21,12 +21,21 @@ function wallOf({ allDay, zone }: CalendarEvent, stamp: Timestamp): Timestamp {
 	return offset === offsetAt(instant, zone) ? stamp : stampAt(instant, zone);
 }
 
-export function scheduleOf(event: CalendarEvent): Schedule {
+function readSchedule(event: CalendarEvent): Schedule {
 	const start = wallOf(event, event.start);
 	const end = wallOf(event, event.end);
 	const firstDay = dayOf(start);
 	const nights = dayOf(end) === firstDay ? 0 : daysBetween(firstDay, dayOf(end));
 	return { event, firstDay, nights, startTime: timeOf(start), endTime: timeOf(end) };
+}
+
+const schedules = new WeakMap<CalendarEvent, Schedule>();
+
+/** Today, the month and each of its days ask about the same records, so each is read once. */
+export function scheduleOf(event: CalendarEvent): Schedule {
+	const schedule = schedules.get(event) ?? readSchedule(event);
+	schedules.set(event, schedule);
+	return schedule;
 }
 
 /** The first day on or after `from` with an occurrence. */
