@@ -61,6 +61,15 @@ export const alerts = [
 		await user.seesAll("reminder-row", ["How was your day?"]);
 	}),
 
+	journey(
+		"a check-in that has come due opens the mood form from Today too",
+		{ records: { reminders: [reminder("How was your day?", "13:00", { isCheckIn: 1 })] } },
+		async (user) => {
+			await tapAll(user, "due-reminder-open", "field-score-4", "save", "tab-health");
+			await user.sees("mood-average", "4.0");
+		},
+	),
+
 	journey("a task's alert keeps its wall time after a flight, and copes with the task's deletion", {}, async (user) => {
 		await tapAll(user, "add", "add-task", "field-alert-0");
 		await saveWith(user, { title: "Check in", dueTime: "18:00" });

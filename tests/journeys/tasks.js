@@ -27,8 +27,7 @@ export const plan = [
 		await user.tap("tab-plan");
 		await user.sees("empty");
 		await user.tap("filter-done");
-		await user.seesAll("task-row", [/Pay rent.*Today/]);
-		await user.hears("task-priority", "High priority");
+		await user.seesAll("task-row", [/Pay rent.*Today · High priority/]);
 		await tapAll(user, "task-checkbox", "filter-today");
 		await user.seesAll("task-row", ["Pay rent"]);
 	}),

@@ -23,7 +23,7 @@ export const tasks = bilingual(
 		dueDate: "Due date",
 		priority: "Priority",
 		priorities: { high: "High", medium: "Medium", low: "Low" },
-		priorityOf: { high: "High priority", medium: "Medium priority", low: "Low priority" },
+		priorityOf: { high: "High priority", low: "Low priority" },
 		filters: { today: "Today", upcoming: "Upcoming", undated: "No date", done: "Done" },
 		empty: {
 			today: "Nothing left for today",
@@ -68,7 +68,7 @@ export const tasks = bilingual(
 		dueDate: "Data",
 		priority: "Prioridade",
 		priorities: { high: "Alta", medium: "Média", low: "Baixa" },
-		priorityOf: { high: "Prioridade alta", medium: "Prioridade média", low: "Prioridade baixa" },
+		priorityOf: { high: "Prioridade alta", low: "Prioridade baixa" },
 		filters: { today: "Hoje", upcoming: "Próximas", undated: "Sem data", done: "Concluídas" },
 		empty: {
 			today: "Nada pendente para hoje",
@@ -137,7 +137,7 @@ export const goals = bilingual(
 		thisWeek: "Esta semana",
 		empty: "Nenhuma meta nesta semana",
 		emptyHint: "Toque em + para criar uma.",
-		laterHint: "As metas de toda semana aparecem quando a semana começa.",
+		laterHint: "As metas que se repetem aparecem quando a semana começa.",
 		deleteTitle: "Apagar esta meta?",
 		deleteRepeatTitle: "Apagar esta meta e parar de repeti-la?",
 		weekly: "Metas da semana",

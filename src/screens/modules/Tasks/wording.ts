@@ -20,6 +20,7 @@ export function showDetails(task: Task, today: Day, list?: TaskFilter): string {
 	const parts = [
 		showDueDate(task, today, list),
 		task.dueTime && showTime(task.dueTime),
+		task.priority !== "medium" && t(`tasks.priorityOf.${task.priority}`),
 		task.repeat !== "none" && t(`repeats.${task.repeat}`),
 		task.missed && t("tasks.missed"),
 		task.followsMiss && isOpen(task) && t("tasks.lastMissed"),

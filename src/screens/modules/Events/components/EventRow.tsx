@@ -1,5 +1,6 @@
 import { View } from "react-native";
-import { AppText, Icon, Stack, Touchable } from "@/components";
+import { AppText, Stack, Touchable } from "@/components";
+import AlertMark from "@/components/AlertMark";
 import { useRouter, useToday } from "@/hooks";
 import { showDuration, t } from "@/i18n";
 import { RADIUS, SPACE, themedSheet } from "@/theme";
@@ -48,7 +49,7 @@ export default function EventRow({ occurrence, listedOn, standing }: Props) {
 				</View>
 				{event.alert !== null && <AlertWarning occurrence={occurrence} />}
 			</Stack>
-			{event.alert !== null && !isOver && <Icon name="notifications-outline" size={16} tone="muted" />}
+			{event.alert !== null && !isOver && <AlertMark testID="event-alert" />}
 		</Touchable>
 	);
 }

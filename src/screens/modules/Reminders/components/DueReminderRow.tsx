@@ -1,9 +1,10 @@
-import { View } from "react-native";
-import { AppText, Icon, Touchable } from "@/components";
+import { StyleSheet } from "react-native";
+import { AppText, Touchable } from "@/components";
+import CheckRow from "@/components/CheckRow";
 import { commit, newId } from "@/database";
 import { attempt, feelTap, offerUndo, useRouter } from "@/hooks";
 import { t } from "@/i18n";
-import { AreaTheme, RADIUS, SPACE, themedSheet } from "@/theme";
+import { AreaTheme, SPACE } from "@/theme";
 import type { Day } from "@/types/time";
 import { stampNow } from "@/utils/timestamps";
 import { restoringTick, ticking, tickTable } from "../database";
@@ -12,8 +13,7 @@ import { showTick } from "../wording";
 
 type Props = { reminder: Reminder; date: Day; detail: string; tick: ReminderTick | undefined };
 
-export default function DueReminderRow({ reminder: { id, title }, date, detail, tick }: Props) {
-	const sheet = useSheet();
+export default function DueReminderRow({ reminder: { id, title, isCheckIn }, date, detail, tick }: Props) {
 	const router = useRouter();
 
 	async function markDone(): Promise<void> {
@@ -27,38 +27,29 @@ export default function DueReminderRow({ reminder: { id, title }, date, detail, 
 		offerUndo({ about: id, message: t("reminders.unticked", { title }) }, () => commit(restoringTick(done)));
 	}
 
+	const open = (): void =>
+		isCheckIn ? router.navigate("MoodEditor", { date }) : router.navigate("ReminderEditor", { id });
+
 	return (
-		<View style={sheet.row} testID="due-reminder">
-			<Touchable
-				role="checkbox"
-				aria-checked={tick !== undefined}
-				aria-label={title}
-				onPress={() => attempt(() => (tick ? takeBack(tick) : markDone()))}
-				style={sheet.checkbox}
-				testID="due-reminder-checkbox"
+		<AreaTheme area="reached">
+			<CheckRow
+				title={title}
+				isChecked={tick !== undefined}
+				onToggle={() => attempt(() => (tick ? takeBack(tick) : markDone()))}
+				testID="due-reminder"
+				checkboxTestID="due-reminder-checkbox"
 			>
-				<AreaTheme area="reached">
-					<Icon name={tick ? "checkmark-circle" : "ellipse-outline"} size={28} tone={tick ? "accent" : "muted"} />
-				</AreaTheme>
-			</Touchable>
-			<Touchable
-				onPress={() => router.navigate("ReminderEditor", { id })}
-				style={sheet.body}
-				testID="due-reminder-open"
-			>
-				<AppText tone={tick ? "muted" : "text"}>{title}</AppText>
-				<AreaTheme area="reached">
+				<Touchable onPress={open} style={sheet.body} testID="due-reminder-open">
+					<AppText tone={tick ? "muted" : "text"}>{title}</AppText>
 					<AppText kind="metaLine" tone={tick ? "accent" : "muted"}>
 						{tick ? showTick(tick) : detail}
 					</AppText>
-				</AreaTheme>
-			</Touchable>
-		</View>
+				</Touchable>
+			</CheckRow>
+		</AreaTheme>
 	);
 }
 
-const useSheet = themedSheet((colors) => ({
-	row: { flexDirection: "row", borderRadius: RADIUS.control, backgroundColor: colors.card },
-	checkbox: { width: 52, alignItems: "center", justifyContent: "center" },
+const sheet = StyleSheet.create({
 	body: { flex: 1, gap: SPACE.hair, paddingVertical: 10, paddingRight: SPACE.normal },
-}));
+});

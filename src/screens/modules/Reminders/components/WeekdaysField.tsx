@@ -2,13 +2,12 @@ import { Chip, Field, Stack } from "@/components";
 import type { FieldProps } from "@/hooks";
 import { showWeekday, t } from "@/i18n";
 import { useSettings } from "@/settings";
+import { toggled } from "@/utils/toggled";
 
 const ORDER = { mon: [1, 2, 3, 4, 5, 6, 7], sun: [7, 1, 2, 3, 4, 5, 6] };
 
 export default function WeekdaysField({ name, value, onChange, problem }: FieldProps<number[]>) {
 	const { weekStart } = useSettings();
-	const toggle = (weekday: number): void =>
-		onChange(value.includes(weekday) ? value.filter((other) => other !== weekday) : [...value, weekday]);
 	return (
 		<Field name={name} label={t("reminders.days")} problem={problem}>
 			<Stack row wrap>
@@ -19,7 +18,7 @@ export default function WeekdaysField({ name, value, onChange, problem }: FieldP
 						label={showWeekday(weekday, "weekday")}
 						aria-label={showWeekday(weekday, "weekdayFull")}
 						isOn={value.includes(weekday)}
-						onPress={() => toggle(weekday)}
+						onPress={() => onChange(toggled(value, weekday))}
 						testID={`field-weekdays-${weekday}`}
 					/>
 				))}

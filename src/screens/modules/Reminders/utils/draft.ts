@@ -31,7 +31,7 @@ export function reminderDraftOf(reminder: Reminder, now: Timestamp): ReminderDra
 
 function readWeekdays({ repeat, weekdays }: ReminderDraft): number[] | Problem {
 	if (repeat !== "custom") return repeat === "weekdays" ? WORKING_DAYS : [];
-	return weekdays.length > 0 ? [...weekdays].sort() : new Problem("noWeekday");
+	return weekdays.length > 0 ? weekdays : new Problem("noWeekday");
 }
 
 export function checkReminder(draft: ReminderDraft, now: Timestamp, saved?: Reminder): Checked<CheckedReminder> {

@@ -1,15 +1,16 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { AppText, Icon, Stack, Touchable } from "@/components";
+import { AppText, Dot, Icon, Touchable } from "@/components";
+import AlertMark from "@/components/AlertMark";
+import CheckRow from "@/components/CheckRow";
 import { useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
-import { RADIUS, SPACE, themedSheet } from "@/theme";
+import { SPACE, themedSheet, useLook } from "@/theme";
 import { moveToToday, toggleTask, toggleWithUndo } from "../actions";
 import type { Task, TaskFilter } from "../types";
 import { isOpen, isOverdue } from "../utils/series";
 import { showDetails } from "../wording";
 import AlertWarning from "./AlertWarning";
-import PriorityMark from "./PriorityMark";
 
 type Props = {
 	task: Task;
@@ -21,6 +22,7 @@ type Props = {
 
 function TaskRow({ task, list, onDelete }: Props) {
 	const sheet = useSheet();
+	const { colors } = useLook();
 	const router = useRouter();
 	const today = useToday();
 	const { id, title, done } = task;
@@ -29,17 +31,13 @@ function TaskRow({ task, list, onDelete }: Props) {
 	const details = showDetails(task, today, list);
 
 	return (
-		<View style={sheet.row} testID="task-row">
-			<Touchable
-				role="checkbox"
-				aria-checked={done}
-				aria-label={title}
-				onPress={() => (list ? toggleWithUndo(task) : toggleTask(task))}
-				style={sheet.checkbox}
-				testID="task-checkbox"
-			>
-				<Icon name={done ? "checkmark-circle" : "ellipse-outline"} size={28} tone={done ? "accent" : "muted"} />
-			</Touchable>
+		<CheckRow
+			title={title}
+			isChecked={done}
+			onToggle={() => (list ? toggleWithUndo(task) : toggleTask(task))}
+			testID="task-row"
+			checkboxTestID="task-checkbox"
+		>
 			<Touchable
 				onPress={() => router.navigate("TaskEditor", { id, list })}
 				accessibilityActions={onDelete && [{ name: "delete", label: t("common.delete") }]}
@@ -58,12 +56,8 @@ function TaskRow({ task, list, onDelete }: Props) {
 					)}
 					{hasAlert && <AlertWarning task={task} />}
 				</View>
-				{hasAlert && (
-					<Stack role="img" accessibilityLabel={t("alertChoice.title")} testID="task-alert">
-						<Icon name="notifications-outline" size={16} tone="muted" />
-					</Stack>
-				)}
-				<PriorityMark priority={task.priority} />
+				{hasAlert && <AlertMark testID="task-alert" />}
+				<Dot color={colors.priority[task.priority]} testID="task-priority" />
 			</Touchable>
 			{isLate && (
 				<Touchable
@@ -78,15 +72,13 @@ function TaskRow({ task, list, onDelete }: Props) {
 					</AppText>
 				</Touchable>
 			)}
-		</View>
+		</CheckRow>
 	);
 }
 
 export default memo(TaskRow);
 
 const useSheet = themedSheet((colors) => ({
-	row: { flexDirection: "row", borderRadius: RADIUS.control, backgroundColor: colors.card },
-	checkbox: { width: 52, alignItems: "center", justifyContent: "center" },
 	body: {
 		flex: 1,
 		flexDirection: "row",
@@ -94,7 +86,7 @@ const useSheet = themedSheet((colors) => ({
 		gap: SPACE.tight,
 		minHeight: 50,
 		paddingVertical: SPACE.tight,
-		paddingRight: SPACE.snug,
+		paddingRight: SPACE.normal,
 	},
 	words: { flex: 1, gap: 2 },
 	struck: { textDecorationLine: "line-through" },
