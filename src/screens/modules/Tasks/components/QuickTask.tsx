@@ -1,10 +1,10 @@
 import { useRef, useState } from "react";
-import { Keyboard, TextInput, View, type TextInputInstance } from "react-native";
-import { AppText, Icon, IconButton, Stack } from "@/components";
+import { Keyboard, type TextInputInstance } from "react-native";
+import { AppText, IconButton, Stack } from "@/components";
+import InputBar from "@/components/InputBar";
 import { commit, newId } from "@/database";
 import { attempt, showToast, speak } from "@/hooks";
 import { t } from "@/i18n";
-import { FONT, RADIUS, SPACE, TARGET, TEXT_KINDS, textStyle, themedSheet, useLook } from "@/theme";
 import { Problem } from "@/utils/problems";
 import { isBlank } from "@/utils/readNumber";
 import { NOTE_LIMIT, readText, TITLE_LIMIT } from "@/utils/readText";
@@ -27,15 +27,11 @@ async function addTask(title: string, list: TaskFilter): Promise<void> {
 
 /** It stands above the list, where no keyboard or toast reaches. Without a `list` it hides, and keeps its text. */
 export default function QuickTask({ list }: { list: TaskFilter | undefined }) {
-	const sheet = useSheet();
-	const { colors } = useLook();
 	const input = useRef<TextInputInstance>(null);
 	const [text, setText] = useState("");
 	const [refusal, setRefusal] = useState<string>();
-	const [isFocused, setIsFocused] = useState(false);
 	// A return can come before the render that its last key caused.
 	const latest = useRef("");
-	if (!list && isFocused) setIsFocused(false);
 	if (!list) return null;
 
 	function change(typed: string): void {
@@ -63,26 +59,19 @@ export default function QuickTask({ list }: { list: TaskFilter | undefined }) {
 
 	return (
 		<Stack gap="hair">
-			<View style={[sheet.bar, isFocused && sheet.focused]}>
-				<Icon name="add-circle-outline" />
-				<TextInput
-					ref={input}
-					aria-label={t("tasks.add")}
-					placeholder={t(`tasks.quick.${list === "done" ? "today" : list}`)}
-					value={text}
-					onChangeText={(typed) => (typed.length > NOTE_LIMIT ? refuse(new Problem("pasteTooLong")) : change(typed))}
-					onSubmitEditing={() => (isBlank(latest.current) ? Keyboard.dismiss() : void submit())}
-					onFocus={() => setIsFocused(true)}
-					onBlur={() => setIsFocused(false)}
-					// iOS reads this as submitBehavior="submit", which the browser lacks.
-					blurOnSubmit={false}
-					enterKeyHint="done"
-					placeholderTextColor={colors.muted}
-					selectionColor={colors.strong}
-					maxFontSizeMultiplier={TEXT_KINDS.barTitle.growth}
-					style={sheet.input}
-					testID="quick-task"
-				/>
+			<InputBar
+				icon="add-circle-outline"
+				ref={input}
+				aria-label={t("tasks.add")}
+				placeholder={t(`tasks.quick.${list === "done" ? "today" : list}`)}
+				value={text}
+				onChangeText={(typed) => (typed.length > NOTE_LIMIT ? refuse(new Problem("pasteTooLong")) : change(typed))}
+				onSubmitEditing={() => (isBlank(latest.current) ? Keyboard.dismiss() : void submit())}
+				// iOS reads this as submitBehavior="submit", which the browser lacks.
+				blurOnSubmit={false}
+				enterKeyHint="done"
+				testID="quick-task"
+			>
 				{!isBlank(text) && (
 					<IconButton
 						repeats
@@ -93,7 +82,7 @@ export default function QuickTask({ list }: { list: TaskFilter | undefined }) {
 						testID="quick-task-add"
 					/>
 				)}
-			</View>
+			</InputBar>
 			{refusal !== undefined && (
 				<AppText role="alert" kind="secondary" tone="danger" testID="problem-quick-task">
 					{refusal}
@@ -102,28 +91,3 @@ export default function QuickTask({ list }: { list: TaskFilter | undefined }) {
 		</Stack>
 	);
 }
-
-const useSheet = themedSheet((colors) => ({
-	bar: {
-		flexDirection: "row",
-		alignItems: "center",
-		gap: SPACE.tight,
-		paddingLeft: 14,
-		borderRadius: RADIUS.control,
-		borderWidth: 1,
-		borderColor: colors.hairline,
-		backgroundColor: colors.card,
-	},
-	focused: { borderColor: colors.strong },
-	input: {
-		...textStyle("barTitle"),
-		fontFamily: FONT.regular,
-		flex: 1,
-		minWidth: 0,
-		minHeight: TARGET,
-		paddingHorizontal: SPACE.rows,
-		color: colors.text,
-		outlineStyle: "solid",
-		outlineWidth: 0,
-	},
-}));
