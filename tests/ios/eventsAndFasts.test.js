@@ -107,3 +107,22 @@ test("ending a fast takes away the Undo that would delete it", async () => {
 	await tapAll(user, "fast-toggle", "yes");
 	await user.misses("toast");
 });
+
+test.each([
+	["13:00", /17 h106%.*8:00 PM – .*1:00 PM/, "17 h"],
+	["12:00", /Ended early15 h 59 min99%/, "15 h 59 min"],
+])(
+	"a fast from 20:00:40 to %s:20 has one length, which agrees with its times and status",
+	async (end, result, length) => {
+		const user = await launch({
+			now: `${TODAY}T${end}:20-03:00`,
+			records: { fasts: [fast("2027-01-05T20:00:40.000-03:00", null)] },
+		});
+		await tapAll(user, "tab-fasting", "fast-toggle");
+		if (end === "12:00") await user.answer("confirm");
+		await user.sees("fast-result", result);
+		await user.tap("open-history");
+		await user.sees("fast-row", length);
+		await user.sees("fasts-longest", length);
+	},
+);

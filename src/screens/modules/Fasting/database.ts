@@ -36,11 +36,14 @@ export const pastFastsPage = defineQuery([fastTable], (limit: number, offset: nu
 	fastTable.select("WHERE endRank IS NOT NULL ORDER BY endRank DESC LIMIT ? OFFSET ?", limit, offset),
 );
 
+/** As `minutesOf` has it. */
+const MINUTES = `min(unixepoch(end) / 60 - unixepoch(start) / 60, iif(status = 'completed', 1e9, round(targetHours * 60) - 1))`;
+
 /** A fast counts on the day where it ended. The index is searched wider, since that day was in its own zone. */
 export const DAILY_FASTS: DailySource<{ minutes: number; isCompleted: 0 | 1 }[]> = {
 	table: fastTable,
 	sql: `SELECT substr(end, 1, 10) AS day, json_group_array(json_object(
-			'minutes', CAST(round((endRank - startRank) * 86400) AS INTEGER) / 60, 'isCompleted', status = 'completed'
+			'minutes', ${MINUTES}, 'isCompleted', status = 'completed'
 		)) AS value
 		FROM fasts WHERE endRank BETWEEN julianday(?1) - 1 AND julianday(?2) + 2 AND day BETWEEN ?1 AND ?2 GROUP BY day`,
 };

@@ -22,9 +22,10 @@ export const isFarPastTarget = (fast: Span, now: Instant): boolean => now - plan
 /** The minute since 1970 that a screen shows for a timestamp. */
 export const minuteOf = (stamp: Timestamp): number => Math.floor(instantOf(stamp) / MINUTE);
 
-/** An ended fast's length. */
+/** An ended fast's length is that between the times shown, except that one ended early never reads as its target. */
 export function minutesOf(fast: Fast): number {
-	return Math.floor(elapsedAt(fast, instantOf(fast.end ?? fast.start)) / MINUTE);
+	const minutes = minuteOf(fast.end ?? fast.start) - minuteOf(fast.start);
+	return fast.status === "completed" ? minutes : Math.min(minutes, targetMs(fast) / MINUTE - 1);
 }
 
 /** Hours, minutes and seconds, running on past 24 hours. */
