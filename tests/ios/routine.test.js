@@ -1,3 +1,5 @@
+import fs from "node:fs";
+import path from "node:path";
 import { Alert, AppState } from "react-native";
 import { commit, newId, openDatabase, pin } from "@/database";
 import { dismissAllToasts, readClock, runToastAction, useToasts } from "@/hooks";
@@ -19,11 +21,15 @@ import { startRoutine } from "@/startup/routine";
 import { weekMonday } from "@/utils/days";
 import { REPEATS, scheduledOnOrAfter } from "@/utils/repeats";
 import { dayOf, HOUR, MINUTE, stampNow } from "@/utils/timestamps";
+import { scratchFolder } from "../support/databaseFile";
 import { setLocale, setZone } from "../support/device";
 import { sqlite } from "../support/nodeSqlite";
 import { fc } from "../support/property";
 import { dayFrom, stamp } from "../support/rows";
 import { START } from "../support/start";
+
+const scratch = scratchFolder();
+afterAll(() => fs.rmSync(scratch, { recursive: true }));
 
 const onForeground = new Set();
 AppState.addEventListener = (_, listener) =>
@@ -49,7 +55,7 @@ function saveGoal(goal, { weeks = 0, ...edits }, saved) {
 }
 
 async function openPhone() {
-	sqlite.file = ":memory:";
+	sqlite.file = path.join(scratch, `${newId()}.db`);
 	await openDatabase();
 	await Promise.all([pin(SETTINGS), startRoutine()]);
 }
