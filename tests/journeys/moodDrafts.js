@@ -97,6 +97,21 @@ export const moodDrafts = [
 		},
 	),
 
+	journey("a note that was cleared and a tag that was taken off stay out of the draft", {}, async (user) => {
+		await tapAll(user, "tab-health", "card-mood", "field-score-2");
+		await user.type("field-note", "Better left unsaid");
+		await user.type("field-note", "");
+		await user.restart();
+		await user.tap("resume-draft");
+		await user.holds("field-note", "");
+		await user.tap("field-tags-work");
+		await user.wait(1000);
+		await user.tap("field-tags-work");
+		await user.restart();
+		await tapAll(user, "resume-draft", "save");
+		await user.seesAll("mood-row", [/Bad · 2:0\d\sPM$/]);
+	}),
+
 	journey("Delete asks before it drops typed text", oneMood, async (user) => {
 		await tapAll(user, "tab-health", "mood-row");
 		await user.type("field-note", "Second thoughts");

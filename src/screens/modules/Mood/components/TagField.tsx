@@ -4,11 +4,10 @@ import { newId } from "@/database";
 import { useRouter, type FieldProps } from "@/hooks";
 import { t } from "@/i18n";
 import { toggled } from "@/utils/toggled";
-import type { MoodTag } from "../types";
+import { useMoodTags } from "../tags";
 
-type Props = FieldProps<string[]> & { tags: MoodTag[] };
-
-export default function TagField({ name, value, onChange, tags }: Props) {
+export default function TagField({ name, value, onChange }: FieldProps<string[]>) {
+	const tags = useMoodTags() ?? [];
 	const router = useRouter();
 
 	// A tag that is made from here is meant for this mood, so it is chosen as soon as it exists.

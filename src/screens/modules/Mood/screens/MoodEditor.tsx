@@ -1,41 +1,38 @@
-import { useCallback, useLayoutEffect, useRef, useState } from "react";
+import { memo, useCallback, useLayoutEffect, useRef, useState } from "react";
 import { Banner, EditorFrame, Field, MomentField, TextField, withRecord, type EditorProps } from "@/components";
 import { newId } from "@/database";
-import { feelTap, placeOfEntry, removeWithUndo, useForm, useQuery, useRouter, useZone, type Form } from "@/hooks";
+import { feelTap, placeOfEntry, removeWithUndo, useForm, useQuery, useRouter, useZone } from "@/hooks";
 import { t } from "@/i18n";
 import type { Routes } from "@/types/routes";
 import { isDay } from "@/utils/days";
 import { NOTE_LIMIT } from "@/utils/readText";
+import { stampNow } from "@/utils/timestamps";
 import MoodEntries from "../components/MoodEntries";
 import MoodScale from "../components/MoodScale";
 import TagField from "../components/TagField";
-import { moodTable, saveMood, UNSAVED_MOODS } from "../database";
+import { moodTable, saveMood, STORED_TAGS, UNSAVED_MOODS } from "../database";
 import { isHeld } from "../draftKeeper";
-import { useMoodTags } from "../tags";
-import type { MoodDraft, MoodEntry, MoodScore, MoodTag, UnsavedMood } from "../types";
+import type { MoodDraft, MoodEntry, MoodScore, UnsavedMood } from "../types";
 import { useDraftKeeper } from "../useDraftKeeper";
 import { blankDraft, checkMood, draftFor, editsOf, moodDraftOf, pickedIn } from "../utils/draft";
 
 type Props = EditorProps<Routes["MoodEditor"], MoodEntry>;
 
-type Loaded = { unsaved: UnsavedMood[]; tags: MoodTag[] };
-
-function MoodForm({ date, saved, draftId, startsInNote, unsaved, tags }: Props & Loaded) {
+function MoodForm({ date, saved, startsInNote, found }: Props & { found: UnsavedMood | undefined }) {
 	const router = useRouter();
 	const zone = useZone();
-	const [resumed, setResumed] = useState(() => {
-		const free = unsaved.filter(({ draft }) => !isHeld(draft.id));
-		return draftFor(free, date, saved?.id ?? draftId);
-	});
-	const [id] = useState(() => saved?.id ?? resumed?.draft.id ?? newId());
+	const [resumed, setResumed] = useState(found);
+	const [blank] = useState(() => blankDraft(saved?.id ?? found?.draft.id ?? newId(), date, stampNow()));
+	const untouched = saved ? moodDraftOf(saved) : blank;
+	const { id } = untouched;
 	const keeper = useDraftKeeper(id);
-	const form: Form<MoodDraft> = useForm<MoodDraft, MoodEntry>({
-		initial: ({ now }) => (saved ? moodDraftOf(saved) : blankDraft(id, date, now)),
+	const form = useForm<MoodDraft, MoodEntry>({
+		initial: () => untouched,
 		restored: resumed && editsOf(resumed),
 		check: checkMood,
 		save: (mood) => keeper.replaceBy(() => saveMood(mood, saved)),
 		placeOf: (mood) => placeOfEntry(mood, date),
-		onUnsaved: (edits) => keeper.keep(edits && { ...form.draft, ...edits, touched: Object.keys(edits) }),
+		onUnsaved: (edits) => keeper.keep(edits && { ...untouched, ...edits, touched: Object.keys(edits) }),
 	});
 	const score = form.field("score");
 	const at = form.field("at");
@@ -93,7 +90,7 @@ function MoodForm({ date, saved, draftId, startsInNote, unsaved, tags }: Props &
 				limit={NOTE_LIMIT}
 				autoFocus={startsInNote}
 			/>
-			<TagField {...form.field("tagIds")} tags={tags} />
+			<TagField {...form.field("tagIds")} />
 			<MomentField
 				{...at}
 				onChange={(moment) => at.onChange(saved ? moment : pickedIn(zone, moment))}
@@ -103,10 +100,18 @@ function MoodForm({ date, saved, draftId, startsInNote, unsaved, tags }: Props &
 	);
 }
 
+const SteadyForm = memo(MoodForm);
+
+/** The draft is looked for once, so that writing it or saving the mood does not draw the form again. */
 function MoodEditor(props: Props) {
 	const unsaved = useQuery(UNSAVED_MOODS);
-	const tags = useMoodTags();
-	return unsaved && tags && <MoodForm {...props} unsaved={unsaved} tags={tags} />;
+	const hasTags = useQuery(STORED_TAGS) !== undefined;
+	const [opening, setOpening] = useState<{ found: UnsavedMood | undefined }>();
+	if (!opening && unsaved && hasTags) {
+		const free = unsaved.filter(({ draft }) => !isHeld(draft.id));
+		setOpening({ found: draftFor(free, props.date, props.saved?.id ?? props.draftId) });
+	}
+	return opening && <SteadyForm {...props} {...opening} />;
 }
 
 export default withRecord<MoodEntry, Routes["MoodEditor"]>(moodTable, MoodEditor);
