@@ -28,6 +28,18 @@ test("a search and its marked part find just what matches apart from case and ac
 	);
 });
 
+test.each([
+	["cao", "Uma LIÇÃO"],
+	["cao", "Um cão"],
+	["aa", "Ãa"],
+	["e a", "Café\nà noite"],
+	["dia a", "Dia à toa"],
+])("%j is found in %j", async (text, note) => {
+	await openDatabase();
+	await commit(moodTable.put({ id: "one", ...mood(TODAY, 3, note), tagIds: [] }));
+	expect(await moodsMatching({ text, scores: [], tagId: null }, 1, 0).load()).toHaveLength(1);
+});
+
 test("a long note is cut between words, around its match or else from its start", () => {
 	const note = `${"before ".repeat(100)}Reunião\n\n${"after ".repeat(100)}`;
 	expect(excerptOf(note, " reuniao ")).toEqual({

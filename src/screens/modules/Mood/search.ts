@@ -1,7 +1,7 @@
 import { defineQuery, selectRows, type Query } from "@/database";
 import { moodTable } from "./database";
 import type { MoodEntry, MoodScore } from "./types";
-import { anchoredGlobFor, globFor } from "./utils/search";
+import { globFor, quickGlobsFor } from "./utils/search";
 
 /** No scores means any score. */
 export type MoodFilter = { text: string; scores: MoodScore[]; tagId: string | null };
@@ -13,8 +13,9 @@ const STRIPPED = LOOSE_ACCENTS.reduce((text, accent) => `replace(${text}, char($
 // In UTF-8, loose accents and the letters just past Latin-1 (ř, ś) start with these bytes.
 const IS_UNUSUAL = ["CC", "C4", "C5"].map((byte) => `instr(CAST(note AS BLOB), x'${byte}')`).join(" OR ");
 
-// The exact pattern is slow, so a quick one first rules out most of the usual notes.
-const MATCHES = `CASE WHEN ${IS_UNUSUAL} THEN ${STRIPPED} GLOB ?5 WHEN lower(note) GLOB ?6 THEN note GLOB ?5 END`;
+// The exact pattern is slow, so quick ones first rule out most of the usual notes.
+const MAY_MATCH = "lower(note) GLOB ?6 OR (?7 <> '' AND length(note) < length(CAST(note AS BLOB)) AND note GLOB ?7)";
+const MATCHES = `CASE WHEN ${IS_UNUSUAL} THEN ${STRIPPED} GLOB ?5 WHEN ${MAY_MATCH} THEN note GLOB ?5 END`;
 
 const IN_NOTES = "INDEXED BY moodNotes WHERE note IS NOT NULL";
 const FILTERED = "(?1 = '' OR instr(?1, score)) AND (?2 = '' OR instr(tagIds, ?2))";
@@ -25,7 +26,7 @@ const page = defineQuery([moodTable], (text: string, ...params: (string | number
 	const glob = globFor(text);
 	if (glob === "") return moodTable.select(`WHERE ${FILTERED} ${NEWEST_FIRST}, rowid DESC ${PAGE}`, ...params);
 	const clauses = `${IN_NOTES} AND ${MATCHES} AND ${FILTERED} ${NEWEST_FIRST} ${PAGE}`;
-	return moodTable.select(clauses, ...params, glob, anchoredGlobFor(text));
+	return moodTable.select(clauses, ...params, glob, ...quickGlobsFor(text));
 });
 
 /** Newest first. */

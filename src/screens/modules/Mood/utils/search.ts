@@ -31,27 +31,37 @@ const signsOf = (typed: string): string[] => [
 
 /** For each sign that was typed, all the signs that count as it. */
 function spellingsOf(typed: string): string[][] {
-	const letters = (accented ??= accentedLetters());
 	return signsOf(typed).map((sign) => {
+		const letters = (accented ??= accentedLetters());
 		const cases = [sign, plain(sign)].flatMap((form) => [form.toLowerCase(), form.toUpperCase()]);
 		const others = ALIKE.find((signs) => signs.includes(sign)) ?? letters.get(plain(sign)) ?? "";
 		return [...new Set([...cases.filter((form) => [...form].length === 1), sign, ...others])];
 	});
 }
 
+const globSetsOf = (typed: string): string[] =>
+	spellingsOf(typed).map((forms) => forms.join("").replace(/^(.{2,}|[*?[])$/su, "[$1]"));
+
 /** A GLOB pattern for the text anywhere, in any case and with any accents. It is empty for a blank search. */
 export function globFor(typed: string): string {
-	const signs = spellingsOf(typed).map((forms) => forms.join("").replace(/^(.{2,}|[*?[])$/su, "[$1]"));
-	return signs.length > 0 ? `*${signs.join("")}*` : "";
+	const sets = globSetsOf(typed);
+	return sets.length > 0 ? `*${sets.join("")}*` : "";
 }
 
+const NEVER_ACCENTED_IN_LATIN_1 = /[\dbdfghj-mp-tvwxz]/i;
+
 /**
- * A looser pattern for a note in lower case, from the first digit or letter that Latin-1 never accents. SQLite skips
- * straight to such a fixed sign, where it must try a set of signs at every place.
+ * Looser patterns that start on one fixed letter. SQLite skips straight to such a sign, where it must try a set of signs
+ * at every place. The first is for a note in lower case. The second, if any, is for where that letter has an accent.
  */
-export function anchoredGlobFor(typed: string): string {
-	const [, anchor = "", rest = ""] = /([\dbdfghj-mp-tvwxz])(\S*)/i.exec(signsOf(typed).join("")) ?? [];
-	return `*${anchor.toLowerCase()}${globFor(rest).slice(1) || "*"}`;
+export function quickGlobsFor(typed: string): [plain: string, accented: string] {
+	const signs = signsOf(typed);
+	const steady = signs.findIndex((sign) => NEVER_ACCENTED_IN_LATIN_1.test(sign));
+	const start = Math.max(steady, 0);
+	const anchor = plain(signs[start] ?? "");
+	if (!/^[a-z\d]$/.test(anchor)) return ["*", ""];
+	const rest = globSetsOf(typed).slice(start + 1);
+	return [`*${anchor}${rest.join("")}*`, steady < 0 ? `*[^ -~]${rest.join("")}*` : ""];
 }
 
 function matchIn(note: string, typed: string): RegExpExecArray | null {
