@@ -6,10 +6,14 @@ export type Dated = { id: string; date: Day };
 
 export type DayPageQuery<Entry> = (date: Day, limit: number, offset: number) => Query<Entry[]>;
 
-/** A page of a day's entries, by `order` and then as they were written. */
-export function dayPageQuery<Entry extends Dated>(table: Table<Entry>, order = "date"): DayPageQuery<Entry> {
+/** A page of a day's entries for which `only` holds, by `order` and then as they were written. */
+export function dayPageQuery<Entry extends Dated>(
+	table: Table<Entry>,
+	order = "date",
+	only = "TRUE",
+): DayPageQuery<Entry> {
 	return defineQuery([table], (date: Day, limit: number, offset: number) =>
-		table.select(`WHERE date = ? ORDER BY ${order}, rowid LIMIT ? OFFSET ?`, date, limit, offset),
+		table.select(`WHERE date = ? AND ${only} ORDER BY ${order}, rowid LIMIT ? OFFSET ?`, date, limit, offset),
 	);
 }
 

@@ -46,7 +46,16 @@ export default function EntryFrame<Entry extends Dated>(props: Props<Entry>) {
 		<EditorFrame
 			form={form}
 			onDelete={id === undefined ? undefined : () => remove(id)}
-			footer={<DayEntries title={t("form.logged")} date={isDay(date) ? date : openedOn} query={query} draw={drawRow} />}
+			footer={
+				<DayEntries
+					title={t("form.logged")}
+					date={isDay(date) ? date : openedOn}
+					query={query}
+					firstPage={20}
+					moreTestID="more-entries"
+					draw={drawRow}
+				/>
+			}
 		>
 			{children}
 		</EditorFrame>

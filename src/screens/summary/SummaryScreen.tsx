@@ -1,19 +1,8 @@
 import { View } from "react-native";
-import {
-	ActionButton,
-	AppText,
-	Card,
-	DayStepper,
-	Emoji,
-	EmptyNotice,
-	ListRow,
-	Page,
-	Section,
-	SectionTitle,
-} from "@/components";
+import { ActionButton, AppText, Card, DayStepper, Emoji, EmptyNotice, ListRow, Page, Section } from "@/components";
 import { useToday } from "@/hooks";
 import { t } from "@/i18n";
-import { MoodEntries } from "@/screens/modules/Mood";
+import { MoodNotes } from "@/screens/modules/Mood";
 import { useSettings } from "@/settings";
 import type { ScreenProps } from "@/types/routes";
 import { daySentence } from "./daySentence";
@@ -76,7 +65,7 @@ export default function SummaryScreen({ route: { params }, navigation }: ScreenP
 			<ScoredLines facts={facts} />
 			<ScoreWorking summary={summary} />
 			<UnscoredLines facts={facts} />
-			<MoodEntries notesOnly date={date} heading={<SectionTitle title={t("summary.moodNotes")} />} />
+			<MoodNotes date={date} title={t("summary.moodNotes")} />
 		</Page>
 	);
 }

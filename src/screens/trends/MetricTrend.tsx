@@ -2,7 +2,7 @@ import { useState } from "react";
 import { EmptyNotice, StatCards } from "@/components";
 import { t } from "@/i18n";
 import type { Metric } from "@/screens/health/metrics";
-import { MoodEntries } from "@/screens/modules/Mood";
+import { MoodRows } from "@/screens/modules/Mood";
 import { scaleOf, showDifference } from "@/screens/summary/scales";
 import { useSettings } from "@/settings";
 import { METRIC_EMOJI } from "@/theme";
@@ -54,7 +54,7 @@ export default function MetricTrend({ metric, period }: { metric: Metric; period
 			{metric === "mood" && (
 				<>
 					<DayAtAGlance facts={selected} />
-					<MoodEntries date={selected.date} heading={null} />
+					<MoodRows date={selected.date} />
 				</>
 			)}
 		</>

@@ -1,5 +1,4 @@
-import { commit, defineQuery, dailyLogQuery, defineTable, perDay, selectRows } from "@/database";
-import type { Day } from "@/types/time";
+import { commit, defineQuery, dailyLogQuery, dayPageQuery, defineTable, perDay, selectRows } from "@/database";
 import type { KeptDraft, MoodEntry, MoodMoment, MoodScore, MoodTag, StoredTag, UnsavedMood } from "./types";
 import { isStarter } from "./utils/tags";
 
@@ -19,15 +18,9 @@ const tagTable = defineTable<StoredTag>("moodTags", { id: "plain", name: "plain"
 
 export const STORED_TAGS = defineQuery([tagTable], () => tagTable.select("ORDER BY rowid"))();
 
-export const moodPageOn = defineQuery([moodTable], (date: Day, notesOnly: number, limit: number, offset: number) =>
-	moodTable.select(
-		"WHERE date = ? AND (NOT ? OR note IS NOT NULL) ORDER BY julianday(at), rowid LIMIT ? OFFSET ?",
-		date,
-		notesOnly,
-		limit,
-		offset,
-	),
-);
+export const moodsOn = dayPageQuery(moodTable, "julianday(at)");
+
+export const notesOn = dayPageQuery(moodTable, "julianday(at)", "note IS NOT NULL");
 
 export const DAILY_MOODS = perDay<MoodScore[]>(moodTable, "json_group_array(score)");
 

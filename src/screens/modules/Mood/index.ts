@@ -3,7 +3,7 @@ export { default as AverageLine } from "./components/AverageLine";
 export { default as DayHeading } from "./components/DayHeading";
 export { default as DraftLinks } from "./components/DraftLinks";
 export { default as MoodCard } from "./components/MoodCard";
-export { default as MoodEntries, useListedDay } from "./components/MoodEntries";
+export { default as MoodEntries, MoodNotes, MoodRows, useListedMoodDay } from "./components/MoodEntries";
 export { default as MoodFace } from "./components/MoodFace";
 export { default as MoodRow } from "./components/MoodRow";
 export { default as QuickMood } from "./components/QuickMood";

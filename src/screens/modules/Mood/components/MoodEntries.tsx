@@ -1,48 +1,31 @@
-import { memo, type ReactNode } from "react";
-import { SectionTitle, ShowMore, Stack } from "@/components";
-import { useLoaded, usePages, useToday } from "@/hooks";
-import { showNearDay, t } from "@/i18n";
+import { memo } from "react";
+import DayEntries, { DayPages, useListedDay } from "@/components/form/DayEntries";
+import { t } from "@/i18n";
 import type { Day } from "@/types/time";
-import { moodPageOn } from "../database";
+import { moodsOn, notesOn } from "../database";
 import type { MoodEntry } from "../types";
 import MoodRow from "./MoodRow";
 
-const FIRST_PAGE = 10;
-const PAGE = 30;
+const MOODS = { query: moodsOn, firstPage: 10, moreTestID: "more-moods" };
 
-type Props = {
-	date: Day;
-	/** In place of the day's own title. */
-	heading?: ReactNode;
-	notesOnly?: boolean;
-	onOpen?: (entry: MoodEntry) => unknown;
-};
+const drawRow = (entry: MoodEntry) => <MoodRow entry={entry} />;
 
-function DayPages({ date, heading, notesOnly = false, onOpen }: Props) {
-	const today = useToday();
-	const { items, loadMore } = usePages((...page) => moodPageOn(date, Number(notesOnly), ...page), PAGE, FIRST_PAGE);
-	if (!items?.length) return null;
-	return (
-		<Stack gap="rows">
-			{heading === undefined ? <SectionTitle title={`${t("mood.title")} · ${showNearDay(date, today)}`} /> : heading}
-			{items.map((entry) => (
-				<MoodRow key={entry.id} entry={entry} onOpen={onOpen} />
-			))}
-			{loadMore && <ShowMore onPress={loadMore} testID="more-moods" />}
-		</Stack>
-	);
+export const useListedMoodDay = (date: Day): Day => useListedDay(date, MOODS);
+
+/** The moods of a day that the screen already names, so no other day's rows ever stand in. */
+export function MoodRows({ date }: { date: Day }) {
+	return <DayPages key={date} {...MOODS} date={date} draw={drawRow} />;
 }
 
-/** The last day whose first rows have loaded, for stepping to `date` without a blank frame. */
-export function useListedDay(date: Day, notesOnly = false): Day {
-	return useLoaded(date, (day) => moodPageOn(day, Number(notesOnly), FIRST_PAGE + 1, 0))[0];
+/** As `MoodRows`, but only those with a note. */
+export function MoodNotes({ date, title }: { date: Day; title: string }) {
+	return <DayPages key={date} {...MOODS} query={notesOn} date={date} title={title} draw={drawRow} />;
 }
 
-/** A day's moods as they happened, a page at a time. Under a given heading, no other day's rows ever stand. */
-function MoodEntries(props: Props) {
-	const listed = useListedDay(props.date, props.notesOnly);
-	const date = props.heading === undefined ? listed : props.date;
-	return <DayPages key={date} {...props} date={date} />;
+/** A day's moods as they happened, under a title of their own. */
+function MoodEntries({ date, onOpen }: { date: Day; onOpen?: (entry: MoodEntry) => unknown }) {
+	const draw = (entry: MoodEntry) => <MoodRow entry={entry} onOpen={onOpen} />;
+	return <DayEntries {...MOODS} date={date} title={t("mood.title")} draw={draw} />;
 }
 
 export default memo(MoodEntries);
