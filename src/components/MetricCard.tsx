@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { t } from "@/i18n";
 import { AreaTheme, METRIC_EMOJI, SPACE, useLargeText, type PlainMetric } from "@/theme";
@@ -16,16 +17,16 @@ type Props = {
 	/** Of the daily goal, for a metric that has one. */
 	percent?: number;
 	isReached?: boolean;
-	onPress: () => void;
+	onOpen: (metric: PlainMetric) => void;
 };
 
 /** One of Health's half-width cards. It keeps its height whether or not the day has an entry, so stepping moves nothing. */
-export default function MetricCard({ metric, value, detail = " ", percent, isReached, onPress }: Props) {
+function MetricCard({ metric, value, detail = " ", percent, isReached, onOpen }: Props) {
 	const isStacked = useLargeText();
 	const title = t(`${metric}.title`);
 	return (
 		<AreaTheme area={metric}>
-			<Card onPress={onPress} style={[sheet.card, isStacked && sheet.whole]} testID={`card-${metric}`}>
+			<Card onPress={() => onOpen(metric)} style={[sheet.card, isStacked && sheet.whole]} testID={`card-${metric}`}>
 				<Stack row gap="rows">
 					<Emoji symbol={METRIC_EMOJI[metric]} size={18} />
 					<AppText kind="buttonLabel" style={sheet.title}>
@@ -48,6 +49,8 @@ export default function MetricCard({ metric, value, detail = " ", percent, isRea
 		</AreaTheme>
 	);
 }
+
+export default memo(MetricCard);
 
 const sheet = StyleSheet.create({
 	card: { flexGrow: 1, flexBasis: "40%", alignSelf: "stretch", gap: SPACE.hair },

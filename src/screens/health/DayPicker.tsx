@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Card, DayStepper } from "@/components";
 import { SPACE } from "@/theme";
@@ -10,7 +10,7 @@ type Props = { day: Day; shown: Day; last: Day; onChange: (day: Day) => void };
 const dayOfMonth = (day: Day): string => day.slice(8);
 
 /** Health's arrows, around a date that opens a calendar. */
-export default function DayPicker({ day, shown, last, onChange }: Props) {
+function DayPicker({ day, shown, last, onChange }: Props) {
 	const [openedOn, setOpenedOn] = useState<Day>();
 	// Turning the calendar's month and year wheels also picks a day, so it closes only once the day's number changes.
 	const isOpen = openedOn !== undefined && dayOfMonth(openedOn) === dayOfMonth(day);
@@ -33,6 +33,8 @@ export default function DayPicker({ day, shown, last, onChange }: Props) {
 		</>
 	);
 }
+
+export default memo(DayPicker);
 
 const sheet = StyleSheet.create({
 	calendar: { alignItems: "center", padding: SPACE.tight },

@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { ActionButton, MetricCard, Page, Stack, TabFrame } from "@/components";
 import { usePickedDay, useQuery, useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
@@ -5,10 +6,10 @@ import { DraftLinks, MoodCard, MoodEntries } from "@/screens/modules/Mood";
 import SummaryCard from "@/screens/summary/SummaryCard";
 import { useDaySummary } from "@/screens/summary/useDaySummary";
 import { useSettings } from "@/settings";
-import { useLargeText } from "@/theme";
+import { useLargeText, type PlainMetric } from "@/theme";
 import DayPicker from "./DayPicker";
 import { lastReachableDay } from "./lastReachableDay";
-import { PLAIN_METRICS } from "./metrics";
+import { EDITORS, PLAIN_METRICS } from "./metrics";
 import ReachedHaptic from "./ReachedHaptic";
 import { READINGS } from "./readings";
 
@@ -24,6 +25,7 @@ export default function HealthTab() {
 	const summary = useDaySummary(wanted);
 	const facts = summary?.facts;
 	const date = facts?.date ?? wanted;
+	const openForm = useCallback((metric: PlainMetric) => router.navigate(EDITORS[metric], { date }), [router, date]);
 
 	const actions = (
 		<>
@@ -55,23 +57,23 @@ export default function HealthTab() {
 			<Page>
 				<MoodCard date={date} average={facts?.mood} />
 				<DraftLinks />
-				<Stack row wrap gap="snug">
-					{PLAIN_METRICS.map(({ metric, route }) => (
-						<MetricCard
-							key={metric}
-							metric={metric}
-							{...(facts ? READINGS[metric](facts, settings) : { value: undefined })}
-							onPress={() => router.navigate(route, { date })}
-						/>
-					))}
-				</Stack>
-				{summary && <SummaryCard summary={summary} testID="open-summary" />}
 				<ActionButton
 					icon="book-outline"
 					label={t("mood.history")}
 					onPress={() => router.navigate("MoodHistory")}
 					testID="open-mood-history"
 				/>
+				<Stack row wrap gap="snug">
+					{PLAIN_METRICS.map((metric) => (
+						<MetricCard
+							key={metric}
+							metric={metric}
+							{...(facts ? READINGS[metric](facts, settings) : { value: undefined })}
+							onOpen={openForm}
+						/>
+					))}
+				</Stack>
+				{summary && <SummaryCard summary={summary} testID="open-summary" />}
 				<MoodEntries date={wanted} />
 			</Page>
 			<ReachedHaptic date={date} />

@@ -2,7 +2,7 @@ import { defineQuery, selectRows } from "@/database";
 import type { Day } from "@/types/time";
 import { METRICS } from "./metrics";
 
-const TABLES = METRICS.map(({ metric }) => ({ name: `${metric}Entries` }));
+const TABLES = METRICS.map((metric) => ({ name: `${metric}Entries` }));
 
 const LATEST = TABLES.map(({ name }) => `coalesce((SELECT max(date) FROM ${name} WHERE date > ?1), ?1)`);
 

@@ -1,16 +1,14 @@
-import type { PlainMetric } from "@/theme";
+/** The route of each health metric's form. */
+export const EDITORS = {
+	mood: "MoodEditor",
+	sleep: "SleepEditor",
+	activity: "ActivityEditor",
+	weight: "WeightEditor",
+	water: "WaterEditor",
+} as const;
 
-/** Each health metric, with the route of its form. */
-export const METRICS = [
-	{ metric: "mood", route: "MoodEditor" },
-	{ metric: "sleep", route: "SleepEditor" },
-	{ metric: "activity", route: "ActivityEditor" },
-	{ metric: "weight", route: "WeightEditor" },
-	{ metric: "water", route: "WaterEditor" },
-] as const;
+export type Metric = keyof typeof EDITORS;
 
-export type Metric = (typeof METRICS)[number]["metric"];
+export const METRICS = Object.keys(EDITORS) as Metric[];
 
-export const PLAIN_METRICS = METRICS.filter(
-	(entry): entry is typeof entry & { metric: PlainMetric } => entry.metric !== "mood",
-);
+export const PLAIN_METRICS = METRICS.filter((metric) => metric !== "mood");

@@ -1,11 +1,12 @@
-import { showAmount, showDuration, showHours, t } from "@/i18n";
-import { sleepPercent } from "@/screens/modules/Sleep";
+import { showAmount, showDuration, t } from "@/i18n";
+import { scaleOf } from "@/screens/summary/scales";
 import type { DayFacts } from "@/screens/summary/utils/facts";
+import { goalOn, isMet, isOnTarget, progressOn, type GoalPart } from "@/screens/summary/utils/progress";
 import type { Settings } from "@/settings";
 import type { PlainMetric } from "@/theme";
 import { percentOf } from "@/utils/percent";
 import { twoDigits } from "@/utils/timestamps";
-import { inSteps, MASS, VOLUME } from "@/utils/units";
+import { MASS, VOLUME, type Units } from "@/utils/units";
 
 /** One metric of one day, in words. `value` is null when nothing is logged, and `brief` is its form for a narrow tile. */
 type Reading = { value: string | null; brief?: string; detail?: string; percent?: number; isReached: boolean };
@@ -20,35 +21,33 @@ function timeSpent(total: number | undefined): Pick<Reading, "value" | "brief"> 
 	};
 }
 
-function towards(goal: string, percent: number, detail?: string): Omit<Reading, "value"> {
-	return { percent, isReached: percent >= 100, detail: detail ?? t("entries.goal", { amount: goal }) };
+function towardsGoal(part: Exclude<GoalPart, "tasks">, facts: DayFacts, units: Units, detail?: string) {
+	const progress = progressOn(facts)[part];
+	const goal = goalOn(part, facts, units);
+	return {
+		percent: percentOf(progress?.amount ?? 0, goal),
+		isReached: isMet(progress),
+		detail: detail ?? t("entries.goal", { amount: scaleOf(part, units).show(goal) }),
+	};
 }
 
 export const READINGS: Record<PlainMetric, (facts: DayFacts, settings: Settings) => Reading> = {
-	sleep: ({ sleep, goals: { sleepGoalH } }) => ({
-		...timeSpent(sleep?.minutes),
-		...towards(
-			showHours(sleepGoalH),
-			sleepPercent(sleep?.minutes ?? 0, sleepGoalH),
-			sleep && t("sleep.qualityOf", { quality: sleep.quality }),
-		),
+	sleep: (facts, { units }) => ({
+		...timeSpent(facts.sleep?.minutes),
+		...towardsGoal("sleep", facts, units, facts.sleep && t("sleep.qualityOf", { quality: facts.sleep.quality })),
 	}),
-	activity: ({ activity, goals: { activityGoalMin } }) => ({
-		...timeSpent(activity?.minutes),
-		...towards(
-			showDuration(activityGoalMin),
-			percentOf(activity?.minutes ?? 0, activityGoalMin),
-			activity?.steps ? t("activity.stepCount", { count: activity.steps }) : undefined,
-		),
-	}),
-	// A target may lie above or below, so only the target itself counts as reached.
+	activity(facts, { units }) {
+		const { minutes, steps } = facts.activity ?? {};
+		const detail = steps ? t("activity.stepCount", { count: steps }) : undefined;
+		return { ...timeSpent(minutes), ...towardsGoal("activity", facts, units, detail) };
+	},
 	weight: ({ kg }, { targetKg, units }) => ({
 		value: kg === undefined ? null : showAmount(kg, MASS[units]),
 		detail: targetKg === null ? undefined : t("entries.target", { amount: showAmount(targetKg, MASS[units]) }),
-		isReached: kg !== undefined && targetKg !== null && inSteps(kg, MASS[units]) === inSteps(targetKg, MASS[units]),
+		isReached: isOnTarget(kg, targetKg, units),
 	}),
-	water: ({ water, goals }, { units }) => ({
-		value: water ? showAmount(water.ml, VOLUME[units]) : null,
-		...towards(showAmount(goals.waterGoalMl, VOLUME[units]), water?.percent ?? 0),
+	water: (facts, { units }) => ({
+		value: facts.water ? showAmount(facts.water.ml, VOLUME[units]) : null,
+		...towardsGoal("water", facts, units),
 	}),
 };

@@ -4,7 +4,7 @@ import { describeAverage, faceOf, MoodFace, moodWord, nearestScore } from "@/scr
 import { useSettings } from "@/settings";
 import { AreaTheme, METRIC_EMOJI } from "@/theme";
 import { percentOf } from "@/utils/percent";
-import ReachedMark from "./ReachedMark";
+import ReachedLine from "./ReachedLine";
 import { scaleOf } from "./scales";
 import type { DayFacts } from "./utils/facts";
 import { goalOn, isMet, progressOn, type GoalPart } from "./utils/progress";
@@ -50,7 +50,7 @@ function PartLine({ part, facts }: { part: GoalPart; facts: DayFacts }) {
 		<AreaTheme area={isReached ? "reached" : part === "tasks" ? "plan" : part}>
 			<ListRow {...word()} leading={<Emoji symbol={METRIC_EMOJI[part]} />} testID={`line-${part}`}>
 				{progress && <ProgressBar percent={percent} label={t(`${part}.title`)} />}
-				{isReached && <ReachedMark label={t(part === "tasks" ? "summary.allDone" : "summary.reached")} />}
+				{isReached && <ReachedLine label={t(part === "tasks" ? "summary.allDone" : "summary.reached")} />}
 			</ListRow>
 		</AreaTheme>
 	);

@@ -4,10 +4,11 @@ import { showAmount, showDuration, showMoment, t } from "@/i18n";
 import { activeFast } from "@/screens/modules/Fasting";
 import { useSettings } from "@/settings";
 import { METRIC_EMOJI } from "@/theme";
-import { inSteps, MASS } from "@/utils/units";
-import ReachedMark from "./ReachedMark";
+import { MASS } from "@/utils/units";
+import ReachedLine from "./ReachedLine";
 import { FAST_EMOJI } from "./scales";
 import type { DayFacts } from "./utils/facts";
+import { isOnTarget } from "./utils/progress";
 
 /** The day's weight and fasts, which never count towards its score. */
 export default function UnscoredLines({ facts: { date, kg, fasts } }: { facts: DayFacts }) {
@@ -15,7 +16,6 @@ export default function UnscoredLines({ facts: { date, kg, fasts } }: { facts: D
 	const today = useToday();
 	const running = useQuery(activeFast());
 	const unit = MASS[units];
-	const isOnTarget = kg !== undefined && targetKg !== null && inSteps(kg, unit) === inSteps(targetKg, unit);
 	return (
 		<Section title={t("summary.unscored")}>
 			<ListRow
@@ -26,7 +26,7 @@ export default function UnscoredLines({ facts: { date, kg, fasts } }: { facts: D
 				leading={<Emoji symbol={METRIC_EMOJI.weight} />}
 				testID="line-weight"
 			>
-				{isOnTarget && <ReachedMark label={t("summary.targetReached")} />}
+				{isOnTarget(kg, targetKg, units) && <ReachedLine label={t("summary.targetReached")} />}
 			</ListRow>
 			{fasts.map(({ minutes, isCompleted }, index) => (
 				<ListRow
@@ -35,7 +35,7 @@ export default function UnscoredLines({ facts: { date, kg, fasts } }: { facts: D
 					leading={<Emoji symbol={FAST_EMOJI} />}
 					testID="line-fast"
 				>
-					{isCompleted && <ReachedMark label={t("summary.targetReached")} />}
+					{isCompleted && <ReachedLine label={t("summary.targetReached")} />}
 				</ListRow>
 			))}
 			{running && date === today && (

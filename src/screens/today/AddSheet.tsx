@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText, Emoji, IconButton, ListRow, Stack } from "@/components";
 import { useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
-import { METRICS } from "@/screens/health/metrics";
+import { EDITORS, METRICS } from "@/screens/health/metrics";
 import { FACES } from "@/screens/modules/Mood";
 import { METRIC_EMOJI, RADIUS, SPACE, themedSheet } from "@/theme";
 
@@ -59,11 +59,11 @@ export default function AddSheet({ onClose }: { onClose: () => void }) {
 		},
 		{ id: "health", emoji: "❤️", title: t("today.healthEntry"), run: () => setIsHealth(true) },
 	];
-	const metrics = METRICS.map(({ metric, route }) => ({
+	const metrics = METRICS.map((metric) => ({
 		id: metric,
 		emoji: metric === "mood" ? FACES[4] : METRIC_EMOJI[metric],
 		title: t(`${metric}.title`),
-		run: leaveTo(() => router.navigate(route, { date })),
+		run: leaveTo(() => router.navigate(EDITORS[metric], { date })),
 	}));
 
 	return (

@@ -2,20 +2,20 @@ import { memo, type ReactNode } from "react";
 import { QuickTile, Stack } from "@/components";
 import { useRouter } from "@/hooks";
 import { t } from "@/i18n";
-import { PLAIN_METRICS } from "@/screens/health/metrics";
+import { EDITORS } from "@/screens/health/metrics";
 import ReachedHaptic from "@/screens/health/ReachedHaptic";
 import { READINGS } from "@/screens/health/readings";
 import { Hydration } from "@/screens/modules/Water";
 import { useSettings } from "@/settings";
-import { AreaTheme, METRIC_EMOJI } from "@/theme";
+import { AreaTheme, METRIC_EMOJI, type PlainMetric } from "@/theme";
 import type { Day } from "@/types/time";
 import { useTodaySummary } from "./useTodaySummary";
 
-const TILES = PLAIN_METRICS.filter(({ metric }) => metric !== "water");
+const TILES = ["sleep", "activity", "weight"] as const;
 
-type TileProps = (typeof TILES)[number] & { date: Day; value?: string | null; brief?: string; isReached?: boolean };
+type TileProps = { metric: PlainMetric; date: Day; value?: string | null; brief?: string; isReached?: boolean };
 
-const MetricTile = memo(function MetricTile({ metric, route, date, value, brief, isReached }: TileProps) {
+const MetricTile = memo(function MetricTile({ metric, date, value, brief, isReached }: TileProps) {
 	const router = useRouter();
 	const label = t(`${metric}.title`);
 	const spoken = [
@@ -32,7 +32,7 @@ const MetricTile = memo(function MetricTile({ metric, route, date, value, brief,
 				invitation={t("entries.log")}
 				isReached={isReached}
 				aria-label={spoken.filter(Boolean).join(", ")}
-				onPress={() => router.navigate(route, { date })}
+				onPress={() => router.navigate(EDITORS[metric], { date })}
 				testID={`quick-${metric}`}
 			/>
 		</AreaTheme>
@@ -49,8 +49,8 @@ export default function DayHealth({ today, children }: { today: Day; children: R
 				<Hydration date={today} ml={facts && (facts.water?.ml ?? 0)} />
 			</AreaTheme>
 			<Stack row wrap gap="rows">
-				{TILES.map((tile) => (
-					<MetricTile key={tile.metric} {...tile} date={today} {...(facts && READINGS[tile.metric](facts, settings))} />
+				{TILES.map((metric) => (
+					<MetricTile key={metric} metric={metric} date={today} {...(facts && READINGS[metric](facts, settings))} />
 				))}
 				{children}
 			</Stack>

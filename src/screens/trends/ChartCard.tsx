@@ -22,7 +22,7 @@ import {
 	useMoodColors,
 	type MoodScore,
 } from "@/screens/modules/Mood";
-import ReachedMark from "@/screens/summary/ReachedMark";
+import ReachedLine from "@/screens/summary/ReachedLine";
 import { scaleOf } from "@/screens/summary/scales";
 import type { DayFacts } from "@/screens/summary/utils/facts";
 import { goalOn } from "@/screens/summary/utils/progress";
@@ -98,7 +98,7 @@ export default function ChartCard({ metric, period: { days, first, last }, selec
 						{describe(selected)}
 					</AppText>
 				)}
-				{meetsGoal(metric, selected) && <ReachedMark label={t("summary.reached")} />}
+				{meetsGoal(metric, selected) && <ReachedLine label={t("summary.reached")} />}
 			</Stack>
 			<TrendChart
 				days={days.map(({ date }) => date)}

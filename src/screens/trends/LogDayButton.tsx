@@ -1,18 +1,17 @@
 import { ActionButton } from "@/components";
 import { useRouter, useToday } from "@/hooks";
 import { showNearDay, t } from "@/i18n";
-import { METRICS, type Metric } from "@/screens/health/metrics";
+import { EDITORS, type Metric } from "@/screens/health/metrics";
 import type { Day } from "@/types/time";
 
 export default function LogDayButton({ metric, date }: { metric: Metric; date: Day }) {
 	const router = useRouter();
 	const today = useToday();
-	const form = METRICS.find((entry) => entry.metric === metric);
 	return (
 		<ActionButton
 			icon="add"
 			label={t("trends.log", { metric: t(`${metric}.title`).toLowerCase(), day: showNearDay(date, today) })}
-			onPress={() => form && router.navigate(form.route, { date })}
+			onPress={() => router.navigate(EDITORS[metric], { date })}
 			testID="log-day"
 		/>
 	);

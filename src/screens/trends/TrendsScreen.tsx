@@ -27,7 +27,7 @@ export default function TrendsScreen() {
 				<ChipGroup
 					scrolls
 					label={t("trends.metric")}
-					choices={METRICS.map(({ metric: value }) => ({ value, label: t(`${value}.title`) }))}
+					choices={METRICS.map((value) => ({ value, label: t(`${value}.title`) }))}
 					value={metric}
 					onChange={setMetric}
 					testID="metric"

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText, Card, Stack } from "@/components";
-import ReachedMark from "@/screens/summary/ReachedMark";
+import ReachedLine from "@/screens/summary/ReachedLine";
 import { SPACE, themedSheet, useLargeText } from "@/theme";
 
 type Props = {
@@ -42,7 +42,7 @@ export default function WeekTile({ picture, title, value, color, basis, reached,
 			<AppText kind="metaLine" tone="muted">
 				{basis}
 			</AppText>
-			{reached !== undefined && <ReachedMark label={reached} />}
+			{reached !== undefined && <ReachedLine label={reached} />}
 			<View style={sheet.rule} />
 			<AppText kind="metaLine" tone="muted">
 				{before}

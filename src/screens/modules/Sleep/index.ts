@@ -1,3 +1,2 @@
 export { DAILY_SLEEP } from "./database";
 export { default as SleepEditor } from "./screens/SleepEditor";
-export { sleepPercent } from "./utils/draft";

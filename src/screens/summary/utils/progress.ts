@@ -1,4 +1,4 @@
-import { inSteps, VOLUME, type Units } from "@/utils/units";
+import { inSteps, MASS, VOLUME, type Units } from "@/utils/units";
 import type { DayFacts } from "./facts";
 
 /** The parts of a day that have something to reach. */
@@ -28,4 +28,9 @@ export function progressOn(facts: DayFacts): Record<GoalPart, Progress | undefin
 
 export function isMet(progress: Progress | undefined): boolean {
 	return progress !== undefined && progress.amount >= progress.goal;
+}
+
+/** A target may lie above or below, so only a weight that reads as the target itself has reached it. */
+export function isOnTarget(kg: number | undefined, targetKg: number | null, units: Units): boolean {
+	return kg !== undefined && targetKg !== null && inSteps(kg, MASS[units]) === inSteps(targetKg, MASS[units]);
 }

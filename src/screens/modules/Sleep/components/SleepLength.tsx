@@ -1,7 +1,8 @@
 import { AppText, Card, TitledProgress } from "@/components";
 import { showDuration, showHours, t } from "@/i18n";
 import { METRIC_EMOJI } from "@/theme";
-import { isPossibleSleep, sleepPercent } from "../utils/draft";
+import { percentOf } from "@/utils/percent";
+import { isPossibleSleep } from "../utils/draft";
 
 type Props = { minutes: number | undefined; goalHours: number };
 
@@ -13,7 +14,7 @@ export default function SleepLength({ minutes, goalHours }: Props) {
 				emoji={METRIC_EMOJI.sleep}
 				title={t("sleep.length")}
 				figure={minutes === undefined ? "–" : showDuration(minutes)}
-				percent={minutes !== undefined && isPossibleSleep(minutes) ? sleepPercent(minutes, goalHours) : 0}
+				percent={minutes !== undefined && isPossibleSleep(minutes) ? percentOf(minutes, Math.round(goalHours * 60)) : 0}
 				testID="sleep-length"
 			/>
 			<AppText kind="metaLine" tone="muted">

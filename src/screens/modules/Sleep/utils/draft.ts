@@ -1,6 +1,5 @@
 import type { Day, Time, Timestamp } from "@/types/time";
 import { isDay, shiftDay } from "@/utils/days";
-import { percentOf } from "@/utils/percent";
 import { andThen, checkAll, refuse, type Checked } from "@/utils/problems";
 import { readPastDay, readTime } from "@/utils/readMoment";
 import { dayOf, instantOf, isTime, MINUTE, restamp, stampOn, timeOf } from "@/utils/timestamps";
@@ -40,9 +39,6 @@ export function sleepLength({ date, bedtime, wakeTime }: SleepDraft, saved?: Sle
 }
 
 export const isPossibleSleep = (minutes: number): boolean => minutes >= HOURS.min * 60 && minutes <= HOURS.max * 60;
-
-export const sleepPercent = (minutes: number, goalHours: number): number =>
-	percentOf(minutes, Math.round(goalHours * 60));
 
 export function checkSleep(draft: SleepDraft, now: Timestamp, saved?: SleepEntry): Checked<SleepEntry> {
 	const fields = checkAll({

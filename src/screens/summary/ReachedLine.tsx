@@ -3,7 +3,7 @@ import { AppText, Icon, Stack } from "@/components";
 import { AreaTheme } from "@/theme";
 
 /** Says that a goal was met, by a check mark and words as well as by colour. */
-export default function ReachedMark({ label }: { label: string }) {
+export default function ReachedLine({ label }: { label: string }) {
 	return (
 		<AreaTheme area="reached">
 			<Stack row gap="hair" style={sheet.shrinks} testID="reached">
