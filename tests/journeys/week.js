@@ -1,5 +1,5 @@
 import { journey, tapAll } from "../support/journey";
-import { mood, sleep, TODAY } from "../support/rows";
+import { mood, sleep, task, TODAY } from "../support/rows";
 
 export const week = [
 	journey(
@@ -42,6 +42,21 @@ export const week = [
 			await user.sees("week-sleep", /6 h.*From 1 day\s6 not logged/);
 			await user.tap("week-previous");
 			await user.sees("week-standout", "Nothing logged in this week.");
+		},
+	),
+
+	journey(
+		"this week moves on with the clock, an earlier one stays, and a past day has no tasks still open",
+		{ records: { tasks: [task("Pay rent", TODAY)] } },
+		async (user) => {
+			await user.tap("open-week");
+			await user.returnAt("2027-01-11T08:00:00-03:00");
+			await user.sees("week-title", "Jan 11 – Jan 17");
+			await user.tap("week-previous");
+			await user.returnAt("2027-01-18T08:00:00-03:00");
+			await user.sees("week-title", "Jan 4 – Jan 10");
+			await user.tap(`week-day-${TODAY}`);
+			await user.sees("line-tasks", "You finished 0 of 1 task");
 		},
 	),
 ];

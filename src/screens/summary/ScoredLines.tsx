@@ -1,4 +1,5 @@
 import { Emoji, ListRow, ProgressBar, Section } from "@/components";
+import { useToday } from "@/hooks";
 import { t } from "@/i18n";
 import { describeAverage, faceOf, MoodFace, moodWord, nearestScore } from "@/screens/modules/Mood";
 import { useSettings } from "@/settings";
@@ -27,6 +28,7 @@ function MoodLine({ facts: { mood } }: { facts: DayFacts }) {
 
 function PartLine({ part, facts }: { part: GoalPart; facts: DayFacts }) {
 	const { units } = useSettings();
+	const today = useToday();
 	const progress = progressOn(facts)[part];
 	const percent = progress ? percentOf(progress.amount, progress.goal) : 0;
 	const isReached = isMet(progress);
@@ -35,7 +37,8 @@ function PartLine({ part, facts }: { part: GoalPart; facts: DayFacts }) {
 		if (part === "tasks") {
 			const { done, due } = facts.tasks;
 			if (!progress) return { title: t("summary.unlogged.tasks") };
-			return { title: t(done > 0 ? "summary.lines.tasks" : "summary.lines.openTasks", { done, count: due }) };
+			const isUnbegun = done === 0 && facts.date >= today;
+			return { title: t(isUnbegun ? "summary.lines.openTasks" : "summary.lines.tasks", { done, count: due }) };
 		}
 		const { show } = scaleOf(part, units);
 		const goal = show(goalOn(part, facts, units));

@@ -45,9 +45,9 @@ export default function SummaryScreen({ route: { params }, navigation }: ScreenP
 					</>
 				)}
 				<ActionButton
-					icon="calendar-outline"
+					icon="stats-chart-outline"
 					label={t("week.open")}
-					onPress={() => navigation.navigate("Week", { date })}
+					onPress={() => navigation.navigate("Week", { date: params.date })}
 					testID="open-week"
 				/>
 			</Card>

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { AppText, Card, Page, Stack, Stepper } from "@/components";
 import { useToday } from "@/hooks";
 import { showDayRange, showNumber, t } from "@/i18n";
@@ -14,12 +13,13 @@ import { WEEK_DAYS } from "./utils/review";
 import { standoutsOf } from "./utils/standouts";
 import WeekFigures from "./WeekFigures";
 
-export default function WeekScreen({ route: { params } }: ScreenProps<"Week">) {
+/** Without a date it shows this week, and moves on with the clock. */
+export default function WeekScreen({ route: { params }, navigation }: ScreenProps<"Week">) {
 	const today = useToday();
 	const { weekStart, units } = useSettings();
-	const [picked, pick] = useState(params.date ?? today);
 	const firstOf = (day: Day): Day => weekFirstDay(weekMonday(day, weekStart), weekStart);
-	const wanted = firstOf(picked > today ? today : picked);
+	const wanted = firstOf(params.date && params.date < today ? params.date : today);
+	const pick = (day: Day): void => navigation.setParams({ date: day < firstOf(today) ? day : undefined });
 	const review = useWeekReview(wanted);
 	if (!review) return null;
 
