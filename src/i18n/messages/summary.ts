@@ -69,7 +69,7 @@ export const summary = bilingual(
 		moodNotes: "Nas suas palavras",
 		unscored: "Não conta pontos",
 		lines: {
-			mood: "Seu humor esteve %{word}",
+			mood: "Seu humor foi %{word}",
 			sleep: "Você dormiu %{amount}",
 			water: "Você bebeu %{amount}",
 			activity: "Você se exercitou por %{amount}",
@@ -102,7 +102,7 @@ export const summary = bilingual(
 				reason: "Sono de %{sleep} (menos de 6 h) e humor %{mood} (2 ou menos).",
 			},
 			hydration: {
-				today: "Você está abaixo da metade da meta de água. Ainda dá tempo de um copo.",
+				today: "Você está abaixo da metade da meta de água. Ainda dá tempo de beber um copo.",
 				past: "A água ficou abaixo da metade da meta.",
 				reason: "Registrado: %{water}, de uma meta de %{goal}.",
 			},

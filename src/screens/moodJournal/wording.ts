@@ -1,12 +1,18 @@
 import { t } from "@/i18n";
-import { METRIC_EMOJI } from "@/theme";
 import { nearestScore, moodWord, showMean } from "@/screens/modules/Mood";
+import { FAST_EMOJI } from "@/screens/summary/scales";
+import { METRIC_EMOJI } from "@/theme";
 import { exceeds, type Fraction } from "@/utils/fraction";
 import type { Habit } from "./utils/habits";
 import { DAYS_A_SIDE } from "./utils/link";
 import type { Comparison, Figure } from "./utils/patterns";
 
-export const HABIT_EMOJI: Record<Habit["kind"], string> = { ...METRIC_EMOJI, fast: "⏱️", weekend: "🗓️", tag: "🏷️" };
+export const HABIT_EMOJI: Record<Habit["kind"], string> = {
+	...METRIC_EMOJI,
+	fast: FAST_EMOJI,
+	weekend: "🗓️",
+	tag: "🏷️",
+};
 
 export const showDays = (count: number): string => t("journal.days", { count });
 

@@ -1,7 +1,7 @@
 import { t } from "@/i18n";
 import { nearestScore } from "@/screens/modules/Mood";
 import type { Units } from "@/utils/units";
-import { scaleOf } from "./scales";
+import { scaleOf, unbroken } from "./scales";
 import type { DaySummary } from "./useDaySummary";
 import type { DayFacts } from "./utils/facts";
 import { gistOf, type Mention } from "./utils/gist";
@@ -10,7 +10,8 @@ import { progressOn } from "./utils/progress";
 function wordMention({ part, isMet }: Mention, facts: DayFacts, units: Units): string {
 	const { amount = 0, goal = 0 } = progressOn(facts)[part] ?? {};
 	if (part !== "tasks") {
-		return t(`daySentence.${isMet ? "met" : "logged"}.${part}`, { amount: scaleOf(part, units).show(amount) });
+		const shown = unbroken(scaleOf(part, units).show(amount));
+		return t(`daySentence.${isMet ? "met" : "logged"}.${part}`, { amount: shown });
 	}
 	if (isMet) return t("daySentence.met.tasks", { count: goal });
 	return t(amount > 0 ? "daySentence.logged.tasks" : "daySentence.planned", { done: amount, count: goal });

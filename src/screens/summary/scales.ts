@@ -31,3 +31,6 @@ export function scaleOf(metric: Metric, units: Units): Scale {
 export function showDifference(steps: number, show: Scale["show"]): string {
 	return `${["−", "", "+"][Math.sign(steps) + 1]}${show(Math.abs(steps))}`;
 }
+
+/** Keeps an amount on one line inside a sentence. */
+export const unbroken = (amount: string): string => amount.replaceAll(" ", "\u00a0");

@@ -1,5 +1,5 @@
 import { showWeekday, t } from "@/i18n";
-import { scaleOf } from "@/screens/summary/scales";
+import { scaleOf, unbroken } from "@/screens/summary/scales";
 import { isoWeekday } from "@/utils/days";
 import type { Units } from "@/utils/units";
 import type { Standout } from "./utils/standouts";
@@ -10,7 +10,7 @@ export function standoutText(standout: Standout, units: Units): string {
 			return t("standout.hard");
 		case "change": {
 			const { metric, change } = standout;
-			const gap = scaleOf(metric, units).show(Math.abs(change));
+			const gap = unbroken(scaleOf(metric, units).show(Math.abs(change)));
 			return t(`standout.${metric}.${change > 0 ? "up" : "down"}`, { gap });
 		}
 		case "met":

@@ -53,5 +53,5 @@ const useSheet = themedSheet((colors) => ({
 	ownLine: { width: "100%" },
 	fill: { height: 10, borderRadius: 5 },
 	figure: { minWidth: 30, textAlign: "right" },
-	detail: { minWidth: 74 },
+	detail: { minWidth: 82 },
 }));
