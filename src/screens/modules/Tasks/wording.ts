@@ -10,12 +10,16 @@ import { isOpen, isOverdue } from "./utils/series";
 export const showCount = (count: number): string => (count >= COUNT_LIMIT ? `${COUNT_LIMIT - 1}+` : String(count));
 
 function showDueDate(task: Task, today: Day, list?: TaskFilter): string | null {
-	if (isOverdue(task, today)) return t("tasks.overdueBy", { count: daysBetween(task.dueDate, today) });
+	if (isOverdue(task, today)) return null;
 	// Only Done mixes today's tasks with others under one heading.
 	return task.dueDate === null || (task.dueDate === today && list !== "done") ? null : showNearDay(task.dueDate, today);
 }
 
-/** The line under a row's title, which may be empty. Without a `list`, the row is on Today. */
+export function showLateness(dueDate: Day, today: Day): string {
+	return t("tasks.overdueBy", { count: daysBetween(dueDate, today) });
+}
+
+/** What follows the lateness under a row's title. It may be empty. Without a `list`, the row is on Today. */
 export function showDetails(task: Task, today: Day, list?: TaskFilter): string {
 	const parts = [
 		showDueDate(task, today, list),

@@ -9,7 +9,7 @@ import { SPACE, themedSheet, useLook } from "@/theme";
 import { moveToToday, toggleTask, toggleWithUndo } from "../actions";
 import type { Task, TaskFilter } from "../types";
 import { isOpen, isOverdue } from "../utils/series";
-import { showDetails } from "../wording";
+import { showDetails, showLateness } from "../wording";
 import AlertWarning from "./AlertWarning";
 
 type Props = {
@@ -49,9 +49,14 @@ function TaskRow({ task, list, onDelete }: Props) {
 					<AppText tone={done ? "muted" : "text"} style={done && sheet.struck}>
 						{title}
 					</AppText>
-					{details !== "" && (
-						<AppText kind="metaLine" tone={isLate ? "danger" : "muted"}>
-							{details}
+					{(isLate || details !== "") && (
+						<AppText kind="metaLine" tone="muted">
+							{isLate && (
+								<AppText kind="metaLine" tone="danger">
+									{showLateness(task.dueDate, today)}
+								</AppText>
+							)}
+							{isLate && details ? ` · ${details}` : details}
 						</AppText>
 					)}
 					{hasAlert && <AlertWarning task={task} />}
