@@ -4,7 +4,7 @@ import type { Repeat } from "@/utils/repeats";
 
 export const PRIORITIES = ["high", "medium", "low"] as const;
 
-export type Priority = (typeof PRIORITIES)[number];
+type Priority = (typeof PRIORITIES)[number];
 
 export type Task = {
 	id: string;
