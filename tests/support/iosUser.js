@@ -25,6 +25,8 @@ AppState.addEventListener = (_, listener) => {
 let question;
 Alert.alert = (title, message = "", buttons) => (question = { text: `${title} ${message}`, buttons });
 
+export const openQuestion = () => question;
+
 /** Does something, then lets writes, reloads and short timers run their course. */
 export async function settle(action = () => {}, milliseconds = 40) {
 	await act(async () => void action());
@@ -42,10 +44,9 @@ const isBehind = (node) =>
 		0;
 const isInSight = (node) => !node || (!isBehind(node) && isInSight(node.parent));
 
-export const all = (id) =>
-	screen.container
-		.queryAll(({ props }) => (id instanceof RegExp ? id.test(props.testID) : props.testID === id))
-		.filter(isInSight);
+export const inSight = (isWanted) => screen.container.queryAll(isWanted).filter(isInSight);
+
+export const all = (id) => inSight(({ props }) => (id instanceof RegExp ? id.test(props.testID) : props.testID === id));
 
 export function one(id, which = 0) {
 	const found = typeof which === "number" ? all(id)[which] : all(id).find((node) => tidy(textOf(node)).includes(which));
@@ -106,10 +107,7 @@ const user = {
 	},
 	toggle: (id) => settle(() => one(id).props.onChange({ nativeEvent: { value: !one(id).props.value } })),
 	async back() {
-		const top = screen.container
-			.queryAll(({ type }) => type === "RNSScreen")
-			.filter(isInSight)
-			.pop();
+		const top = inSight(({ type }) => type === "RNSScreen").pop();
 		const { onDismissed, onNativeDismissCancelled, preventNativeDismiss } = top.props;
 		await settle(() =>
 			(preventNativeDismiss ? onNativeDismissCancelled : onDismissed)({ nativeEvent: { dismissCount: 1 } }),
