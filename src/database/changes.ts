@@ -21,7 +21,8 @@ export function onCommit(listener: Listener): () => void {
 
 /** The write is on disk by now, so a listener's failure is never the write's. */
 export async function announce(hasChanged: HasChanged): Promise<void> {
-	await Promise.all([...listeners].map((listener) => (async () => listener(hasChanged))().catch(reportFault)));
+	// One after another, so that the screens, which listen first, never wait for the others' reads.
+	for (const listener of [...listeners]) await (async () => listener(hasChanged))().catch(reportFault);
 }
 
 /** Runs a job with no other write between its start and its end. */

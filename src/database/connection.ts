@@ -28,7 +28,8 @@ const CLOSED = new Error("The database is not open");
 let refusal: unknown = CLOSED;
 
 function connect(database: SQLiteDatabase): Connection {
-	const statements = new Map<string, SQLiteStatement>();
+	// A statement has one cursor, so two reads with the same SQL take turns on it.
+	const statements = new Map<string, { inOrder: ReturnType<typeof createQueue>; prepared?: SQLiteStatement }>();
 	let isOpen = true;
 	return {
 		database,
@@ -38,10 +39,13 @@ function connect(database: SQLiteDatabase): Connection {
 			if (isOpen) await database.closeAsync();
 			isOpen = false;
 		},
-		async rows<Row>(sql: string, params: SqlValue[] = []) {
-			const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+		rows<Row>(sql: string, params: SqlValue[] = []) {
+			const statement = statements.get(sql) ?? { inOrder: createQueue() };
 			statements.set(sql, statement);
-			return (await statement.executeAsync<Row>(params)).getAllAsync();
+			return statement.inOrder(async () => {
+				statement.prepared ??= await database.prepareAsync(sql);
+				return (await statement.prepared.executeAsync<Row>(params)).getAllAsync();
+			});
 		},
 	};
 }
@@ -109,17 +113,31 @@ export function replaceDatabase(swapFiles: () => void): Promise<void> {
 	});
 }
 
-export function withConnection<Result>(work: (connection: Connection) => Promise<Result>): Promise<Result> {
-	return inTurn(async () => {
-		if (refusal || !connection) throw refusal;
-		try {
-			return await work(connection);
-		} catch (error) {
-			// Once damage shows, nothing more is written to the file.
-			if (storageFailureOf(error)) refuse(error);
-			throw error;
-		}
-	});
+type Work<Result> = (connection: Connection) => Promise<Result>;
+
+async function run<Result>(work: Work<Result>): Promise<Result> {
+	if (refusal || !connection) throw refusal;
+	try {
+		return await work(connection);
+	} catch (error) {
+		// Once damage shows, nothing more is written to the file.
+		if (storageFailureOf(error)) refuse(error);
+		throw error;
+	}
+}
+
+export function withConnection<Result>(work: Work<Result>): Promise<Result> {
+	return inTurn(() => run(work));
+}
+
+/** Reads share a turn, so a screen waits for its slowest read and not for their sum. */
+export function withReader<Result>(work: Work<Result>): Promise<Result> {
+	return inTurn.sharing(() => run(work));
+}
+
+/** Resolves once a read would start at once: the database has opened, and the writes asked for so far are done. */
+export function untilReadable(): Promise<void> {
+	return inTurn.sharing(async () => {});
 }
 
 /** A database apart from the app's own, so its damage is never taken for theirs. It is in memory unless it has a name. */

@@ -3,10 +3,11 @@ import { reportFault } from "@/utils/faults";
 import { createQueue } from "@/utils/queue";
 import { reusing } from "@/utils/reusing";
 import type { HasChanged } from "./changes";
+import { untilReadable } from "./connection";
 import type { Query } from "./query";
 
 /** After a failed read, `value` is still the last one that this same query gave. */
-type Outcome = { value: unknown; hasFailed?: boolean };
+type Outcome = { value: unknown; failure?: { error: unknown } };
 
 /** What the mounted screens show, by query key: the settings, today's data, the active fast. SQLite is the truth. */
 export const useOutcomes = create<Partial<Record<string, Outcome>>>(() => ({}));
@@ -19,16 +20,17 @@ async function outcomeOf({ key, load }: Query<unknown>): Promise<[string, Outcom
 	const before = useOutcomes.getState()[key];
 	try {
 		const value = reusing(before?.value, await load());
-		return [key, before && !before.hasFailed && value === before.value ? before : { value }];
+		return [key, before && !before.failure && value === before.value ? before : { value }];
 	} catch (error) {
 		reportFault(error);
-		return [key, { value: before?.value, hasFailed: true }];
+		return [key, { value: before?.value, failure: { error } }];
 	}
 }
 
 // Results land together, so a screen draws once and never shows half of a change.
 function reload(isWanted: (query: Query<unknown>) => boolean): Promise<void> {
 	return inOrder(async () => {
+		await untilReadable();
 		const wanted = [...followed.values()].map(({ query }) => query).filter(isWanted);
 		const loaded = await Promise.all(wanted.map(outcomeOf));
 		if (loaded.length > 0) useOutcomes.setState(Object.fromEntries(loaded.filter(([key]) => followed.has(key))));
@@ -40,11 +42,11 @@ export function reloadChanged(hasChanged: HasChanged): Promise<void> {
 }
 
 export function reloadFailed(): Promise<void> {
-	return reload(({ key }) => useOutcomes.getState()[key]?.hasFailed === true);
+	return reload(({ key }) => useOutcomes.getState()[key]?.failure !== undefined);
 }
 
 export function useHasFailedRead(): boolean {
-	return useOutcomes((outcomes) => Object.values(outcomes).some((outcome) => outcome?.hasFailed));
+	return useOutcomes((outcomes) => Object.values(outcomes).some((outcome) => outcome?.failure));
 }
 
 // Waits for the current render, so that a query that is dropped and followed again keeps its result.
@@ -74,7 +76,9 @@ export function follow(query: Query<unknown>): () => void {
 
 /** Loads a query that the app cannot do without, and follows it from then on. */
 export async function pin(query: Query<unknown>): Promise<void> {
-	const value = await query.load();
 	followed.set(query.key, { query, readers: Infinity });
-	useOutcomes.setState({ [query.key]: { value } });
+	// Whatever else is waiting to load lands with it.
+	await reload(({ key }) => key === query.key || !useOutcomes.getState()[key]);
+	const { failure } = useOutcomes.getState()[query.key] ?? {};
+	if (failure) throw failure.error;
 }

@@ -1,5 +1,5 @@
 import type { Change } from "./changes";
-import { withConnection } from "./connection";
+import { withReader } from "./connection";
 import type { SqlValue } from "./handle";
 import { defineQuery, type Query } from "./query";
 
@@ -24,7 +24,7 @@ export type Table<Item> = {
 };
 
 export function selectRows<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]> {
-	return withConnection(({ rows }) => rows<Row>(sql, params));
+	return withReader(({ rows }) => rows<Row>(sql, params));
 }
 
 function toColumn(value: unknown, storage: string): SqlValue {

@@ -24,7 +24,14 @@ translator.interpolate = (_, message, values) =>
 		return typeof value === "number" ? showNumber(value) : value;
 	});
 
+// A screen asks for dozens of these on each draw, and the library's look-up is slow.
+const plainMessages: Record<"en" | "pt", Partial<Record<MessageKey, string>>> = { en: {}, pt: {} };
+
 /** A message in the device's language. Numbers among the values take the device's format; `count` picks the plural. */
 export function t(key: MessageKey, values?: Record<string, string | number>): string {
-	return translator.t(key, { ...values, locale: deviceLocale().language });
+	const { language: locale } = deviceLocale();
+	if (values) return translator.t(key, { ...values, locale });
+	const message: string = plainMessages[locale][key] ?? translator.t(key, { locale });
+	plainMessages[locale][key] = message;
+	return message;
 }

@@ -6,7 +6,14 @@ import { FAINT_SHADOW, TAB_BAR, themedSheet } from "@/theme";
 import type { TabRoutes } from "@/types/routes";
 
 const BUBBLE = 54;
-const SPRING = { damping: 16, stiffness: 160, mass: 0.8, useNativeDriver: Platform.OS !== "web" };
+const SPRING = {
+	damping: 16,
+	stiffness: 160,
+	mass: 0.8,
+	restSpeedThreshold: 0.1,
+	restDisplacementThreshold: 0.01,
+	useNativeDriver: Platform.OS !== "web",
+};
 
 type Props = { name: keyof TabRoutes; icon: IconName; isActive: boolean; onOpen: (name: keyof TabRoutes) => void };
 

@@ -26,10 +26,20 @@ export const SETTINGS = defineQuery([settingsTable, pastGoalsTable], async (): P
 	return { ...settings, pastGoals };
 })();
 
+/** What the first screen is built with, out of sight, until the stored settings are in. */
+const WHILE_OPENING: SettingsHistory = {
+	id: "settings",
+	waterGoalMl: 2000,
+	sleepGoalH: 8,
+	activityGoalMin: 30,
+	targetKg: null,
+	weekStart: "mon",
+	units: "metric",
+	pastGoals: [],
+};
+
 export function useSettings(): SettingsHistory {
-	const settings = useOutcomes((outcomes) => outcomes[SETTINGS.key]?.value as SettingsHistory | undefined);
-	if (!settings) throw new Error("The settings are not loaded");
-	return settings;
+	return useOutcomes((outcomes) => (outcomes[SETTINGS.key]?.value as SettingsHistory | undefined) ?? WHILE_OPENING);
 }
 
 async function isAnythingLoggedBefore(day: Day): Promise<boolean> {

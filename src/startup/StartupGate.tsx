@@ -17,13 +17,13 @@ import { prepareApp } from "./prepareApp";
 // The launch screen stays until there is something to show.
 inBackground(preventAutoHideAsync());
 
-type Stage = "preparing" | "ready" | { error: unknown };
+type Stage = "starting" | "opening" | "ready" | { error: unknown };
 
 /** Shows its children once the database is open, and otherwise says why not. */
 export default function StartupGate({ children }: { children: ReactNode }) {
 	const sheet = useSheet();
 	const notifier = chooseNotifier();
-	const [stage, setStage] = useState<Stage>("preparing");
+	const [stage, setStage] = useState<Stage>("starting");
 
 	// Damage found later waits for an open form, so that what was typed can still be copied out.
 	const { damage } = useDamage();
@@ -34,25 +34,24 @@ export default function StartupGate({ children }: { children: ReactNode }) {
 	useEffect(followDevice, []);
 	useEffect(() => followWipes(notifier), [notifier]);
 	useEffect(() => {
-		if (stage === "preparing") {
-			prepareApp().then(
-				() => setStage("ready"),
-				(error: unknown) => {
-					reportFault(error);
-					setStage({ error });
-				},
-			);
-			return;
-		}
-		hide();
-		return stage === "ready" ? followNotifications(notifier) : undefined;
-	}, [stage, notifier]);
+		prepareApp(() => setStage("opening")).then(
+			() => setStage("ready"),
+			(error: unknown) => {
+				reportFault(error);
+				setStage({ error });
+			},
+		);
+	}, []);
+
+	const isShowing = stage !== "starting" && stage !== "opening";
+	useEffect(() => (isShowing ? hide() : undefined), [isShowing]);
+	useEffect(() => (stage === "ready" ? followNotifications(notifier) : undefined), [stage, notifier]);
 
 	return (
-		<View style={sheet.ground}>
-			{stage === "ready" && <ErrorBoundary>{children}</ErrorBoundary>}
+		<View style={[sheet.ground, !isShowing && sheet.unseen]}>
+			{(stage === "opening" || stage === "ready") && <ErrorBoundary>{children}</ErrorBoundary>}
 			{typeof stage === "object" && <FailureScreen error={stage.error} otherwise="unopened" />}
-			{stage !== "preparing" && <Toasts />}
+			{isShowing && <Toasts />}
 			<TapShield />
 		</View>
 	);
@@ -60,4 +59,5 @@ export default function StartupGate({ children }: { children: ReactNode }) {
 
 const useSheet = themedSheet((colors) => ({
 	ground: { flex: 1, backgroundColor: colors.ground },
+	unseen: { display: "none" },
 }));

@@ -9,17 +9,21 @@ import { FONT_FILES } from "@/theme";
 import { startRoutine } from "./routine";
 
 async function openStorage(): Promise<void> {
-	await loadPreferences();
-	const leftovers = usePreferences.getState().isWiping ? await clearLeftovers() : [];
-	await openDatabase(Boolean(usePreferences.getState().isDamaged));
-	for (const leftover of leftovers) showToast({ message: t(`settings.leftovers.${leftover}`) });
-	await Promise.all([pin(SETTINGS), excludeFromBackup(), startRoutine()]);
+	const opening = openDatabase(Boolean(usePreferences.getState().isDamaged));
+	// Asked for now, the settings are read in one round with the first screen's records.
+	await Promise.all([pin(SETTINGS), opening.then(() => Promise.all([excludeFromBackup(), startRoutine()]))]);
 }
 
-/** All that the first screen needs. It can be run again after a failure. */
-export async function prepareApp(): Promise<void> {
+/**
+ * All that the first screen needs. `onDrawable` is called while the database is still opening: the screens can be
+ * built meanwhile, out of sight.
+ */
+export async function prepareApp(onDrawable: () => void): Promise<void> {
 	readClock();
 	const fonts = loadAsync({ ...FONT_FILES, ...Ionicons.font });
+	await loadPreferences();
+	const leftovers = usePreferences.getState().isWiping ? await clearLeftovers() : [];
 	// The screen that explains a failure needs the fonts too.
-	await Promise.all([openStorage().finally(() => fonts), fonts]);
+	await Promise.all([openStorage().finally(() => fonts), fonts.then(onDrawable)]);
+	for (const leftover of leftovers) showToast({ message: t(`settings.leftovers.${leftover}`) });
 }

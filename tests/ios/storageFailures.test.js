@@ -88,7 +88,7 @@ describe("damage that a later screen meets", () => {
 			prepareFile: (file) => damageTable(file, "fasts"),
 		});
 		await user.sees("today-mood-average");
-		await tapAll(user, "tab-fasting", "open-history");
+		await user.tap("tab-fasting");
 		await user.sees("failure", "damaged");
 		return user;
 	}
