@@ -41,9 +41,12 @@ export async function prepareSchema(handle: Handle, isSuspect: boolean): Promise
 	const isBehind = version < MIGRATIONS.length;
 	if (isSuspect || isBehind) await refuseDamage(handle, isSuspect ? "integrity_check(1)" : "quick_check(1)");
 
+	// Large pages, which only a new file takes, speed up a backup and a restore. 250 of them keep the log to 4 MB.
 	// Without fullfsync, iOS's sync can still be undone by a power cut.
 	await exec(`
+		PRAGMA page_size = 16384;
 		PRAGMA journal_mode = WAL;
+		PRAGMA wal_autocheckpoint = 250;
 		PRAGMA synchronous = FULL;
 		PRAGMA fullfsync = ON;
 		PRAGMA secure_delete = ON;
