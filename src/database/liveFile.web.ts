@@ -3,7 +3,8 @@ const KEY = "databaseNumber";
 
 export const liveNumber = (): number => Number(localStorage.getItem(KEY));
 
-export const setLiveNumber = (number: number): void => localStorage.setItem(KEY, String(number));
+export const setLiveNumber = (number: number): void =>
+	number === 0 ? localStorage.removeItem(KEY) : localStorage.setItem(KEY, String(number));
 
 export const fileNumbered = (number: number): string => (number === 0 ? "organizer.db" : `organizer-${number}.db`);
 

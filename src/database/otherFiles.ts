@@ -34,6 +34,9 @@ export function promoteSpare(): void {
 	rename(spareFile(), liveFile());
 }
 
+/** For when every file is erased. Only in the browser does the live file's name ever change. */
+export function resetLiveName(): void {}
+
 /** iOS hands a picked file over as a copy in tmp/…-Inbox, where a kill could leave it. */
 export async function erasePickedCopies(): Promise<void> {
 	const temporary = new Directory(Paths.document.parentDirectory, "tmp");

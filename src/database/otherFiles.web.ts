@@ -16,5 +16,7 @@ export async function eraseSetAside(): Promise<void> {
 
 export const promoteSpare = (): void => setLiveNumber(liveNumber() + 1);
 
+export const resetLiveName = (): void => setLiveNumber(0);
+
 /** A browser reads a picked file where it is. */
 export async function erasePickedCopies(): Promise<void> {}

@@ -4,7 +4,6 @@ import { expect } from "@playwright/test";
 import { chooseFile, download } from "../support/browserFiles";
 import { test } from "../support/browserUser";
 import { damageTable, dump, writeDatabase } from "../support/databaseFile";
-import { tapAll } from "../support/journey";
 import { mood, TODAY, water } from "../support/rows";
 import { START } from "../support/start";
 import { tourRecords } from "../support/tour";
@@ -47,12 +46,14 @@ test("a whole life moves from one profile to another", async ({ launch, browser,
 	await page.getByTestId("open-settings").click();
 	const [again] = await download(page, "save-backup");
 	expect(contentsOf(again)).toEqual(contentsOf(saved));
+	const pageSizeOf = (file) => fs.readFileSync(file).readUInt16BE(16);
+	expect(pageSizeOf(again)).toBe(16_384);
 	await profile.close();
 });
 
 test("a damaged database is set aside for a backup, until all data is deleted", async ({ launch, page }, info) => {
 	const [backup, ruined] = [info.outputPath("backup"), info.outputPath("ruined")];
-	writeDatabase(backup, { waterEntries: [water(TODAY, 750)] });
+	writeDatabase(backup, { waterEntries: [water(TODAY, 750)], moodTags: [{ name: "Marmalade tag" }] });
 	writeDatabase(ruined, {});
 	damageTable(ruined, "moodEntries");
 	const user = await launch({ records: { moodEntries: [mood(TODAY, 3, "Marmalade")] } });
@@ -95,9 +96,12 @@ test("a damaged database is set aside for a backup, until all data is deleted", 
 	expect(await inFiles(holdsNote)).toBe(true);
 
 	await user.sees("water-total", "750/2000");
-	await tapAll(user, "open-settings", "delete-all");
+	await user.tap("open-settings");
+	await download(page, "save-backup");
+	await user.tap("delete-all");
 	await user.type("field-confirmation", "DELETE");
 	await user.tap("confirm");
 	await user.sees("water-total", /^0\/2000/);
 	expect(await inFiles(holdsNote)).toBe(false);
+	expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
 });

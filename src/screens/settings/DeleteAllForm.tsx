@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
 import { ActionButton, AppText, TextField } from "@/components";
+import { resetLiveName } from "@/database/otherFiles";
 import { attempt, dismissAllToasts, relaunch } from "@/hooks";
 import { t } from "@/i18n";
 import { wipeRecords } from "@/settings";
@@ -17,6 +18,7 @@ export default function DeleteAllForm() {
 		// An Undo that is still showing would bring a record back.
 		dismissAllToasts();
 		await wipeRecords();
+		resetLiveName();
 		relaunch();
 	}
 
