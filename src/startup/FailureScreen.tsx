@@ -23,7 +23,7 @@ export default function FailureScreen({ error, otherwise }: Props) {
 		>
 			<EmptyNotice emoji="🧰" title={t(`failure.${kind}.title`)} hint={t(`failure.${kind}.hint`)} />
 			<ActionButton look="filled" label={t("failure.retry")} onPress={relaunch} testID="retry" />
-			{kind === "damaged" && !isDeleting && <RestoreOverDamage />}
+			{kind === "damaged" && <RestoreOverDamage />}
 			{isDeleting && <DeleteAllForm />}
 			{kind === "damaged" && !isDeleting && (
 				<ActionButton
