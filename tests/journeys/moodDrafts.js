@@ -92,6 +92,7 @@ export const moodDrafts = [
 			},
 		},
 		async (user) => {
+			await user.sees("resume-draft", "Unsaved changes");
 			await tapAll(user, "resume-draft", "save", "tab-health");
 			await user.seesAll("mood-row", [/Bad.*Rainy, then sun/]);
 		},

@@ -16,7 +16,7 @@ export default function DraftLinks() {
 			<ActionButton
 				key={draft.id}
 				icon="create-outline"
-				label={t("mood.resumeDraft", { when: showMoment(stamp, today) })}
+				label={t(isCorrection ? "mood.resumeCorrection" : "mood.resumeDraft", { when: showMoment(stamp, today) })}
 				onPress={() => router.navigate("MoodEditor", params)}
 				testID="resume-draft"
 			/>
