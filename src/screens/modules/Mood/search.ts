@@ -36,5 +36,7 @@ export function moodsMatching({ text, scores, tagId }: MoodFilter, limit: number
 
 /** Brings the notes from disk into SQLite's cache, so that the first search is as quick as the next. */
 export async function prepareSearch(): Promise<void> {
+	// Years of notes outgrow the usual 2 MB, and each key would then read them all from disk again.
+	await selectRows("PRAGMA cache_size = -16000");
 	await selectRows(`SELECT count(*) FROM moodEntries ${IN_NOTES}`);
 }
