@@ -1,4 +1,5 @@
 export { actOnReminder } from "./actOnReminder";
+export { categoryLabel } from "./categories";
 export { default as CheckInOffer } from "./components/CheckInOffer";
 export { default as TodayReminders } from "./components/TodayReminders";
 export { recordNotificationIds, REMINDER_TABLES, reminderTable } from "./database";
