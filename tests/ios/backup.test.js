@@ -1,15 +1,17 @@
 import fs from "node:fs";
 import path from "node:path";
+import { DatabaseSync } from "node:sqlite";
 import { useDamage } from "@/database";
 import { damageTable, dump, overwrite, scratchFolder, writeDatabase } from "../support/databaseFile";
 import { device } from "../support/device";
 import { expectFaults } from "../support/faults";
 import { changed, withFile } from "../support/generatedLives";
 import { launch } from "../support/iosUser";
-import { tapAll } from "../support/journey";
+import { saveWith, tapAll } from "../support/journey";
 import { files, FOLDER, INBOX, resetFiles } from "../support/nodeFiles";
 import { sqlite, sqliteFolder } from "../support/nodeSqlite";
-import { fast, mood, reminder, sleep, stamp, task, TODAY, water } from "../support/rows";
+import { repeating, weekly } from "../support/routineRows";
+import { CATEGORIES, event, fast, mood, reminder, sleep, stamp, task, TODAY, water } from "../support/rows";
 import { sampleLife } from "../support/sampleLife";
 
 const SAVED = `${FOLDER}/routine-backup-${TODAY}.sqlite`;
@@ -113,7 +115,7 @@ describe("restoring", () => {
 		expect(dump(sqlite.database)).toEqual(before);
 
 		await tapAll(user, "restore-backup", "yes");
-		await user.sees("backup-outcome", "Added 2 moods, 1 reminder. Kept this phone's own for 1 night. Settings came");
+		await user.sees("backup-outcome", "Added 2 moods, 1 reminder. Kept as on this phone: 1 night. Settings came");
 		expect(files.stored.size).toBe(0);
 		expect(device.notifier.pending().map(({ body }) => body)).toEqual(["Medicine: Pill"]);
 		expect(sqlite.database.prepare("PRAGMA foreign_keys").get().foreign_keys).toBe(1);
@@ -137,6 +139,60 @@ describe("restoring", () => {
 		await tapAll(user, "open-settings", "field-units-metric", "save", "open-settings", "restore-backup", "yes");
 		await user.sees("backup-outcome", "This phone's settings stay");
 		await user.holds("field-waterGoalMl", "3000");
+	});
+
+	test("categories that are shown under one name become one, whichever side has the built-in one", async () => {
+		const [, health, work] = CATEGORIES;
+		const own = (id, name) => ({
+			reminderCategories: [{ id, name, color: "#8E4EC6" }],
+			reminders: [health, work, id].map((categoryId) => reminder(categoryId, "08:00", { categoryId })),
+		});
+		const without = (id) => (file) => {
+			const database = new DatabaseSync(file);
+			database.exec(
+				`DELETE FROM reminders WHERE categoryId = '${id}'; DELETE FROM reminderCategories WHERE id = '${id}'`,
+			);
+			database.close();
+		};
+		const user = await inSettings({ locale: "pt-BR", records: own("ours", "saúde"), prepareFile: without(health) });
+		files.picked = { bytes: fileWith(own("theirs", "TRABALHO"), without(work)) };
+		await tapAll(user, "restore-backup", "yes");
+		await user.sees("backup-outcome", "2 lembretes");
+		await tapAll(user, "back", "tab-reminders", "open-categories");
+		await user.seesAll("category-row", [/./, "Trabalho", "Pessoal", "saúde"]);
+	});
+
+	test("a phone that has lived on for weeks is left just as it is, twice over", async () => {
+		const user = await inSettings({
+			records: {
+				moodTags: [{ id: "own", name: "Music" }],
+				moodEntries: [{ ...mood(TODAY, 4), tagIds: '["own"]' }],
+				tasks: [repeating("Stretch", TODAY, "daily")],
+				weeklyGoals: [weekly("Run", "2027-01-04", 3, 1)],
+				events: [event("Yoga", stamp(TODAY, "18:00"), stamp(TODAY, "19:00"), { repeat: "daily" })],
+				fasts: [fast(stamp("2027-01-05", "20:00"), null)],
+				reminders: [reminder("Pill", "08:00")],
+			},
+		});
+		await tapAll(user, "save-backup", "back", "task-checkbox", "goal-row-plus", "due-reminder-checkbox");
+		await tapAll(user, "tab-fasting", "fast-toggle", "tab-health", "mood-row", "edit-tags");
+		await user.tap("tag-row", "Music");
+		await saveWith(user, { name: "Band" });
+		await tapAll(user, "back", "back", "tab-reminders", "open-categories", "category-row");
+		await saveWith(user, { name: "Pills" });
+		await user.returnAt("2027-01-27T09:00:00-03:00");
+		await tapAll(user, "back", "tab-fasting", "fast-toggle", "tab-today", "task-open", "delete", "scope-all");
+		await tapAll(user, "event-row", "delete", "scope-one", "open-settings");
+		await saveWith(user, { waterGoalMl: "3000" });
+		await user.tap("open-settings");
+
+		const lived = dump(sqlite.database);
+		for (let round = 0; round < 2; round++) {
+			files.picked = { bytes: files.stored.get(SAVED).slice() };
+			await tapAll(user, "restore-backup", "yes");
+			await user.sees("backup-outcome", "no record to add. Kept as on this phone: 1 mood, 1 task, 1 event");
+			expect(dump(sqlite.database)).toEqual(lived);
+		}
 	});
 
 	test("a bare database of format 3 restores whole", async () => {
@@ -184,7 +240,7 @@ describe("restoring", () => {
 		const user = await launch({ records: sampleLife(TODAY, 2), prepareFile: (file) => overwrite(file, 0, 100) });
 		const damaged = fs.readFileSync(sqlite.file);
 		files.picked = { bytes: fileWith({ ...sampleLife(TODAY, 120), waterEntries: [water(TODAY, 750)] }) };
-		sqlite.onOpen = (database, name) => name === "spare.db" && database.exec("PRAGMA max_page_count = 90");
+		sqlite.onOpen = (database, name) => name === "spare.db" && database.exec("PRAGMA max_page_count = 72");
 		await tapAll(user, "restore-backup", "yes");
 		await user.sees("backup-outcome", "isn't enough free space");
 		expect(sqliteFolder.names()).toEqual(["organizer.db"]);

@@ -22,10 +22,10 @@ export const settings = bilingual(
 		backupExcluded:
 			"It stays on this phone and is left out of iCloud backup, so only a backup that you save outlives the phone.",
 		backupNotExcluded:
-			"The app sends nothing, but it couldn't leave your data out of the phone's own backups, so a backup may hold it. Save your own to be sure that it outlives the phone.",
+			"The app sends nothing, but it couldn't leave your data out of the phone's own backups, so a backup may hold it. To be sure that it outlives the phone, save one here.",
 		deleteAll: "Delete all data",
 		deleteWarning:
-			"This deletes every task, event, goal, health entry, fast and reminder, resets your settings and cancels all notifications. It can't be undone. It can't reach backups or spreadsheets that you saved: delete those in Files.",
+			"This deletes every task, event, goal, health entry, fast and reminder, resets your settings and cancels all notifications. It can't be undone.\n\nIt can't reach backups or spreadsheets that you saved: delete those in Files.",
 		leftovers: {
 			notifications:
 				"Your records are deleted, but some notifications are left. The app tries again when it next starts.",
@@ -43,7 +43,7 @@ export const settings = bilingual(
 		sleepGoal: "Meta de sono (horas)",
 		activityGoal: "Meta de atividade (minutos)",
 		targetWeight: "Meta de peso (%{unit})",
-		weekStart: "A semana começa em",
+		weekStart: "Primeiro dia da semana",
 		units: "Unidades",
 		metric: "Métricas (kg, ml)",
 		imperial: "Imperiais (lb, fl oz)",
@@ -62,10 +62,10 @@ export const settings = bilingual(
 		backupExcluded:
 			"Ficam neste celular e fora do backup do iCloud, então só um backup salvo por você os protege se o celular se perder.",
 		backupNotExcluded:
-			"O app não envia nada, mas não conseguiu deixar seus dados fora dos backups do celular, que podem contê-los. Salve o seu para não perdê-los com o celular.",
+			"O app não envia nada, mas não conseguiu deixar seus dados fora dos backups do celular, que podem contê-los. Para não perder nada, salve um backup aqui.",
 		deleteAll: "Apagar todos os dados",
 		deleteWarning:
-			"Isto apaga todas as tarefas, eventos, metas, registros de saúde, jejuns e lembretes, redefine seus ajustes e cancela todas as notificações. Não é possível desfazer. Os backups e as planilhas que você salvou não são apagados: apague-os no app Arquivos.",
+			"Isto apaga todas as tarefas, eventos, metas, registros de saúde, jejuns e lembretes, redefine seus ajustes e cancela todas as notificações. Não é possível desfazer.\n\nOs backups e as planilhas que você salvou continuam onde estão. Para apagá-los, use o app Arquivos.",
 		leftovers: {
 			notifications: "Seus registros foram apagados, mas restam algumas notificações. O app tenta de novo ao reabrir.",
 			files: "Seus registros foram apagados, mas resta uma cópia nas pastas do app. Ele tenta de novo ao reabrir.",

@@ -67,14 +67,14 @@ export const backup = bilingual(
 			action: "Restore",
 			added: "Restored. Added %{records}.",
 			nothingAdded: "Restored. There was no record to add.",
-			kept: "Kept this phone's own for %{records}.",
+			kept: "Kept as on this phone: %{records}.",
 			settings: {
 				taken: "Settings came from the backup.",
 				kept: "This phone's settings stay.",
 				mixed: "Settings came from the backup, except those changed here.",
 			},
 			failed: "Nothing was changed.",
-			advice: "The file couldn't be read in. Try again.",
+			advice: "The file couldn't be read. Try again.",
 		},
 		export: {
 			title: "Export for a spreadsheet",
@@ -128,7 +128,7 @@ export const backup = bilingual(
 		},
 	},
 	{
-		readable: "Quem tiver o arquivo consegue lê-lo.",
+		readable: "Quem tiver o arquivo pode ler tudo.",
 		prompt: {
 			title: "Proteja seus registros",
 			hint: "Um backup em uma pasta à sua escolha guarda tudo se você perder o celular.",
@@ -152,9 +152,9 @@ export const backup = bilingual(
 			onlyAdds: "Restaurar só acrescenta. Se um registro existe nos dois, fica o deste celular.",
 			setsAside: "O arquivo danificado fica guardado à parte, com o que você salvou depois deste backup.",
 			action: "Restaurar",
-			added: "Backup restaurado. Acrescentado: %{records}.",
+			added: "Backup restaurado. O que entrou: %{records}.",
 			nothingAdded: "Backup restaurado. Não havia registros a acrescentar.",
-			kept: "Ficou a versão deste celular para %{records}.",
+			kept: "O que ficou como estava neste celular: %{records}.",
 			settings: {
 				taken: "Os ajustes vieram do backup.",
 				kept: "Os ajustes deste celular foram mantidos.",
@@ -165,7 +165,7 @@ export const backup = bilingual(
 		},
 		export: {
 			title: "Exportar para planilha",
-			hint: "Dois arquivos CSV: cada humor e uma linha por dia.",
+			hint: "Dois arquivos CSV: os registros de humor e uma linha por dia.",
 			done: "Salvos como %{moods} e %{days}",
 			failed: "A exportação não terminou.",
 			advice: "Não foi possível gravar um arquivo. Tente de novo ou escolha outra pasta.",

@@ -2,6 +2,7 @@ import type { Connection } from "@/database/connection";
 import { ask, relaunch, showToast } from "@/hooks";
 import { t } from "@/i18n";
 import { loadMoodTags } from "@/screens/modules/Mood";
+import { categoryLabel } from "@/screens/modules/Reminders";
 import { changedSettings } from "@/settings";
 import { dayOf, stampNow } from "@/utils/timestamps";
 import { pickFile } from "./files";
@@ -41,7 +42,12 @@ function restoreBy(promise: string, bringIn: (backup: Connection, onProgress: On
 
 export function restoreBackup(): Promise<void> {
 	return restoreBy(t("backup.restore.onlyAdds"), async (backup, onProgress) => {
-		const phone = { today: dayOf(stampNow()), changedSettings: changedSettings(), tags: await loadMoodTags() };
+		const phone = {
+			today: dayOf(stampNow()),
+			changedSettings: changedSettings(),
+			tags: await loadMoodTags(),
+			categoryLabel,
+		};
 		return describeRestored(await addBackup(backup, phone, onProgress));
 	});
 }

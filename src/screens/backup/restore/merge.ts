@@ -10,22 +10,35 @@ import { isTagInUse, RULES, type Rule } from "./rules";
 import { columnsOf, countsOf, forEachTable } from "./tables";
 
 type Named = { id: string; name: string };
+type Category = Named & { color: string; isRenamed: boolean };
 
-/** What the phone knows beyond its database. `tags` are as it shows them, with the starters that have no row. */
-export type Phone = { today: Day; changedSettings: string[]; tags: Named[] };
+/** What the phone knows beyond its database. */
+export type Phone = {
+	today: Day;
+	changedSettings: string[];
+	/** As it shows them, with the starters that have no row. */
+	tags: Named[];
+	/** A built-in category is stored in English, and shown in the phone's language. */
+	categoryLabel?: (category: Category) => string;
+};
 
 // Random ids land all over each index, so with the usual cache a long life would take far longer than its share.
 const LARGE_CACHE = "PRAGMA cache_size = -200000";
 const USUAL_CACHE = "PRAGMA cache_size = -2000";
 
-async function namesOnPhone({ rows }: Handle, table: string, named: string, { tags }: Phone): Promise<Named[]> {
-	const stored = await rows<Named>(`SELECT id, name FROM main.${table} WHERE ${named}`);
-	if (table !== "moodTags") return stored;
-	const inUse = await rows<Named>(
-		`SELECT value ->> 'id' AS id, value ->> 'name' AS name FROM json_each(?) WHERE ${isTagInUse("value ->> 'id'")}`,
-		[JSON.stringify(tags.filter(({ id }) => !stored.some((tag) => tag.id === id)))],
+/** Each row under every name that it goes by. */
+async function namesIn({ rows }: Handle, table: string, where: string, { categoryLabel }: Phone): Promise<Named[]> {
+	const stored = await rows<Category>(`SELECT * FROM ${table} WHERE ${where}`);
+	if (!categoryLabel || !table.endsWith(".reminderCategories")) return stored;
+	return [...stored, ...stored.map((row) => ({ id: row.id, name: categoryLabel(row) }))];
+}
+
+function startersInUse({ rows }: Handle, { tags }: Phone): Promise<Named[]> {
+	return rows(
+		`SELECT value ->> 'id' AS id, value ->> 'name' AS name FROM json_each(?)
+		WHERE value ->> 'id' NOT IN (SELECT id FROM main.moodTags) AND ${isTagInUse("value ->> 'id'")}`,
+		[JSON.stringify(tags)],
 	);
-	return [...stored, ...inUse];
 }
 
 async function applyRule(handle: Handle, table: string, rule: Rule, phone: Phone): Promise<void> {
@@ -35,10 +48,15 @@ async function applyRule(handle: Handle, table: string, rule: Rule, phone: Phone
 	if (unless) await exec(`DELETE FROM backup.${table} AS theirs WHERE ${unless}`);
 	if (!ifNamesake) return;
 
-	const arriving = await rows<Named>(
-		`SELECT id, name FROM backup.${table} WHERE ${named} AND id NOT IN (SELECT id FROM main.${table})`,
+	const arriving = await namesIn(
+		handle,
+		`backup.${table}`,
+		`${named} AND id NOT IN (SELECT id FROM main.${table})`,
+		phone,
 	);
-	const ours = arriving.length > 0 ? await namesOnPhone(handle, table, named, phone) : [];
+	if (arriving.length === 0) return;
+	const ours = await namesIn(handle, `main.${table}`, named, phone);
+	if (table === "moodTags") ours.push(...(await startersInUse(handle, phone)));
 	for (const { id, name } of arriving) {
 		// SQLite ignores case only in unaccented letters.
 		const namesake = ours.find((row) => isSameText(row.name, name));
