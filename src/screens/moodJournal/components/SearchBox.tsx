@@ -1,5 +1,4 @@
-import { IconButton } from "@/components";
-import InputBar from "@/components/InputBar";
+import { IconButton, InputBar } from "@/components";
 import { t } from "@/i18n";
 import { TITLE_LIMIT } from "@/utils/readText";
 

@@ -1,6 +1,5 @@
 import { View } from "react-native";
-import { AppText, Stack, Touchable } from "@/components";
-import AlertMark from "@/components/AlertMark";
+import { AlertMark, AppText, Stack, Touchable } from "@/components";
 import { useRouter, useToday } from "@/hooks";
 import { showDuration, t } from "@/i18n";
 import { RADIUS, SPACE, themedSheet } from "@/theme";

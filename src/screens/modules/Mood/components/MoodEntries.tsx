@@ -1,5 +1,5 @@
 import { memo } from "react";
-import DayEntries, { DayPages, useListedDay } from "@/components/form/DayEntries";
+import { DayPages, useListedDay, DayEntries } from "@/components";
 import { t } from "@/i18n";
 import type { Day } from "@/types/time";
 import { moodsOn, notesOn } from "../database";

@@ -1,6 +1,5 @@
 import { StyleSheet } from "react-native";
-import { AppText, Touchable } from "@/components";
-import CheckRow from "@/components/CheckRow";
+import { AppText, CheckRow, Touchable } from "@/components";
 import { commit, newId } from "@/database";
 import { attempt, feelTap, offerUndo, useRouter } from "@/hooks";
 import { t } from "@/i18n";

@@ -1,7 +1,6 @@
 import { useRef, useState } from "react";
 import { Keyboard, type TextInputInstance } from "react-native";
-import { AppText, IconButton, Stack } from "@/components";
-import InputBar from "@/components/InputBar";
+import { AppText, IconButton, InputBar, Stack } from "@/components";
 import { commit, newId } from "@/database";
 import { attempt, showToast, speak } from "@/hooks";
 import { t } from "@/i18n";

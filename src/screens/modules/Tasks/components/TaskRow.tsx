@@ -1,8 +1,6 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { AppText, Dot, Icon, Touchable } from "@/components";
-import AlertMark from "@/components/AlertMark";
-import CheckRow from "@/components/CheckRow";
+import { AlertMark, AppText, CheckRow, Dot, Icon, Touchable } from "@/components";
 import { useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
 import { SPACE, themedSheet, useLook } from "@/theme";
