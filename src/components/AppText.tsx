@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { Text, type TextProps, type TextStyle } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 import { TEXT_KINDS, textStyle, themedSheet, type TextKind } from "@/theme";
 
 export type Tone = "text" | "muted" | "accent" | "danger" | "onFill";
@@ -11,7 +11,7 @@ function AppText({ kind = "body", tone = "text", centered, style, ...rest }: Pro
 	return (
 		<Text
 			maxFontSizeMultiplier={TEXT_KINDS[kind].growth}
-			style={[sheet[kind], sheet[tone], centered && sheet.centered, style]}
+			style={[kinds[kind], sheet[tone], centered && sheet.centered, style]}
 			{...rest}
 		/>
 	);
@@ -19,10 +19,11 @@ function AppText({ kind = "body", tone = "text", centered, style, ...rest }: Pro
 
 export default memo(AppText);
 
-const kinds = Object.keys(TEXT_KINDS) as TextKind[];
+const kinds = StyleSheet.create(
+	Object.fromEntries((Object.keys(TEXT_KINDS) as TextKind[]).map((kind) => [kind, textStyle(kind)])),
+);
 
 const useSheet = themedSheet((colors) => ({
-	...(Object.fromEntries(kinds.map((kind) => [kind, textStyle(kind)])) as Record<TextKind, TextStyle>),
 	text: { color: colors.text },
 	muted: { color: colors.muted },
 	accent: { color: colors.strong },

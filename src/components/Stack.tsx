@@ -14,14 +14,7 @@ type Props = ViewProps & {
 export default function Stack({ row, wrap, centered, fill, gap = "tight", style, ...rest }: Props) {
 	return (
 		<View
-			style={[
-				{ gap: SPACE[gap] },
-				row && sheet.row,
-				wrap && sheet.wrap,
-				centered && sheet.centered,
-				fill && sheet.fill,
-				style,
-			]}
+			style={[gaps[gap], row && sheet.row, wrap && sheet.wrap, centered && sheet.centered, fill && sheet.fill, style]}
 			{...rest}
 		/>
 	);
@@ -33,3 +26,5 @@ const sheet = StyleSheet.create({
 	centered: { justifyContent: "center" },
 	fill: { flex: 1 },
 });
+
+const gaps = StyleSheet.create(Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])));

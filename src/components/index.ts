@@ -1,4 +1,5 @@
 export { default as ActionButton } from "./ActionButton";
+export { default as Afterwards } from "./Afterwards";
 export { default as AlertMark } from "./AlertMark";
 export { default as AppText } from "./AppText";
 export { default as Banner } from "./Banner";

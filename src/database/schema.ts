@@ -51,7 +51,7 @@ export async function prepareSchema(handle: Handle, isSuspect: boolean): Promise
 		PRAGMA fullfsync = ON;
 		PRAGMA secure_delete = ON;
 		PRAGMA temp_store = MEMORY;
+		PRAGMA foreign_keys = ON;
 	`);
-	if (isBehind) await migrate(handle, version);
-	await exec("PRAGMA foreign_keys = ON");
+	if (isBehind) await migrate(handle, version).then(() => exec("PRAGMA foreign_keys = ON"));
 }

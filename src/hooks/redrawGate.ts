@@ -16,5 +16,5 @@ export function createRedrawGate(): RedrawGate {
 	};
 }
 
-/** Each tab has its own, and closes it while another is open. */
+/** Each screen has its own. A tab closes it while another is open, and a form while it saves and leaves. */
 export const ScreenGate = createContext(createRedrawGate());

@@ -1,5 +1,5 @@
 import { CommonActions, usePreventRemove, useRoute } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { use, useEffect, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { create } from "zustand";
 import { newId } from "@/database";
@@ -8,6 +8,7 @@ import type { Timestamp } from "@/types/time";
 import type { Checked, Problem, Problems } from "@/utils/problems";
 import { stampNow } from "@/utils/timestamps";
 import { askToConfirm } from "./askToConfirm";
+import { ScreenGate } from "./redrawGate";
 import { dismissToast, showToast, toastAbout } from "./toasts";
 import { useRefusal } from "./useRefusal";
 import { useRouter } from "./useRouter";
@@ -66,6 +67,7 @@ const hasAny = (edits: object): boolean => Object.keys(edits).length > 0;
 export function useForm<Draft extends object, Value>(options: FormOptions<Draft, Value>): Form<Draft> {
 	const router = useRouter();
 	const route = useRoute();
+	const gate = use(ScreenGate);
 	const [opening] = useState(() => ({ now: stampNow(), id: newId() }));
 	const [edits, setEdits] = useState<Partial<Draft>>(options.restored ?? {});
 	const stage = useRef<"open" | "writing" | "finished">("open");
@@ -112,9 +114,10 @@ export function useForm<Draft extends object, Value>(options: FormOptions<Draft,
 		Keyboard.dismiss();
 		// An Undo from before this edit would take the edit with it.
 		const outdated = toastAbout((route.params as { id?: string } | undefined)?.id);
+		gate.close();
 		const isWritten = await attempt(write);
 		stage.current = isWritten ? "finished" : "open";
-		if (!isWritten) return;
+		if (!isWritten) return gate.open();
 		if (outdated) dismissToast(outdated);
 		// It names its own screen, since another may have opened over it during a slow write.
 		const { key, routes } = router.getState();

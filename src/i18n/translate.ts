@@ -15,23 +15,24 @@ function allIn(language: "en" | "pt"): Record<string, object> {
 	return Object.fromEntries(Object.entries(MESSAGES).map(([area, messages]) => [area, messages[language]]));
 }
 
-const translator = new I18n({ en: allIn("en"), pt: allIn("pt") });
+const translator = new I18n();
+// Handed to the constructor, they would be copied deeply at launch.
+translator.translations = { en: allIn("en"), pt: allIn("pt") };
+// The library's own would also fill in placeholders that stand in the user's text.
+translator.interpolate = (_, message) => message;
 
-// One pass, because the library's own would also fill in placeholders that stand in the user's text.
-translator.interpolate = (_, message, values) =>
-	message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => {
-		const value: string | number = values[name];
-		return typeof value === "number" ? showNumber(value) : value;
-	});
-
-// A screen asks for dozens of these on each draw, and the library's look-up is slow.
-const plainMessages: Record<"en" | "pt", Partial<Record<MessageKey, string>>> = { en: {}, pt: {} };
+// A screen asks for dozens of messages on each draw, and the library's look-up is slow.
+const found = new Map<string, string>();
 
 /** A message in the device's language. Numbers among the values take the device's format; `count` picks the plural. */
 export function t(key: MessageKey, values?: Record<string, string | number>): string {
-	const { language: locale } = deviceLocale();
-	if (values) return translator.t(key, { ...values, locale });
-	const message: string = plainMessages[locale][key] ?? translator.t(key, { locale });
-	plainMessages[locale][key] = message;
-	return message;
+	const locale = deviceLocale().language;
+	const count = values?.count === 1 ? 1 : 2;
+	const name = `${locale} ${count} ${key}`;
+	const message: string = found.get(name) ?? translator.t(key, { locale, count });
+	found.set(name, message);
+	return message.replace(/%\{(\w+)\}/g, (placeholder, field: string) => {
+		const value = values?.[field] ?? placeholder;
+		return typeof value === "number" ? showNumber(value) : value;
+	});
 }

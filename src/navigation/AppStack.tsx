@@ -5,11 +5,12 @@ import { useEffect } from "react";
 import { t } from "@/i18n";
 import { chooseNotifier } from "@/startup/chooseNotifier";
 import { followResponses } from "@/startup/followResponses";
-import { AreaTheme, FONT, LOOKS, useLook } from "@/theme";
+import { FONT, LOOKS, useLook } from "@/theme";
 import type { StackRoutes } from "@/types/routes";
 import { BACK_CONTROL } from "./backControl";
 import MainTabs from "./MainTabs";
 import { PUSHED_SCREENS, type PushedName } from "./pushedScreens";
+import Scene from "./Scene";
 
 const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
 
@@ -31,7 +32,7 @@ export default function AppStack() {
 				key={name}
 				name={name}
 				getComponent={screen}
-				layout={({ children }) => <AreaTheme area={area}>{children}</AreaTheme>}
+				layout={({ children }) => <Scene area={area}>{children}</Scene>}
 				options={{ title: t(title), headerTintColor: LOOKS[scheme][area].colors.strong }}
 			/>
 		);

@@ -27,8 +27,8 @@ export default function StartupGate({ children }: { children: ReactNode }) {
 
 	// Damage found later waits for an open form, so that what was typed can still be copied out.
 	const { damage } = useDamage();
-	const hasUnsavedForm = useUnsavedFormCount((count) => count > 0);
-	if (stage === "ready" && damage !== undefined && !hasUnsavedForm) setStage({ error: damage });
+	const isDamageDue = useUnsavedFormCount((count) => damage !== undefined && count === 0);
+	if (stage === "ready" && isDamageDue) setStage({ error: damage });
 
 	useEffect(followStorage, []);
 	useEffect(followDevice, []);

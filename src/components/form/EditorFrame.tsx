@@ -1,9 +1,10 @@
-import { createContext, useDeferredValue, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from "react";
+import { createContext, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, type ScrollViewInstance } from "react-native";
 import { useRouter, type FormActions } from "@/hooks";
 import { t } from "@/i18n";
 import { SPACE } from "@/theme";
 import ActionButton from "../ActionButton";
+import Afterwards from "../Afterwards";
 import AppText from "../AppText";
 import Touchable from "../Touchable";
 import { useContentStyle } from "../useContentStyle";
@@ -24,9 +25,6 @@ export default function EditorFrame({ form, onDelete, children, footer }: Props)
 	const router = useRouter();
 	const scroller = useRef<ScrollViewInstance>(null);
 	const [tops] = useState(() => new Map<string, number>());
-
-	// What stands under the form waits for the next frame, so that the fields show sooner.
-	const isFooterDue = useDeferredValue(true, false);
 
 	// The header is set once and finds the latest contents here, so typing does not redraw the navigator.
 	const latest = useRef(form);
@@ -59,16 +57,18 @@ export default function EditorFrame({ form, onDelete, children, footer }: Props)
 			contentContainerStyle={useContentStyle("normal")}
 		>
 			<FieldTops value={tops}>{children}</FieldTops>
-			{onDelete && (
-				<ActionButton
-					look="danger"
-					icon="trash-outline"
-					label={t("common.delete")}
-					onPress={() => form.finishWith(onDelete)}
-					testID="delete"
-				/>
-			)}
-			{isFooterDue && footer}
+			<Afterwards>
+				{onDelete && (
+					<ActionButton
+						look="danger"
+						icon="trash-outline"
+						label={t("common.delete")}
+						onPress={() => form.finishWith(onDelete)}
+						testID="delete"
+					/>
+				)}
+				{footer}
+			</Afterwards>
 		</ScrollView>
 	);
 }

@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { useClock, useLoaded } from "@/hooks";
 import { useSettings } from "@/settings";
 import type { Day } from "@/types/time";
@@ -17,9 +18,10 @@ export function useDaySummary(wanted: Day): DaySummary | undefined {
 	const settings = useSettings();
 	const [date, log] = useLoaded(wanted, (day) => factsBetween(day, day));
 	const isLate = useClock(({ now }) => isEveningOrPast(date, now));
-	if (!log) return undefined;
-
-	const facts = factsOn(date, log, settings);
-	const scored = scoreDay(facts);
-	return { ...scored, facts, notes: notesFor(facts, scored.score !== null, isLate), isSoFar: !isLate };
+	return useMemo(() => {
+		if (!log) return undefined;
+		const facts = factsOn(date, log, settings);
+		const scored = scoreDay(facts);
+		return { ...scored, facts, notes: notesFor(facts, scored.score !== null, isLate), isSoFar: !isLate };
+	}, [date, log, settings, isLate]);
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { ActionButton } from "@/components";
 import { useRouter } from "@/hooks";
 import { t } from "@/i18n";
@@ -7,14 +7,25 @@ import { TodayEvents } from "@/screens/modules/Events";
 import { TodayGoals } from "@/screens/modules/Goals";
 import { TodayReminders } from "@/screens/modules/Reminders";
 import SummaryCard from "@/screens/summary/SummaryCard";
+import type { DaySummary } from "@/screens/summary/useDaySummary";
 import { AreaTheme } from "@/theme";
 import type { Day } from "@/types/time";
 import { useTodaySummary } from "./useTodaySummary";
 
-function Review({ today }: { today: Day }) {
+const Sections = memo(function Sections({ today }: { today: Day }) {
+	return (
+		<>
+			<TodayEvents today={today} />
+			<AreaTheme area="reminders">
+				<TodayReminders />
+			</AreaTheme>
+			<TodayGoals today={today} />
+		</>
+	);
+});
+
+const Review = memo(function Review({ summary }: { summary: DaySummary }) {
 	const router = useRouter();
-	const summary = useTodaySummary(today);
-	if (!summary) return null;
 	return (
 		<>
 			<SummaryCard summary={summary} testID="summary-card" />
@@ -24,22 +35,20 @@ function Review({ today }: { today: Day }) {
 				onPress={() => router.navigate("Week", {})}
 				testID="open-week"
 			/>
+			<BackupPrompt />
 		</>
 	);
-}
+});
 
-/** What stands below the tasks. It waits for the next frame, so that the top of Today shows sooner. */
+/** What stands below the tasks. At launch and after a tick it follows a moment later, so that the top shows sooner. */
 export default function RestOfDay({ today }: { today: Day }) {
-	if (!useDeferredValue(true, false)) return null;
+	const summary = useDeferredValue(useTodaySummary(today));
+	const [hasStarted, setHasStarted] = useState(false);
+	if (summary && !hasStarted) setHasStarted(true);
 	return (
 		<>
-			<TodayEvents today={today} />
-			<AreaTheme area="reminders">
-				<TodayReminders />
-			</AreaTheme>
-			<TodayGoals today={today} />
-			<Review today={today} />
-			<BackupPrompt />
+			{hasStarted && <Sections today={today} />}
+			{summary?.facts.date === today && <Review summary={summary} />}
 		</>
 	);
 }

@@ -1,5 +1,14 @@
 import { memo, useCallback, useLayoutEffect, useRef, useState } from "react";
-import { Banner, EditorFrame, Field, MomentField, TextField, withRecord, type EditorProps } from "@/components";
+import {
+	Afterwards,
+	Banner,
+	EditorFrame,
+	Field,
+	MomentField,
+	TextField,
+	withRecord,
+	type EditorProps,
+} from "@/components";
 import { newId } from "@/database";
 import { feelTap, placeOfEntry, removeWithUndo, useForm, useQuery, useRouter, useZone } from "@/hooks";
 import { t } from "@/i18n";
@@ -90,12 +99,14 @@ function MoodForm({ date, saved, startsInNote, found }: Props & { found: Unsaved
 				limit={NOTE_LIMIT}
 				autoFocus={startsInNote}
 			/>
-			<TagField {...form.field("tagIds")} />
-			<MomentField
-				{...at}
-				onChange={(moment) => at.onChange(saved ? moment : pickedIn(zone, moment))}
-				label={t("form.when")}
-			/>
+			<Afterwards>
+				<TagField {...form.field("tagIds")} />
+				<MomentField
+					{...at}
+					onChange={(moment) => at.onChange(saved ? moment : pickedIn(zone, moment))}
+					label={t("form.when")}
+				/>
+			</Afterwards>
 		</EditorFrame>
 	);
 }
