@@ -18,6 +18,12 @@ const TEXT = charactersOf([0x20, 0x24f], [0x300, 0x323], [0x1e00, 0x1eff], [0x20
 );
 const FIGURES = charactersOf([0x20, 0x3a], [0xa0, 0xa0], [0x2013, 0x2014], [0x2212, 0x2212]);
 
+/** The names that hold a font's credits and licence, and the features for accents, kerning and even figures. */
+const KEPT = {
+	preserveNameIds: [0, 7, 8, 9, 11, 13, 14],
+	keepFeatures: ["ccmp", "locl", "mark", "mkmk", "kern", "tnum"],
+};
+
 /** The icons whose names stand in quotes anywhere in the source. */
 function usedIcons() {
 	const source = fs
@@ -56,9 +62,7 @@ async function trimFonts() {
 	fs.mkdirSync(FOLDER, { recursive: true });
 	write(`${ICONS}/glyphmaps/Ionicons.json`, JSON.stringify(icons));
 	for (const [font, codePoints] of Object.entries(fonts)) {
-		// These names hold the font's credits and licence.
-		const options = { preserveNameIds: [0, 7, 8, 9, 11, 13, 14] };
-		write(font, await subsetFont(fs.readFileSync(require.resolve(font)), String.fromCodePoint(...codePoints), options));
+		write(font, await subsetFont(fs.readFileSync(require.resolve(font)), String.fromCodePoint(...codePoints), KEPT));
 	}
 	return trimmed;
 }
