@@ -27,11 +27,11 @@
 			}
 			/* Stands in for the iOS alert. */
 			dialog {
-				width: 260px;
+				width: 280px;
 				padding: 20px;
 				border: 0;
 				border-radius: 16px;
-				font: 0.94rem Inter_400Regular;
+				font: min(0.94rem, 26px) Inter_400Regular;
 				text-align: center;
 				overflow-wrap: anywhere;
 			}
@@ -40,7 +40,7 @@
 			}
 			dialog h2 {
 				margin: 0;
-				font: 1.06rem Inter_600SemiBold;
+				font: min(1.06rem, 28px) Inter_600SemiBold;
 			}
 			dialog button {
 				width: 100%;
@@ -49,7 +49,7 @@
 				border: 0;
 				border-radius: 12px;
 				background: #8883;
-				font: 1.06rem Inter_600SemiBold;
+				font: min(1.06rem, 28px) Inter_600SemiBold;
 				animation: arrive 400ms;
 			}
 			/* Like the alert, it takes no tap while it appears, so the second of a double tap cannot answer it. */
