@@ -80,5 +80,9 @@ export async function pin(query: Query<unknown>): Promise<void> {
 	// Whatever else is waiting to load lands with it.
 	await reload(({ key }) => key === query.key || !useOutcomes.getState()[key]);
 	const { failure } = useOutcomes.getState()[query.key] ?? {};
-	if (failure) throw failure.error;
+	if (!failure) return;
+	// The caller explains this one, so it must not also raise the notice of a failed read.
+	followed.delete(query.key);
+	settleSoon();
+	throw failure.error;
 }

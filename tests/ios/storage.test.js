@@ -52,6 +52,7 @@ describe("a database that cannot be used is explained and left untouched", () =>
 	test("Retry opens it once the cause is gone", async () => {
 		const user = await launch({ prepareFile: (file) => fs.mkdirSync(file) });
 		await user.sees("failure", "couldn't be opened");
+		await user.misses("read-failure");
 		fs.rmdirSync(sqlite.file);
 		await user.tap("retry");
 		await user.sees("empty", "Nothing planned today");
