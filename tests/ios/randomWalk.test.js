@@ -10,11 +10,13 @@ import { dayFrom } from "../support/rows";
 import { fullTourRecords } from "../support/tour";
 
 const WALKS = Number(process.env.WALKS ?? 4);
-const [ROUNDS, STEPS] = [5, 30];
+const [ROUNDS, STEPS] = [6, 25];
 const HOUR = 3_600_000;
 
 /** These leave the app, or have their own tests with files. */
 const LEFT_ALONE = /backup|export|delete-all|permission/;
+/** A third of the steps go to these, so that the walk does more than wander. */
+const WRITES = /^(save|undo|quick-mood|quick-fast|water-add|fast-toggle)$|checkbox|plus/;
 const TEXTS = ["3", "45", "72,4", "1500", "Tea ☕", "%{count} 'x'", " "];
 const ZONES = ["America/Sao_Paulo", "Europe/Lisbon", "Asia/Tokyo"];
 
@@ -45,9 +47,10 @@ async function takeStep(user, [what, which, how]) {
 	if (what % 40 === 0 || what % 100 === 1) await settle(undefined, 1500);
 	if (what % 40 === 0) return user.returnAt(Date.now() + pick([1, 9, 26, 24 * 8, -30], which) * HOUR);
 	if (what % 100 === 1) return user.travel(pick(ZONES, which));
-	if (what % 10 === 2 && isPushed()) return user.back();
+	if (what % 5 === 2 && isPushed()) return user.back();
 
-	const kinds = what % 4 === 3 && all("save").length > 0 ? [all("save")] : controls();
+	const writing = controls().filter(([{ props }]) => WRITES.test(props.testID));
+	const kinds = what % 3 === 0 && writing.length > 0 ? writing : controls();
 	if (kinds.length === 0) return settle();
 	const node = pick(pick(kinds, which), how);
 	if (node.type === "TextInput") await fireEvent.changeText(node, pick(TEXTS, how));
@@ -129,7 +132,7 @@ test.each(walks.map((rounds) => [rounds]))(
 		const before = dump(sqlite.database);
 		sqlite.delayMs = 20;
 		for (const [index, steps] of rounds.entries()) {
-			await user.tap(`tab-${["today", "plan", "health", "fasting", "reminders"][index % 5]}`);
+			await user.tap(`tab-${["today", "plan", "health", "today", "fasting", "reminders"][index]}`);
 			for (const step of steps) await takeStep(user, step);
 			await returnToTabs(user);
 			await user.wait(3000);

@@ -36,7 +36,8 @@ class NativeDatabase {
 		Object.assign(this, { name: path.basename(file), bytes });
 	}
 	async initAsync() {
-		const options = { enableForeignKeyConstraints: false };
+		// As on a phone. Node's own defaults would turn keys on, and quietly refuse unsafe pragmas.
+		const options = { enableForeignKeyConstraints: false, defensive: false };
 		this.database =
 			this.name === ":memory:" ? openScratch(this.bytes, options) : openFile(realPath(this.name), options);
 		if (this.name === LIVE) sqlite.database = this.database;

@@ -55,6 +55,6 @@ const useSheet = themedSheet((colors) => ({
 	tile: { flexGrow: 1, flexBasis: "40%", alignSelf: "stretch", gap: SPACE.hair, padding: SPACE.snug },
 	whole: { flexBasis: "100%" },
 	title: { flexShrink: 1 },
-	figures: { justifyContent: "space-between", alignItems: "baseline" },
+	figures: { justifyContent: "space-between", columnGap: SPACE.tight, alignItems: "baseline" },
 	rule: { flexGrow: 1, minHeight: SPACE.hair, marginBottom: 2, borderBottomWidth: 1, borderColor: colors.track },
 }));
