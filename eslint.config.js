@@ -16,6 +16,8 @@ const LAYERS = [
 		"screens/moodJournal",
 		"screens/backup",
 	],
+	["screens/daily"],
+	["screens/records.ts"],
 	["screens/modules"],
 	["components"],
 	["hooks"],

@@ -37,16 +37,29 @@ function write(changes: readonly Change[]): Promise<void> {
 	});
 }
 
+/** What a planner gives when its caller needs to know what it found or decided. */
+export type Planned<Result> = { changes: Changes; result: Result };
+
+type Options = { quiet?: boolean };
+
 /**
  * Writes all the changes or none, and resolves once they are on disk and their readers have reloaded.
- * Changes that depend on what is stored are given as a function: no other write comes between its reads and them.
+ * Changes that depend on what is stored are given by a planner: no other write comes between its reads and them.
  * A `quiet` write tells no listener.
  */
-export async function commit(planned: Changes | (() => Promise<Changes>), { quiet = false } = {}): Promise<void> {
-	const written = await betweenWrites(async () => {
-		const changes = [typeof planned === "function" ? await planned() : planned].flat();
-		if (changes.length > 0) await write(changes);
-		return changes;
+export function commit<Result>(planner: () => Promise<Planned<Result>>): Promise<Result>;
+export function commit(plan: Changes | (() => Promise<Changes>), options?: Options): Promise<void>;
+export async function commit(
+	plan: Changes | (() => Promise<Changes | Planned<unknown>>),
+	{ quiet }: Options = {},
+): Promise<unknown> {
+	const { written, result } = await betweenWrites(async () => {
+		const planned = typeof plan === "function" ? await plan() : plan;
+		const { changes, result } = "changes" in planned ? planned : { changes: planned, result: undefined };
+		const written = [changes].flat();
+		if (written.length > 0) await write(written);
+		return { written, result };
 	});
 	if (!quiet && written.length > 0) await announce((table) => written.some((change) => change.table === table));
+	return result;
 }

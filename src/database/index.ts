@@ -1,10 +1,10 @@
 export { randomUUID as newId } from "expo-crypto";
-export { announce, betweenWrites, commit, onCommit, type Change } from "./changes";
+export { announce, betweenWrites, commit, onCommit, type Change, type Planned } from "./changes";
 export { eraseDatabase, openDatabase, useDamage } from "./connection";
 export { dailyLogQuery, perDay, type DayByDay, type DailySource } from "./dailyLog";
 export { dayPageQuery, lastEntryQuery, type Dated, type DayPageQuery } from "./dayEntries";
-export { ENTRY_TABLES } from "./entryTables";
 export { storageFailureOf } from "./failures";
-export { follow, pin, reloadChanged, reloadFailed, useHasFailedRead, useOutcomes } from "./liveQueries";
+export { follow, pin, reloadChanged, reloadFailed, useHasFailedRead, useQueryResults } from "./liveQueries";
 export { defineQuery, type Query } from "./query";
+export { entryRecords, type JoinRule, type TableRecords } from "./records";
 export { defineTable, selectRows, type Table } from "./table";

@@ -1,25 +1,25 @@
 import { create } from "zustand";
 import { reportFault } from "@/utils/faults";
 import { createQueue } from "@/utils/queue";
-import { reusing } from "@/utils/reusing";
+import { keepEqualParts } from "@/utils/keepEqualParts";
 import type { HasChanged } from "./changes";
 import { untilReadable } from "./connection";
 import type { Query } from "./query";
 
 /** After a failed read, `value` is still the last one that this same query gave. */
-type Outcome = { value: unknown; failure?: { error: unknown } };
+type QueryResult = { value: unknown; failure?: { error: unknown } };
 
 /** What the mounted screens show, by query key: the settings, today's data, the active fast. SQLite is the truth. */
-export const useOutcomes = create<Partial<Record<string, Outcome>>>(() => ({}));
+export const useQueryResults = create<Partial<Record<string, QueryResult>>>(() => ({}));
 
 const followed = new Map<string, { query: Query<unknown>; readers: number }>();
 const inOrder = createQueue();
 let isSettling = false;
 
-async function outcomeOf({ key, load }: Query<unknown>): Promise<[string, Outcome]> {
-	const before = useOutcomes.getState()[key];
+async function resultOf({ key, load }: Query<unknown>): Promise<[string, QueryResult]> {
+	const before = useQueryResults.getState()[key];
 	try {
-		const value = reusing(before?.value, await load());
+		const value = keepEqualParts(before?.value, await load());
 		return [key, before && !before.failure && value === before.value ? before : { value }];
 	} catch (error) {
 		reportFault(error);
@@ -32,8 +32,8 @@ function reload(isWanted: (query: Query<unknown>) => boolean): Promise<void> {
 	return inOrder(async () => {
 		await untilReadable();
 		const wanted = [...followed.values()].map(({ query }) => query).filter(isWanted);
-		const loaded = await Promise.all(wanted.map(outcomeOf));
-		if (loaded.length > 0) useOutcomes.setState(Object.fromEntries(loaded.filter(([key]) => followed.has(key))));
+		const loaded = await Promise.all(wanted.map(resultOf));
+		if (loaded.length > 0) useQueryResults.setState(Object.fromEntries(loaded.filter(([key]) => followed.has(key))));
 	});
 }
 
@@ -42,11 +42,11 @@ export function reloadChanged(hasChanged: HasChanged): Promise<void> {
 }
 
 export function reloadFailed(): Promise<void> {
-	return reload(({ key }) => useOutcomes.getState()[key]?.failure !== undefined);
+	return reload(({ key }) => useQueryResults.getState()[key]?.failure !== undefined);
 }
 
 export function useHasFailedRead(): boolean {
-	return useOutcomes((outcomes) => Object.values(outcomes).some((outcome) => outcome?.failure));
+	return useQueryResults((results) => Object.values(results).some((result) => result?.failure));
 }
 
 // Waits for the current render, so that a query that is dropped and followed again keeps its result.
@@ -56,9 +56,9 @@ function settleSoon(): void {
 	void Promise.resolve().then(() => {
 		isSettling = false;
 		for (const [key, { readers }] of followed) if (readers === 0) followed.delete(key);
-		const kept = Object.entries(useOutcomes.getState()).filter(([key]) => followed.has(key));
-		useOutcomes.setState(Object.fromEntries(kept), true);
-		return reload(({ key }) => !useOutcomes.getState()[key]);
+		const kept = Object.entries(useQueryResults.getState()).filter(([key]) => followed.has(key));
+		useQueryResults.setState(Object.fromEntries(kept), true);
+		return reload(({ key }) => !useQueryResults.getState()[key]);
 	});
 }
 
@@ -78,8 +78,8 @@ export function follow(query: Query<unknown>): () => void {
 export async function pin(query: Query<unknown>): Promise<void> {
 	followed.set(query.key, { query, readers: Infinity });
 	// Whatever else is waiting to load lands with it.
-	await reload(({ key }) => key === query.key || !useOutcomes.getState()[key]);
-	const { failure } = useOutcomes.getState()[query.key] ?? {};
+	await reload(({ key }) => key === query.key || !useQueryResults.getState()[key]);
+	const { failure } = useQueryResults.getState()[query.key] ?? {};
 	if (!failure) return;
 	// The caller explains this one, so it must not also raise the notice of a failed read.
 	followed.delete(query.key);

@@ -1,9 +1,9 @@
 import { use, useCallback, useEffectEvent, useLayoutEffect, useState, useSyncExternalStore } from "react";
 import { useShallow } from "zustand/react/shallow";
-import { follow, useOutcomes, type Query } from "@/database";
+import { follow, useQueryResults, type Query } from "@/database";
 import { ScreenGate } from "./redrawGate";
 
-type Outcomes = ReturnType<typeof useOutcomes.getState>;
+type QueryResults = ReturnType<typeof useQueryResults.getState>;
 
 /** Each query's own current result, or undefined until it has loaded. A failed read raises the app's notice. */
 export function useQueries<Result>(queries: Query<Result>[]): (Result | undefined)[] {
@@ -15,9 +15,9 @@ export function useQueries<Result>(queries: Query<Result>[]): (Result | undefine
 	}, [keys]);
 
 	const gate = use(ScreenGate);
-	const subscribe = useCallback((redraw: () => void) => useOutcomes.subscribe(() => gate.pass(redraw)), [gate]);
-	const pick = useShallow((all: Outcomes) => queries.map(({ key }) => all[key]?.value as Result | undefined));
-	return useSyncExternalStore(subscribe, () => pick(useOutcomes.getState()));
+	const subscribe = useCallback((redraw: () => void) => useQueryResults.subscribe(() => gate.pass(redraw)), [gate]);
+	const pick = useShallow((all: QueryResults) => queries.map(({ key }) => all[key]?.value as Result | undefined));
+	return useSyncExternalStore(subscribe, () => pick(useQueryResults.getState()));
 }
 
 /** One query's result. It is never that of other arguments: until its own has loaded, it is undefined. */

@@ -39,12 +39,8 @@ export async function removeWithUndo<Item extends { id: string }>(
 	message: string,
 	restore: (item: Item) => Promise<void> = (item) => commit(table.put(item)),
 ): Promise<void> {
-	const removed: Item[] = [];
-	await commit(async () => {
-		removed.push(...(await table.select("WHERE id = ?", id)));
-		return table.remove(id);
-	});
-	for (const item of removed) offerUndo({ about: id, message }, () => restore(item));
+	const removed = await commit(async () => ({ result: await table.byId(id).load(), changes: table.remove(id) }));
+	if (removed) offerUndo({ about: id, message }, () => restore(removed));
 }
 
 /** Deletes for good, after asking. Resolves to false if the user calls it off. */

@@ -1,4 +1,4 @@
-import { commit, defineQuery, defineTable, ENTRY_TABLES, selectRows, useOutcomes, type Change } from "@/database";
+import { commit, defineQuery, defineTable, useQueryResults, type Change } from "@/database";
 import type { Day } from "@/types/time";
 import { shiftDay } from "@/utils/days";
 import { goalsOn } from "./goals";
@@ -39,21 +39,17 @@ const WHILE_OPENING: SettingsHistory = {
 };
 
 export function useSettings(): SettingsHistory {
-	return useOutcomes((outcomes) => (outcomes[SETTINGS.key]?.value as SettingsHistory | undefined) ?? WHILE_OPENING);
+	return useQueryResults((results) => (results[SETTINGS.key]?.value as SettingsHistory | undefined) ?? WHILE_OPENING);
 }
 
-async function isAnythingLoggedBefore(day: Day): Promise<boolean> {
-	const entries = ENTRY_TABLES.map((table) => `${table} WHERE date < ?1`);
-	const anyOf = [...entries, "tasks WHERE dueDate < ?1"].map((rows) => `EXISTS (SELECT 1 FROM ${rows})`);
-	return (await selectRows(`SELECT 1 WHERE ${anyOf.join(" OR ")}`, day)).length > 0;
-}
+type Days = { today: Day; firstLogged: Day };
 
 /** A changed goal counts from today, or for all days while nothing earlier is logged. */
-async function keepingPastGoals(next: Settings, today: Day): Promise<Change[]> {
+async function keepingPastGoals(next: Settings, { today, firstLogged }: Days): Promise<Change[]> {
 	const stored = await SETTINGS.load();
 	const goals = ["waterGoalMl", "sleepGoalH", "activityGoalMin"] as const;
 	if (goals.every((goal) => next[goal] === stored[goal])) return [];
-	if (!(await isAnythingLoggedBefore(today))) return [pastGoalsTable.change("DELETE FROM pastGoals")];
+	if (firstLogged >= today) return [pastGoalsTable.change("DELETE FROM pastGoals")];
 
 	// After a flight west or a clock set back, there can be rows for days that lie ahead.
 	const dropAhead = pastGoalsTable.change("DELETE FROM pastGoals WHERE id >= ?", today);
@@ -65,8 +61,8 @@ export function changedSettings(): string[] {
 	return usePreferences.getState().changedSettings?.split(",") ?? [];
 }
 
-export async function saveSettings(next: Settings, from: Settings, today: Day): Promise<void> {
-	await commit(async () => [...(await keepingPastGoals(next, today)), settingsTable.put(next, from)]);
+export async function saveSettings(next: Settings, from: Settings, days: Days): Promise<void> {
+	await commit(async () => [...(await keepingPastGoals(next, days)), settingsTable.put(next, from)]);
 	const changed = (Object.keys(next) as (keyof Settings)[]).filter((field) => next[field] !== from[field]);
 	if (changed.length > 0) void remember("changedSettings", [...new Set([...changedSettings(), ...changed])].join());
 }

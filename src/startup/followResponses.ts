@@ -1,5 +1,5 @@
 import { StackActions, type NavigationContainerRef } from "@react-navigation/native";
-import { readClock, showToast } from "@/hooks";
+import { attempt, readClock, showToast } from "@/hooks";
 import { t } from "@/i18n";
 import type { Notifier, Subject, UserResponse } from "@/notifications";
 import { eventTable } from "@/screens/modules/Events";
@@ -40,7 +40,10 @@ function go(navigation: Navigation, [name, params]: Destination): void {
 async function handle({ subject, action, deliveredAt }: UserResponse, navigation: Navigation): Promise<void> {
 	// A response can come before the news that the app is in the foreground.
 	readClock();
-	if (subject.kind === "reminder" && action !== "open") return actOnReminder(action, subject, deliveredAt);
+	if (subject.kind === "reminder" && action !== "open") {
+		await attempt(() => actOnReminder(action, subject, deliveredAt));
+		return;
+	}
 	const destination = await destinationOf(subject);
 	if (destination) go(navigation, destination);
 	else showToast({ about: "gone", message: t("notifications.gone") });

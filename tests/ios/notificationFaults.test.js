@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { commit, useOutcomes } from "@/database";
+import { commit, useQueryResults } from "@/database";
 import { reminderTable } from "@/screens/modules/Reminders";
 import { device } from "../support/device";
 import { expectFaults } from "../support/faults";
@@ -172,7 +172,7 @@ test("at launch, Today has its data before scheduling reads anything", async () 
 	const user = await withPill();
 	let loaded;
 	sqlite.beforeStatement = (sql) => {
-		if (/scheduledReminders/.test(sql)) loaded ??= JSON.stringify(useOutcomes.getState());
+		if (/scheduledReminders/.test(sql)) loaded ??= JSON.stringify(useQueryResults.getState());
 	};
 	await user.restart();
 	expect(loaded).toContain("Pill");

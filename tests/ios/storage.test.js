@@ -3,7 +3,7 @@ import path from "node:path";
 import { DatabaseSync } from "node:sqlite";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { MIGRATIONS } from "@/database/migrations";
-import { useOutcomes } from "@/database";
+import { useQueryResults } from "@/database";
 import { damageTable, dump, overwrite, writeDatabase } from "../support/databaseFile";
 import { device } from "../support/device";
 import { expectFaults } from "../support/faults";
@@ -120,7 +120,7 @@ test("deleting all data leaves no trace in the files, the stores, AsyncStorage o
 	await user.tap("confirm");
 	expect(filesWithSecret()).toEqual([]);
 	expect([device.notifier.pending(), device.notifier.delivered, await AsyncStorage.getAllKeys()]).toEqual([[], [], []]);
-	expect(JSON.stringify(useOutcomes.getState())).not.toContain(secret);
+	expect(JSON.stringify(useQueryResults.getState())).not.toContain(secret);
 	const fresh = new DatabaseSync(":memory:");
 	fresh.exec(MIGRATIONS.join(""));
 	expect(dump(sqlite.database)).toEqual(dump(fresh));

@@ -1,26 +1,21 @@
-import { defineQuery, ENTRY_TABLES, selectRows } from "@/database";
+import { defineQuery } from "@/database";
 import { useQuery, useToday } from "@/hooks";
+import { firstLoggedDay } from "@/screens/daily/loggedDays";
 import { remember, usePreferences } from "@/settings";
 import type { Day } from "@/types/time";
-import { daysBetween, shiftDay } from "@/utils/days";
+import { daysBetween } from "@/utils/days";
 import BackupOffer from "./BackupOffer";
 
 const RECORD_DAYS = 14;
 const QUIET_DAYS = 30;
 
-const OLD_RECORDS = [
-	...ENTRY_TABLES.map((table) => `${table} WHERE date <= ?1`),
-	"tasks WHERE dueDate <= ?1",
-	"fasts WHERE endRank < julianday(?1) + 1",
-].map((rows) => `EXISTS (SELECT 1 FROM ${rows})`);
-
 // It is read once a day and after a restore, which announces every table, so that no other save waits for it.
-const hasRecordsBy = defineQuery([{ name: "settings" }], async (day: Day) => {
-	return (await selectRows(`SELECT 1 WHERE ${OLD_RECORDS.join(" OR ")}`, day)).length > 0;
+const hasOldRecords = defineQuery([{ name: "settings" }], async (today: Day) => {
+	return daysBetween(await firstLoggedDay(today).load(), today) >= RECORD_DAYS;
 });
 
 function OfferIfWorthIt({ today }: { today: Day }) {
-	const isWorthIt = useQuery(hasRecordsBy(shiftDay(today, -RECORD_DAYS)));
+	const isWorthIt = useQuery(hasOldRecords(today));
 	return isWorthIt ? <BackupOffer onLater={() => remember("backupPutOffOn", today)} /> : null;
 }
 

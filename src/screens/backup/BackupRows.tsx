@@ -7,20 +7,20 @@ import { exportSpreadsheets } from "./exportSpreadsheets";
 import JobRow from "./JobRow";
 import { restoreBackup } from "./restoreBackup";
 import { saveBackup } from "./saveBackup";
-import { useOutcome } from "./useOutcome";
+import { useJobReport } from "./useJobReport";
 
 // Each job is named inside a function, so that its code loads when it is first run.
 export default function BackupRows() {
 	const today = useToday();
 	const savedOn = usePreferences(({ backupSavedOn }) => backupSavedOn as Day | undefined);
-	const outcome = useOutcome();
+	const report = useJobReport();
 	return (
 		<>
 			<JobRow
 				job="save"
 				icon="shield-checkmark-outline"
 				hint={`${t("backup.save.hint")} ${t("backup.readable")}`}
-				outcome={outcome}
+				report={report}
 				onPress={() => saveBackup()}
 				testID="save-backup"
 			>
@@ -32,7 +32,7 @@ export default function BackupRows() {
 				job="restore"
 				icon="time-outline"
 				hint={t("backup.restore.hint")}
-				outcome={outcome}
+				report={report}
 				onPress={() => restoreBackup()}
 				testID="restore-backup"
 			/>
@@ -40,7 +40,7 @@ export default function BackupRows() {
 				job="export"
 				icon="grid-outline"
 				hint={t("backup.export.hint")}
-				outcome={outcome}
+				report={report}
 				onPress={() => exportSpreadsheets()}
 				testID="export-csv"
 			/>

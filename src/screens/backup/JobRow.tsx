@@ -3,21 +3,21 @@ import { AppText, Icon, ListRow, Stack, type IconName } from "@/components";
 import { t } from "@/i18n";
 import { RADIUS, SPACE, themedSheet } from "@/theme";
 import JobProgress from "./JobProgress";
-import { useJobs, type Outcome } from "./jobs";
+import { useJobs, type JobReport } from "./jobs";
 import type { Job } from "./types";
 
 type Props = {
 	job: Job;
 	icon: IconName;
 	hint: string;
-	outcome: Outcome | undefined;
+	report: JobReport | undefined;
 	onPress: () => Promise<void>;
 	testID: string;
 	children?: ReactNode;
 };
 
-/** The row that starts a job, shows its progress, and has its outcome beneath. */
-export default function JobRow({ job, icon, hint, outcome, children, ...touch }: Props) {
+/** The row that starts a job, shows its progress, and has its report beneath. */
+export default function JobRow({ job, icon, hint, report, children, ...touch }: Props) {
 	const sheet = useSheet();
 	const running = useJobs((jobs) => jobs.running?.job);
 	return (
@@ -33,14 +33,14 @@ export default function JobRow({ job, icon, hint, outcome, children, ...touch }:
 				{children}
 				<JobProgress job={job} />
 			</ListRow>
-			{outcome?.job === job && (
-				<Stack row gap="snug" role="alert" style={sheet.outcome} testID="backup-outcome">
+			{report?.job === job && (
+				<Stack row gap="snug" role="alert" style={sheet.report} testID="backup-outcome">
 					<Icon
-						name={outcome.hasFailed ? "alert-circle" : "checkmark-circle"}
-						tone={outcome.hasFailed ? "danger" : "accent"}
+						name={report.hasFailed ? "alert-circle" : "checkmark-circle"}
+						tone={report.hasFailed ? "danger" : "accent"}
 					/>
 					<AppText kind="secondary" style={sheet.message}>
-						{outcome.message}
+						{report.message}
 					</AppText>
 				</Stack>
 			)}
@@ -49,7 +49,7 @@ export default function JobRow({ job, icon, hint, outcome, children, ...touch }:
 }
 
 const useSheet = themedSheet((colors) => ({
-	outcome: {
+	report: {
 		alignItems: "flex-start",
 		paddingHorizontal: SPACE.normal,
 		paddingVertical: SPACE.snug,

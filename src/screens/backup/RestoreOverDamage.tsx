@@ -1,7 +1,7 @@
 import { t } from "@/i18n";
 import JobRow from "./JobRow";
 import { restoreOverDamage } from "./restoreBackup";
-import { useOutcome } from "./useOutcome";
+import { useJobReport } from "./useJobReport";
 
 export default function RestoreOverDamage() {
 	return (
@@ -9,7 +9,7 @@ export default function RestoreOverDamage() {
 			job="restore"
 			icon="time-outline"
 			hint={t("backup.restore.hintIfDamaged")}
-			outcome={useOutcome()}
+			report={useJobReport()}
 			onPress={() => restoreOverDamage()}
 			testID="restore-backup"
 		/>

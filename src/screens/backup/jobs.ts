@@ -5,13 +5,13 @@ import { reportFault } from "@/utils/faults";
 import type { Job, OnProgress } from "./types";
 import { causeOf } from "./utils/trouble";
 
-export type Outcome = { job: Job; message: string; hasFailed: boolean };
+export type JobReport = { job: Job; message: string; hasFailed: boolean };
 
 type Jobs = {
 	/** `percent` is undefined while it waits for the user. */
 	running?: { job: Job; percent?: number };
-	/** Where the screen in front shows an outcome. Without one, it is a toast. */
-	show?: (outcome: Outcome | undefined) => void;
+	/** Where the screen in front shows a report. Without one, it is a toast. */
+	show?: (report: JobReport | undefined) => void;
 };
 
 export const useJobs = create<Jobs>(() => ({}));

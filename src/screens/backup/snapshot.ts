@@ -1,11 +1,11 @@
 import { openApart, withConnection } from "@/database/connection";
 import { refuseDamage } from "@/database/schema";
-import { standingAlone } from "./utils/header";
+import { markWithoutLog } from "./utils/header";
 
 /** The database as one file. Serializing passes over pages that it cannot read, so the copy is checked. */
 export function snapshot(): Promise<Uint8Array<ArrayBuffer>> {
 	return withConnection(async ({ database }) => {
-		const bytes = standingAlone((await database.serializeAsync()) as Uint8Array<ArrayBuffer>);
+		const bytes = markWithoutLog((await database.serializeAsync()) as Uint8Array<ArrayBuffer>);
 		const copy = await openApart(bytes);
 		try {
 			await copy.exec("PRAGMA ignore_check_constraints = ON");

@@ -1,11 +1,11 @@
-import { ENTRY_TABLES, selectRows } from "@/database";
 import { t } from "@/i18n";
-import { loadMoodTags, moodWord, tagNamesOf, type MoodScore } from "@/screens/modules/Mood";
-import { dailyFacts, factsBetween } from "@/screens/summary/factsBetween";
-import type { DayFacts } from "@/screens/summary/utils/facts";
-import { scoreDay } from "@/screens/summary/utils/score";
+import { dailyFacts, factsBetween } from "@/screens/daily/factsBetween";
+import { firstLoggedDay, lastReachableDay } from "@/screens/daily/loggedDays";
+import type { DayFacts } from "@/screens/daily/utils/facts";
+import { scoreDay } from "@/screens/daily/utils/score";
+import { allMoods, loadMoodTags, moodWord, tagNamesOf } from "@/screens/modules/Mood";
 import { SETTINGS } from "@/settings";
-import type { Day, Timestamp } from "@/types/time";
+import type { Day } from "@/types/time";
 import { daysBetween, shiftDay } from "@/utils/days";
 import { fraction, rounded } from "@/utils/fraction";
 import { sum } from "@/utils/sum";
@@ -16,17 +16,13 @@ import type { Cell } from "./utils/csv";
 
 const DAYS_PER_READ = 730;
 
-type StoredMood = { date: Day; at: Timestamp; score: MoodScore; note: string | null; tagIds: string };
-
 export async function moodRows(): Promise<Cell[][]> {
 	const tags = await loadMoodTags();
-	const moods = await selectRows<StoredMood>(
-		"SELECT date, at, score, note, tagIds FROM moodEntries ORDER BY date, julianday(at), rowid",
-	);
+	const moods = await allMoods();
 	return [
 		(["date", "time", "moodScore", "moodWord", "tags", "note"] as const).map((name) => t(`backup.columns.${name}`)),
 		...moods.map(({ date, at, score, note, tagIds }) => {
-			const names = tagNamesOf(JSON.parse(tagIds) as string[], tags);
+			const names = tagNamesOf(tagIds, tags);
 			return [date, timeOf(at), score, moodWord(score), names.join(", "), note];
 		}),
 	];
@@ -53,28 +49,11 @@ function dayColumns(units: Units): [string, (facts: DayFacts) => Cell][] {
 	];
 }
 
-/** From the first record to today, or to an entry that a flight west has left ahead of it. */
-async function loggedRange(today: Day): Promise<{ first: Day; last: Day }> {
-	const ofEntries = (edge: string): string[] => ENTRY_TABLES.map((table) => `SELECT ${edge}(date) FROM ${table}`);
-	const edges = [
-		"SELECT ?1 AS day",
-		...ofEntries("min"),
-		...ofEntries("max"),
-		"SELECT min(dueDate) FROM tasks WHERE dueDate < ?1",
-		"SELECT date(min(endRank) - 1) FROM fasts",
-	];
-	const [range = { first: today, last: today }] = await selectRows<{ first: Day; last: Day }>(
-		`SELECT min(day) AS first, max(day) AS last FROM (${edges.join(" UNION ALL ")})`,
-		today,
-	);
-	return range;
-}
-
 /** A row for each day that has anything, with the figures of its Daily Summary. */
 export async function dayRows(today: Day, onProgress: OnProgress): Promise<Cell[][]> {
 	const settings = await SETTINGS.load();
 	const columns = dayColumns(settings.units);
-	const { first, last } = await loggedRange(today);
+	const [first, last] = await Promise.all([firstLoggedDay(today).load(), lastReachableDay(today).load()]);
 	const dayCount = daysBetween(first, last) + 1;
 	const rows: Cell[][] = [[t("backup.columns.date"), ...columns.map(([heading]) => heading)]];
 	for (let done = 0; done < dayCount; done += DAYS_PER_READ) {

@@ -1,11 +1,14 @@
 import { showDay, t } from "@/i18n";
+import { ALL_RECORDS } from "@/screens/records";
 import type { Day } from "@/types/time";
-import { KINDS, type Contents, type Counts, type Restored } from "./types";
+import type { Contents, Counts, Restored } from "./types";
 
-const listed = (counts: Counts): string =>
-	KINDS.filter((kind) => counts[kind] > 0)
-		.map((kind) => t(`backup.kinds.${kind}`, { count: counts[kind] }))
-		.join(", ");
+function listed(counts: Counts): string {
+	return ALL_RECORDS.flatMap(({ table, countedAs }) => {
+		const count = counts[table.name] ?? 0;
+		return countedAs && count > 0 ? t(countedAs, { count }) : [];
+	}).join(", ");
+}
 
 // A day shows its year when it is of another year than the one given, and a backup's always should.
 const withYear = (day: Day): string => showDay(day, "short", "0000-01-01");

@@ -2,16 +2,16 @@ import { useCallback } from "react";
 import { ActionButton, MetricCard, Page, Stack, TabFrame } from "@/components";
 import { usePickedDay, useQuery, useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
+import ReachedHaptic from "@/screens/daily/components/ReachedHaptic";
+import SummaryCard from "@/screens/daily/components/SummaryCard";
+import { lastReachableDay } from "@/screens/daily/loggedDays";
+import { EDITORS, PLAIN_METRICS } from "@/screens/daily/metrics";
+import { READINGS } from "@/screens/daily/readings";
+import { useDaySummary } from "@/screens/daily/useDaySummary";
 import { DraftLinks, MoodCard, MoodEntries } from "@/screens/modules/Mood";
-import SummaryCard from "@/screens/summary/SummaryCard";
-import { useDaySummary } from "@/screens/summary/useDaySummary";
 import { useSettings } from "@/settings";
 import { useLargeText, type PlainMetric } from "@/theme";
 import DayPicker from "./DayPicker";
-import { lastReachableDay } from "./lastReachableDay";
-import { EDITORS, PLAIN_METRICS } from "./metrics";
-import ReachedHaptic from "./ReachedHaptic";
-import { READINGS } from "./readings";
 
 /** The heading and every card come from one read, so they always show the same day. */
 export default function HealthTab() {

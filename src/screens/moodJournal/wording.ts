@@ -1,6 +1,6 @@
 import { t } from "@/i18n";
-import { nearestScore, moodWord, showMean } from "@/screens/modules/Mood";
-import { FAST_EMOJI } from "@/screens/summary/scales";
+import { FAST_EMOJI } from "@/screens/daily/scales";
+import { moodWord, nearestScore, showMean } from "@/screens/modules/Mood";
 import { METRIC_EMOJI } from "@/theme";
 import { exceeds, type Fraction } from "@/utils/fraction";
 import type { Habit } from "./utils/habits";

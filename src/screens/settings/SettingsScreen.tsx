@@ -1,6 +1,7 @@
 import { ChoiceField, EditorFrame, TextField } from "@/components";
 import { useForm } from "@/hooks";
 import { showWeekday, t } from "@/i18n";
+import { firstLoggedDay } from "@/screens/daily/loggedDays";
 import { saveSettings, useSettings } from "@/settings";
 import { dayOf, stampNow } from "@/utils/timestamps";
 import { MASS, VOLUME } from "@/utils/units";
@@ -20,7 +21,10 @@ export default function SettingsScreen() {
 	const form = useForm({
 		initial: () => settingsDraftOf(settings),
 		check: (draft) => checkSettings(draft, settings),
-		save: (checked) => saveSettings(checked, settings, dayOf(stampNow())),
+		async save(checked) {
+			const today = dayOf(stampNow());
+			await saveSettings(checked, settings, { today, firstLogged: await firstLoggedDay(today).load() });
+		},
 	});
 	const { units } = form.draft;
 	const amountField = (name: Amount) => ({

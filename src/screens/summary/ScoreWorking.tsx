@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { ActionButton, AppText, Card, Stack } from "@/components";
 import { showNumber, t } from "@/i18n";
+import { scaleOf } from "@/screens/daily/scales";
+import type { DaySummary } from "@/screens/daily/useDaySummary";
+import type { DayFacts } from "@/screens/daily/utils/facts";
+import { progressOn } from "@/screens/daily/utils/progress";
+import { cutOff, PARTS, type Part } from "@/screens/daily/utils/score";
 import { useSettings } from "@/settings";
 import type { Fraction } from "@/utils/fraction";
 import type { Units } from "@/utils/units";
-import { scaleOf } from "./scales";
-import type { DaySummary } from "./useDaySummary";
-import type { DayFacts } from "./utils/facts";
-import { progressOn } from "./utils/progress";
-import { cutOff, PARTS, type Part } from "./utils/score";
 
 function showExactly(figure: Fraction): string {
 	const { value, isExact } = cutOff(figure, 2);

@@ -1,15 +1,15 @@
 import { Emoji, ListRow, ProgressBar, Section } from "@/components";
 import { useToday } from "@/hooks";
 import { t } from "@/i18n";
+import ReachedLine from "@/screens/daily/components/ReachedLine";
+import { scaleOf } from "@/screens/daily/scales";
+import type { DayFacts } from "@/screens/daily/utils/facts";
+import { goalOn, isMet, progressOn, type GoalPart } from "@/screens/daily/utils/progress";
+import { PARTS } from "@/screens/daily/utils/score";
 import { describeAverage, faceOf, MoodFace, moodWord, nearestScore } from "@/screens/modules/Mood";
 import { useSettings } from "@/settings";
 import { AreaTheme, METRIC_EMOJI } from "@/theme";
 import { percentOf } from "@/utils/percent";
-import ReachedLine from "./ReachedLine";
-import { scaleOf } from "./scales";
-import type { DayFacts } from "./utils/facts";
-import { goalOn, isMet, progressOn, type GoalPart } from "./utils/progress";
-import { PARTS } from "./utils/score";
 
 function MoodLine({ facts: { mood } }: { facts: DayFacts }) {
 	if (!mood) {

@@ -2,16 +2,16 @@ import { View } from "react-native";
 import { ActionButton, AppText, Card, DayStepper, Emoji, EmptyNotice, ListRow, Page, Section } from "@/components";
 import { useToday } from "@/hooks";
 import { t } from "@/i18n";
+import ScoreRing from "@/screens/daily/components/ScoreRing";
+import { daySentence } from "@/screens/daily/daySentence";
+import { NOTE_EMOJI, noteReason, noteText } from "@/screens/daily/noteWording";
+import { useDaySummary } from "@/screens/daily/useDaySummary";
 import { MoodNotes } from "@/screens/modules/Mood";
 import { useSettings } from "@/settings";
 import type { ScreenProps } from "@/types/routes";
-import { daySentence } from "./daySentence";
-import { NOTE_EMOJI, noteReason, noteText } from "./noteWording";
 import ScoredLines from "./ScoredLines";
-import ScoreRing from "./ScoreRing";
 import ScoreWorking from "./ScoreWorking";
 import UnscoredLines from "./UnscoredLines";
-import { useDaySummary } from "./useDaySummary";
 
 /** Without a date it shows today, and moves on at midnight. */
 export default function SummaryScreen({ route: { params }, navigation }: ScreenProps<"Summary">) {

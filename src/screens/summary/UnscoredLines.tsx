@@ -1,14 +1,14 @@
 import { Emoji, ListRow, Section } from "@/components";
 import { useQuery, useToday } from "@/hooks";
 import { showAmount, showDuration, showMoment, t } from "@/i18n";
+import ReachedLine from "@/screens/daily/components/ReachedLine";
+import { FAST_EMOJI } from "@/screens/daily/scales";
+import type { DayFacts } from "@/screens/daily/utils/facts";
+import { isOnTarget } from "@/screens/daily/utils/progress";
 import { activeFast } from "@/screens/modules/Fasting";
 import { useSettings } from "@/settings";
 import { METRIC_EMOJI } from "@/theme";
 import { MASS } from "@/utils/units";
-import ReachedLine from "./ReachedLine";
-import { FAST_EMOJI } from "./scales";
-import type { DayFacts } from "./utils/facts";
-import { isOnTarget } from "./utils/progress";
 
 /** The day's weight and fasts, which never count towards its score. */
 export default function UnscoredLines({ facts: { date, kg, fasts } }: { facts: DayFacts }) {

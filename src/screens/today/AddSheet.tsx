@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText, Emoji, IconButton, ListRow, Stack } from "@/components";
 import { useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
-import { EDITORS, METRICS } from "@/screens/health/metrics";
+import { EDITORS, METRICS } from "@/screens/daily/metrics";
 import { FACES } from "@/screens/modules/Mood";
 import { METRIC_EMOJI, RADIUS, SPACE, themedSheet } from "@/theme";
 

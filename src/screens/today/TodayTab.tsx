@@ -1,14 +1,18 @@
 import { IconButton, Page, TabFrame } from "@/components";
 import { useRouter, useToday } from "@/hooks";
 import { showDayHeading, t } from "@/i18n";
+import BackupPrompt from "@/screens/backup/BackupPrompt";
+import { TodayEvents } from "@/screens/modules/Events";
 import { QuickFast } from "@/screens/modules/Fasting";
+import { TodayGoals } from "@/screens/modules/Goals";
 import { QuickMood } from "@/screens/modules/Mood";
+import { TodayReminders } from "@/screens/modules/Reminders";
 import { DayTasks } from "@/screens/modules/Tasks";
 import { AreaTheme } from "@/theme";
 import AddButton from "./AddButton";
 import DayHealth from "./DayHealth";
+import DayReview from "./DayReview";
 import EmptyDay from "./EmptyDay";
-import RestOfDay from "./RestOfDay";
 
 /** It reads no records itself, so a write redraws only the parts that show them. */
 export default function TodayTab() {
@@ -39,7 +43,13 @@ export default function TodayTab() {
 				</DayHealth>
 				<EmptyDay today={today} />
 				<DayTasks today={today} />
-				<RestOfDay today={today} />
+				<TodayEvents today={today} />
+				<AreaTheme area="reminders">
+					<TodayReminders />
+				</AreaTheme>
+				<TodayGoals today={today} />
+				<DayReview today={today} />
+				<BackupPrompt />
 			</Page>
 		</TabFrame>
 	);

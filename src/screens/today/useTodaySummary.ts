@@ -1,4 +1,4 @@
-import { useDaySummary, type DaySummary } from "@/screens/summary/useDaySummary";
+import { useDaySummary, type DaySummary } from "@/screens/daily/useDaySummary";
 import type { Day } from "@/types/time";
 
 /** Undefined while it loads, so that at midnight yesterday's figures never stand under the new date. */

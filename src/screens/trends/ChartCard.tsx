@@ -13,7 +13,12 @@ import {
 	type PointColor,
 } from "@/components";
 import { showNumber, t } from "@/i18n";
-import type { Metric } from "@/screens/health/metrics";
+import ReachedLine from "@/screens/daily/components/ReachedLine";
+import type { Metric } from "@/screens/daily/metrics";
+import { scaleOf } from "@/screens/daily/scales";
+import type { DayFacts } from "@/screens/daily/utils/facts";
+import { amountOn, hasGoal, meetsGoal } from "@/screens/daily/utils/periodStats";
+import { goalOn } from "@/screens/daily/utils/progress";
 import {
 	AverageLine,
 	describeAverage,
@@ -22,17 +27,12 @@ import {
 	useMoodColors,
 	type MoodScore,
 } from "@/screens/modules/Mood";
-import ReachedLine from "@/screens/summary/ReachedLine";
-import { scaleOf } from "@/screens/summary/scales";
-import type { DayFacts } from "@/screens/summary/utils/facts";
-import { goalOn } from "@/screens/summary/utils/progress";
 import { useSettings } from "@/settings";
 import { LOOKS, SPACE, useLook } from "@/theme";
 import type { Day } from "@/types/time";
 import { rounded } from "@/utils/fraction";
 import { inSteps, MASS } from "@/utils/units";
 import type { Period } from "./usePeriod";
-import { amountOn, hasGoal, meetsGoal } from "./utils/periodStats";
 
 type Series = (number | undefined)[];
 

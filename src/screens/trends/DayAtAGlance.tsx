@@ -2,9 +2,9 @@ import { StyleSheet } from "react-native";
 import { AppText, Card, Emoji, Icon, Stack } from "@/components";
 import { useRouter } from "@/hooks";
 import { t } from "@/i18n";
-import { scaleOf } from "@/screens/summary/scales";
-import type { DayFacts } from "@/screens/summary/utils/facts";
-import { progressOn } from "@/screens/summary/utils/progress";
+import { scaleOf } from "@/screens/daily/scales";
+import type { DayFacts } from "@/screens/daily/utils/facts";
+import { progressOn } from "@/screens/daily/utils/progress";
 import { useSettings } from "@/settings";
 import { AreaTheme, METRIC_EMOJI, useLargeText } from "@/theme";
 

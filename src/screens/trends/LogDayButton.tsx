@@ -1,7 +1,7 @@
 import { ActionButton } from "@/components";
 import { useRouter, useToday } from "@/hooks";
 import { showNearDay, t } from "@/i18n";
-import { EDITORS, type Metric } from "@/screens/health/metrics";
+import { EDITORS, type Metric } from "@/screens/daily/metrics";
 import type { Day } from "@/types/time";
 
 export default function LogDayButton({ metric, date }: { metric: Metric; date: Day }) {

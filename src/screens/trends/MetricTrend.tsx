@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { EmptyNotice, StatCards } from "@/components";
 import { t } from "@/i18n";
-import type { Metric } from "@/screens/health/metrics";
+import type { Metric } from "@/screens/daily/metrics";
+import { scaleOf, showDifference } from "@/screens/daily/scales";
+import { amountOn, periodStats } from "@/screens/daily/utils/periodStats";
 import { MoodRows } from "@/screens/modules/Mood";
-import { scaleOf, showDifference } from "@/screens/summary/scales";
 import { useSettings } from "@/settings";
 import { METRIC_EMOJI } from "@/theme";
 import type { Day } from "@/types/time";
@@ -11,7 +12,6 @@ import ChartCard from "./ChartCard";
 import DayAtAGlance from "./DayAtAGlance";
 import LogDayButton from "./LogDayButton";
 import type { Period } from "./usePeriod";
-import { amountOn, periodStats } from "./utils/periodStats";
 
 /** One metric over one period: its figures, its chart, and the day that is selected in it. */
 export default function MetricTrend({ metric, period }: { metric: Metric; period: Period }) {

@@ -1,9 +1,9 @@
 import { useLoaded } from "@/hooks";
-import { dailyFacts, factsBetween } from "@/screens/summary/factsBetween";
+import { dailyFacts, factsBetween } from "@/screens/daily/factsBetween";
+import type { Compared } from "@/screens/daily/utils/periodStats";
 import { useSettings } from "@/settings";
 import type { Day } from "@/types/time";
 import { shiftDay } from "@/utils/days";
-import type { Compared } from "./utils/periodStats";
 
 export type Period = Compared & { first: Day; last: Day };
 

@@ -1,7 +1,7 @@
 import { Emoji, Stack } from "@/components";
 import { showDuration, t } from "@/i18n";
+import { FAST_EMOJI, scaleOf } from "@/screens/daily/scales";
 import { faceOf, MoodFace, nearestScore, useMoodColors } from "@/screens/modules/Mood";
-import { FAST_EMOJI, scaleOf } from "@/screens/summary/scales";
 import { useSettings } from "@/settings";
 import { AreaTheme, METRIC_EMOJI, useLook } from "@/theme";
 import { fraction } from "@/utils/fraction";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText, Card, Stack } from "@/components";
-import ReachedLine from "@/screens/summary/ReachedLine";
+import ReachedLine from "@/screens/daily/components/ReachedLine";
 import { SPACE, themedSheet, useLargeText } from "@/theme";
 
 type Props = {

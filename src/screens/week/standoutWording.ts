@@ -1,5 +1,5 @@
 import { showWeekday, t } from "@/i18n";
-import { scaleOf, unbroken } from "@/screens/summary/scales";
+import { scaleOf, unbroken } from "@/screens/daily/scales";
 import { isoWeekday } from "@/utils/days";
 import type { Units } from "@/utils/units";
 import type { Standout } from "./utils/standouts";

@@ -1,6 +1,6 @@
 import { t } from "@/i18n";
-import { showDifference, type Scale } from "@/screens/summary/scales";
-import type { PeriodStats } from "@/screens/trends/utils/periodStats";
+import { showDifference, type Scale } from "@/screens/daily/scales";
+import type { PeriodStats } from "@/screens/daily/utils/periodStats";
 
 /** How many days an average rests on, and how many were left out of it. */
 export function describeBasis({ daysLogged }: PeriodStats, dayCount: number): string[] {

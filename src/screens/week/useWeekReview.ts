@@ -1,7 +1,7 @@
 import type { Query } from "@/database";
 import { useLoaded, useToday } from "@/hooks";
+import { dailyFacts, factsBetween } from "@/screens/daily/factsBetween";
 import { goalsOfWeek } from "@/screens/modules/Goals";
-import { dailyFacts, factsBetween } from "@/screens/summary/factsBetween";
 import { useSettings } from "@/settings";
 import type { Day } from "@/types/time";
 import { shiftDay, weekMonday } from "@/utils/days";

@@ -1,11 +1,11 @@
 import { openApart } from "@/database/connection";
 import { goalsOn } from "@/settings/goals";
+import { ALL_RECORDS } from "@/screens/records";
 import { CLASHES, draftOf, EMPTY_APP, fileOf, life, ROWS, withFile } from "../../../../tests/support/generatedLives";
 import { fc } from "../../../../tests/support/property";
 import { CATEGORIES, event, fast, mood, reminder, stamp, task, TODAY } from "../../../../tests/support/rows";
 import { merge } from "./merge";
 import { readBackup } from "./readBackup";
-import { RULES } from "./rules";
 
 const select = (file, sql) => withFile(file, (database) => database.prepare(sql).all());
 const TABLES = select(EMPTY_APP, "SELECT name FROM sqlite_schema WHERE type = 'table'").map(({ name }) => name);
@@ -30,7 +30,7 @@ async function restore(backup, onto, phone) {
 const holdsFor = (...parts) => fc.assert(fc.asyncProperty(...parts), { numRuns: 40 });
 
 test("every table has a rule, and made-up rows with every column", () => {
-	expect([...Object.keys(RULES), "settings", "pastGoals"].sort()).toEqual([...TABLES].sort());
+	expect([...ALL_RECORDS.map(({ table }) => table.name), "settings", "pastGoals"].sort()).toEqual([...TABLES].sort());
 	const lives = fc.sample(life, 10).map((rows) => contents(fileOf(rows)));
 	for (const table of TABLES) {
 		const columns = select(EMPTY_APP, `PRAGMA table_info(${table})`).map(({ name }) => name);

@@ -1,12 +1,14 @@
+import type { JoinRule } from "@/database";
 import { attach, type Connection } from "@/database/connection";
 import { inTransaction, type Handle } from "@/database/handle";
 import { refuseOrphans } from "@/database/schema";
+import { isTagInUse } from "@/screens/modules/Mood";
+import { ALL_RECORDS } from "@/screens/records";
 import type { Day } from "@/types/time";
 import { reportFault } from "@/utils/faults";
 import { isSameText } from "@/utils/readText";
-import { KINDS, type Counts, type OnProgress, type Restored } from "../types";
+import type { Counts, OnProgress, Restored } from "../types";
 import { mergeSettings } from "./mergeSettings";
-import { isTagInUse, RULES, type Rule } from "./rules";
 import { columnsOf, countsOf, forEachTable } from "./tables";
 
 type Named = { id: string; name: string };
@@ -41,7 +43,7 @@ function startersInUse({ rows }: Handle, { tags }: Phone): Promise<Named[]> {
 	);
 }
 
-async function applyRule(handle: Handle, table: string, rule: Rule, phone: Phone): Promise<void> {
+async function applyRule(handle: Handle, table: string, rule: JoinRule, phone: Phone): Promise<void> {
 	const { exec, rows } = handle;
 	const { before, unless, ifNamesake, named = "name IS NOT NULL" } = rule;
 	if (before) await exec(before);
@@ -79,13 +81,14 @@ async function addRows(handle: Handle, table: string): Promise<void> {
 }
 
 const minus = (a: Counts, b: Counts): Counts =>
-	Object.fromEntries(KINDS.map((kind) => [kind, a[kind] - b[kind]])) as Counts;
+	Object.fromEntries(Object.entries(a).map(([table, count]) => [table, count - (b[table] ?? 0)]));
 
 async function mergeAttached(handle: Handle, offered: Counts, phone: Phone, onProgress: OnProgress): Promise<Restored> {
 	const before = await countsOf(handle);
 	const settings = await mergeSettings(handle, phone.changedSettings, phone.today);
-	for (const [table, rule] of Object.entries(RULES)) await applyRule(handle, table, rule, phone);
-	await forEachTable(handle, "backup", Object.keys(RULES), (table) => addRows(handle, table), onProgress);
+	for (const { table, join = {} } of ALL_RECORDS) await applyRule(handle, table.name, join, phone);
+	const tables = ALL_RECORDS.map(({ table }) => table.name);
+	await forEachTable(handle, "backup", tables, (table) => addRows(handle, table), onProgress);
 	await refuseOrphans(handle);
 	const added = minus(await countsOf(handle), before);
 	return { added, kept: minus(offered, added), settings };

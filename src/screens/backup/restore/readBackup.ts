@@ -3,7 +3,7 @@ import { OrphanError, storageFailureOf } from "@/database/failures";
 import { MIGRATIONS } from "@/database/migrations";
 import { migrate, refuseDamage } from "@/database/schema";
 import type { OnProgress } from "../types";
-import { formatOf, standingAlone } from "../utils/header";
+import { formatOf, markWithoutLog } from "../utils/header";
 import { Trouble } from "../utils/trouble";
 import { columnsOf, forEachTable, tablesOf, type SchemaEntry } from "./tables";
 
@@ -34,7 +34,7 @@ async function copyRows(copy: Connection, bytes: Uint8Array, format: number, onP
 	const triggers = await rows<SchemaEntry>("SELECT name, sql FROM sqlite_schema WHERE type = 'trigger'");
 	for (const { name } of triggers) await exec(`DROP TRIGGER ${name}`);
 
-	await attach(await openApart(standingAlone(bytes)), copy, "picked");
+	await attach(await openApart(markWithoutLog(bytes)), copy, "picked");
 	const unaltered = await checkTables(copy, own, format);
 	async function copyTable(table: string): Promise<void> {
 		// SQLite's check works out a table's expressions. Damage to an altered table shows as its rows are read.

@@ -1,6 +1,7 @@
 import type { Handle } from "@/database/handle";
+import { ALL_RECORDS } from "@/screens/records";
 import { sum } from "@/utils/sum";
-import { KINDS, type Counts, type OnProgress } from "../types";
+import type { Counts, OnProgress } from "../types";
 
 export type SchemaEntry = { name: string; sql: string };
 
@@ -19,10 +20,11 @@ export async function columnsOf({ rows }: Handle, schema: string, table: string)
 }
 
 export async function countsOf({ rows }: Handle): Promise<Counts> {
-	const [counts] = await rows<Counts>(
-		`SELECT ${KINDS.map((kind) => `(SELECT count(*) FROM main.${kind}) AS ${kind}`)}`,
+	const tables = ALL_RECORDS.filter(({ countedAs }) => countedAs).map(({ table }) => table.name);
+	const [counts = {}] = await rows<Counts>(
+		`SELECT ${tables.map((name) => `(SELECT count(*) FROM main.${name}) AS ${name}`)}`,
 	);
-	return counts as Counts;
+	return counts;
 }
 
 /** Runs a step for each table, and tells the share of all their rows that is done. */

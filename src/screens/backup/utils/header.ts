@@ -25,6 +25,6 @@ export function formatOf(bytes: Uint8Array): number {
 }
 
 /** Marks the file as one without a write-ahead log, which is the only kind that opens in memory or read-only. */
-export function standingAlone<Bytes extends Uint8Array>(bytes: Bytes): Bytes {
+export function markWithoutLog<Bytes extends Uint8Array>(bytes: Bytes): Bytes {
 	return bytes.fill(1, 18, 20);
 }

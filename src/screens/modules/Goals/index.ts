@@ -1,4 +1,6 @@
 export { default as TodayGoals } from "./components/TodayGoals";
 export { default as WeekGoals } from "./components/WeekGoals";
-export { goalsOfWeek, goalTable, startWeekGoals } from "./database";
+export { goalsOfWeek, goalTable } from "./database";
+export { GOAL_RECORDS } from "./records";
 export { default as GoalEditor } from "./screens/GoalEditor";
+export { startWeekGoals } from "./writes";

@@ -1,6 +1,5 @@
-import { commit, defineQuery, dailyLogQuery, dayPageQuery, defineTable, perDay, selectRows } from "@/database";
-import type { KeptDraft, MoodEntry, MoodMoment, MoodScore, MoodTag, StoredTag, UnsavedMood } from "./types";
-import { isStarter } from "./utils/tags";
+import { dailyLogQuery, dayPageQuery, defineQuery, defineTable, perDay, selectRows } from "@/database";
+import type { KeptDraft, MoodEntry, MoodMoment, MoodScore, StoredTag, UnsavedMood } from "./types";
 
 export const moodTable = defineTable<MoodEntry>("moodEntries", {
 	id: "plain",
@@ -12,15 +11,17 @@ export const moodTable = defineTable<MoodEntry>("moodEntries", {
 });
 
 /** A draft has the id of the entry that it corrects or will become. */
-const draftTable = defineTable<{ id: string; draft: KeptDraft }>("moodDrafts", { id: "plain", draft: "json" });
+export const draftTable = defineTable<{ id: string; draft: KeptDraft }>("moodDrafts", { id: "plain", draft: "json" });
 
-const tagTable = defineTable<StoredTag>("moodTags", { id: "plain", name: "plain" });
+export const tagTable = defineTable<StoredTag>("moodTags", { id: "plain", name: "plain" });
 
 export const STORED_TAGS = defineQuery([tagTable], () => tagTable.select("ORDER BY rowid"))();
 
 export const moodsOn = dayPageQuery(moodTable, "julianday(at)");
 
 export const notesOn = dayPageQuery(moodTable, "julianday(at)", "note IS NOT NULL");
+
+export const allMoods = (): Promise<MoodEntry[]> => moodTable.select("ORDER BY date, julianday(at), rowid");
 
 export const DAILY_MOODS = perDay<MoodScore[]>(moodTable, "json_group_array(score)");
 
@@ -39,19 +40,3 @@ export const UNSAVED_MOODS = defineQuery([draftTable, moodTable], async (): Prom
 	);
 	return rows.map(({ draft, hasEntry }) => ({ draft: JSON.parse(draft) as KeptDraft, isCorrection: hasEntry === 1 }));
 })();
-
-export function keepMoodDraft(id: string, draft: KeptDraft | null): Promise<void> {
-	return commit(draft ? draftTable.put({ id, draft }) : draftTable.remove(id));
-}
-
-export function saveMood(entry: MoodEntry, from?: MoodEntry): Promise<void> {
-	return commit([moodTable.put(entry, from), draftTable.remove(entry.id)]);
-}
-
-export function saveTag(tag: MoodTag): Promise<void> {
-	return commit(tagTable.put(tag));
-}
-
-export function removeTag(id: string): Promise<void> {
-	return commit(isStarter(id) ? tagTable.put({ id, name: null }) : tagTable.remove(id));
-}

@@ -1,6 +1,6 @@
 import { reportFault } from "@/utils/faults";
-import { keepMoodDraft } from "./database";
 import type { KeptDraft } from "./types";
+import { keepMoodDraft } from "./writes";
 
 const PAUSE_MS = 300;
 /** The longest that typing without a pause goes unwritten, and the wait before a failed write is tried again. */

@@ -1,5 +1,5 @@
 import { commit, newId, type Change } from "@/database";
-import { attempt, feelTap, offerUndo, showToast } from "@/hooks";
+import { feelTap, offerUndo, showToast } from "@/hooks";
 import { showNearDay, t } from "@/i18n";
 import type { ReminderAction, ReminderSubject } from "@/notifications";
 import type { Day, Instant } from "@/types/time";
@@ -10,9 +10,9 @@ import { showSnooze, showTick } from "./wording";
 
 const SNOOZE_MS = 10 * MINUTE;
 
-type Outcome = { message: string; changes?: Change[]; undo?: Change };
+type Reply = { message: string; changes?: Change[]; undo?: Change };
 
-async function outcomeOf(action: ReminderAction, id: string, date: Day): Promise<Outcome> {
+async function replyTo(action: ReminderAction, id: string, date: Day): Promise<Reply> {
 	const [reminder, [standing], snooze] = await Promise.all([
 		reminderTable.byId(id).load(),
 		ticksBetween(id, date, date).load(),
@@ -40,16 +40,10 @@ export async function actOnReminder(
 	subject: ReminderSubject,
 	deliveredAt: Instant,
 ): Promise<void> {
-	let outcome: Outcome | undefined;
-	const isWritten = await attempt(() =>
-		commit(async () => {
-			outcome = await outcomeOf(action, subject.id, dayRungFor(subject, deliveredAt));
-			return outcome.changes ?? [];
-		}),
-	);
-	if (!isWritten || !outcome) return;
-
-	const { message, undo } = outcome;
+	const { message, undo } = await commit(async () => {
+		const { changes = [], ...result } = await replyTo(action, subject.id, dayRungFor(subject, deliveredAt));
+		return { changes, result };
+	});
 	if (!undo) return showToast({ about: subject.id, message });
 	feelTap();
 	offerUndo({ about: subject.id, message }, () => commit(undo));

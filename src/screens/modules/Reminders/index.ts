@@ -4,6 +4,7 @@ export { default as CheckInOffer } from "./components/CheckInOffer";
 export { default as TodayReminders } from "./components/TodayReminders";
 export { recordNotificationIds, REMINDER_TABLES, reminderTable } from "./database";
 export { planReminderNotifications, planSnoozes, ringSkippedReminders } from "./notifications";
+export { REMINDER_RECORDS } from "./records";
 export { default as Categories } from "./screens/Categories";
 export { default as CategoryEditor } from "./screens/CategoryEditor";
 export { default as ReminderEditor } from "./screens/ReminderEditor";

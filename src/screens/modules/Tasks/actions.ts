@@ -63,8 +63,10 @@ export async function deleteWithUndo(task: Task): Promise<void | false> {
 function moveWithUndo(about: string, movesTo: (today: Day) => Move[] | Promise<Move[]>): Promise<boolean> {
 	return attempt(async () => {
 		const now = stampNow();
-		let moves: Move[] = [];
-		await commit(async () => moving((moves = await movesTo(dayOf(now))), now));
+		const moves = await commit(async () => {
+			const result = await movesTo(dayOf(now));
+			return { result, changes: moving(result, now) };
+		});
 		const back = moves.map(({ id, from, to }) => ({ id, from: to, to: from }));
 		tellWithUndo(about, t("tasks.moved", { count: moves.length }), () => commit(moving(back, stampNow())));
 	});

@@ -157,7 +157,7 @@ export function inserting(tasks: Task[]): Change {
 }
 
 /** Makes a repeat's open occurrence say whether the one before it was missed. */
-export function notingMiss(seriesId: string): Change {
+export function updatingFollowsMiss(seriesId: string): Change {
 	return taskTable.change(
 		`UPDATE tasks SET followsMiss = (
 			SELECT missed FROM tasks AS earlier WHERE seriesId = ?1 AND dueDate < tasks.dueDate ORDER BY dueDate DESC LIMIT 1

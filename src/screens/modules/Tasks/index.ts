@@ -4,6 +4,7 @@ export { default as FilteredTasks } from "./components/FilteredTasks";
 export { default as QuickTask } from "./components/QuickTask";
 export { default as TaskFilters } from "./components/TaskFilters";
 export { DAILY_TASKS, taskOfAlert, taskTable } from "./database";
+export { TASK_RECORDS } from "./records";
 export { default as TaskEditor } from "./screens/TaskEditor";
 export type { TaskFilter } from "./types";
 export { useHasTasks } from "./useHasTasks";

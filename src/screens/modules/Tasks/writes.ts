@@ -4,7 +4,7 @@ import { dayOf } from "@/utils/timestamps";
 import {
 	closingAsMissed,
 	inserting,
-	notingMiss,
+	updatingFollowsMiss,
 	openOccurrence,
 	overdueOccurrences,
 	storedIds,
@@ -37,8 +37,8 @@ async function continuing(closed: Occurrence[], now: Timestamp): Promise<Change>
 }
 
 /** Brings an occurrence back while another is open. Of the two, only the earlier that is still in time stays open. */
-function rejoining(task: Occurrence, open: Occurrence, today: Day): Change[] {
-	if (hasLapsed(task, today)) return [taskTable.put({ ...task, missed: true }), notingMiss(task.seriesId)];
+function reopeningBesideOpen(task: Occurrence, open: Occurrence, today: Day): Change[] {
+	if (hasLapsed(task, today)) return [taskTable.put({ ...task, missed: true }), updatingFollowsMiss(task.seriesId)];
 	if (open.dueDate < task.dueDate) return [taskTable.remove(task.id)];
 	return [taskTable.remove(open.id), taskTable.put(inPlaceOf(open, task))];
 }
@@ -46,14 +46,14 @@ function rejoining(task: Occurrence, open: Occurrence, today: Day): Change[] {
 async function ticking(task: Task, now: Timestamp, doneAt = now): Promise<Change[]> {
 	const ticked = taskTable.put({ ...task, done: true, doneAt, missed: false, updatedAt: now });
 	if (!isOccurrence(task)) return [ticked];
-	return [ticked, task.missed ? notingMiss(task.seriesId) : await continuing([task], now)];
+	return [ticked, task.missed ? updatingFollowsMiss(task.seriesId) : await continuing([task], now)];
 }
 
 async function unticking(ticked: Task, now: Timestamp): Promise<Change[]> {
 	const task: Task = { ...ticked, ...OPEN, updatedAt: now };
 	if (!isOccurrence(task)) return [taskTable.put(task)];
 	const open = await openOccurrence(task.seriesId).load();
-	if (open) return rejoining({ ...task, updatedAt: ticked.updatedAt }, open, dayOf(now));
+	if (open) return reopeningBesideOpen({ ...task, updatedAt: ticked.updatedAt }, open, dayOf(now));
 	// A repeat that was stopped stays stopped.
 	return [taskTable.put({ ...task, ...(hasLapsed(task, dayOf(now)) ? { missed: true } : ONE_OFF) })];
 }
@@ -95,18 +95,15 @@ export function saveTask(edited: Task, from: Task, now: Timestamp): Promise<void
 }
 
 /** Gives the task as it was stored. An open occurrence is skipped, or else its repeat stops. */
-export async function dropTask(shown: Task, isSkip: boolean, now: Timestamp): Promise<Task | null> {
-	let deleted: Task | null = null;
-	await commit(async () => {
+export function dropTask(shown: Task, isSkip: boolean, now: Timestamp): Promise<Task | null> {
+	return commit<Task | null>(async () => {
 		// Midnight may have passed while the question stood, and it is still the repeat that must stop.
 		const isStop = !isSkip && isOccurrence(shown) && !shown.done;
 		const task = await (isStop ? openOccurrence(shown.seriesId).load() : storedTask(shown.id));
-		if (!task) return [];
-		deleted = task;
+		if (!task) return { result: null, changes: [] };
 		const goesOn = !isStop && isOccurrence(task) && isOpen(task);
-		return [taskTable.remove(task.id), ...(goesOn ? [await continuing([task], now)] : [])];
+		return { result: task, changes: [taskTable.remove(task.id), ...(goesOn ? [await continuing([task], now)] : [])] };
 	});
-	return deleted;
 }
 
 export function restoreTask(task: Task, now: Timestamp): Promise<void> {
@@ -114,7 +111,7 @@ export function restoreTask(task: Task, now: Timestamp): Promise<void> {
 		if (await storedTask(task.id)) return [];
 		if (!isOccurrence(task) || !isOpen(task)) return taskTable.put(task);
 		const open = await openOccurrence(task.seriesId).load();
-		return open ? rejoining(task, open, dayOf(now)) : taskTable.put(task);
+		return open ? reopeningBesideOpen(task, open, dayOf(now)) : taskTable.put(task);
 	});
 }
 

@@ -1,6 +1,6 @@
+import type { DayFacts } from "@/screens/daily/utils/facts";
+import { isMet, progressOn, type GoalPart } from "@/screens/daily/utils/progress";
 import type { MoodMoment, MoodTag } from "@/screens/modules/Mood";
-import type { DayFacts } from "@/screens/summary/utils/facts";
-import { isMet, progressOn, type GoalPart } from "@/screens/summary/utils/progress";
 import { isoWeekday } from "@/utils/days";
 
 export type JournalDay = DayFacts & { moments: MoodMoment[]; isOver: boolean };

@@ -1,6 +1,6 @@
-import type { DayFacts } from "@/screens/summary/utils/facts";
-import { scoreDay } from "@/screens/summary/utils/score";
-import { periodStats, type Measure, type PeriodStats } from "@/screens/trends/utils/periodStats";
+import type { DayFacts } from "@/screens/daily/utils/facts";
+import { periodStats, type Measure, type PeriodStats } from "@/screens/daily/utils/periodStats";
+import { scoreDay } from "@/screens/daily/utils/score";
 import type { Day } from "@/types/time";
 import { percentOf } from "@/utils/percent";
 import { sum } from "@/utils/sum";

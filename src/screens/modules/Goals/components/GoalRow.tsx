@@ -4,10 +4,10 @@ import { ActionButton, AppText, Touchable } from "@/components";
 import { attempt, feelReached, feelTap, offerUndo, useRouter } from "@/hooks";
 import { t } from "@/i18n";
 import { AreaTheme, RADIUS, SPACE, themedSheet } from "@/theme";
-import { countGoal } from "../database";
 import type { WeeklyGoal } from "../types";
 import { isReached } from "../utils/progress";
 import { showCount } from "../wording";
+import { countGoal } from "../writes";
 import GoalProgress from "./GoalProgress";
 
 async function addOne(id: string): Promise<void> {

@@ -19,11 +19,12 @@ import { stampNow } from "@/utils/timestamps";
 import MoodEntries from "../components/MoodEntries";
 import MoodScale from "../components/MoodScale";
 import TagField from "../components/TagField";
-import { moodTable, saveMood, STORED_TAGS, UNSAVED_MOODS } from "../database";
+import { moodTable, STORED_TAGS, UNSAVED_MOODS } from "../database";
 import { isHeld } from "../draftKeeper";
 import type { MoodDraft, MoodEntry, MoodScore, UnsavedMood } from "../types";
 import { useDraftKeeper } from "../useDraftKeeper";
 import { blankDraft, checkMood, draftFor, editsOf, moodDraftOf, pickedIn } from "../utils/draft";
+import { saveMood } from "../writes";
 
 type Props = EditorProps<Routes["MoodEditor"], MoodEntry>;
 

@@ -4,10 +4,10 @@ import { askToConfirm, useForm } from "@/hooks";
 import { t } from "@/i18n";
 import type { ScreenProps } from "@/types/routes";
 import { NAME_LIMIT } from "@/utils/readText";
-import { removeTag, saveTag } from "../database";
 import { useMoodTags } from "../tags";
 import type { MoodTag } from "../types";
 import { checkTag } from "../utils/tags";
+import { removeTag, saveTag } from "../writes";
 
 function TagForm({ id, tags }: { id: string; tags: MoodTag[] }) {
 	const [saved] = useState(tags.find((tag) => tag.id === id));

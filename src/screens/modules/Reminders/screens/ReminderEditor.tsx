@@ -16,10 +16,10 @@ import { categoryLabel } from "../categories";
 import TickHistory from "../components/TickHistory";
 import WeekdaysField from "../components/WeekdaysField";
 import { allCategories, currentReminders, reminderTable, ticksOn } from "../database";
-import { saveReminder } from "../saveReminder";
 import { REMINDER_REPEATS, type Reminder } from "../types";
 import { checkReminder, NEW_CATEGORY, newReminderDraft, reminderDraftOf } from "../utils/draft";
 import { isOnToday } from "../utils/due";
+import { saveReminder } from "../writes";
 
 function ReminderEditor({ saved, isListed }: EditorProps<Routes["ReminderEditor"], Reminder>) {
 	const today = useToday();

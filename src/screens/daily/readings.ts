@@ -1,12 +1,12 @@
 import { showAmount, showDuration, t } from "@/i18n";
-import { scaleOf } from "@/screens/summary/scales";
-import type { DayFacts } from "@/screens/summary/utils/facts";
-import { goalOn, isMet, isOnTarget, progressOn, type GoalPart } from "@/screens/summary/utils/progress";
 import type { Settings } from "@/settings";
 import type { PlainMetric } from "@/theme";
 import { percentOf } from "@/utils/percent";
 import { twoDigits } from "@/utils/timestamps";
 import { MASS, VOLUME, type Units } from "@/utils/units";
+import { scaleOf } from "./scales";
+import type { DayFacts } from "./utils/facts";
+import { goalOn, isMet, isOnTarget, progressOn, type GoalPart } from "./utils/progress";
 
 /** One metric of one day, in words. `value` is null when nothing is logged, and `brief` is its form for a narrow tile. */
 type Reading = { value: string | null; brief?: string; detail?: string; percent?: number; isReached: boolean };

@@ -1,7 +1,7 @@
 import { showAmount, showDuration, showNumber, t } from "@/i18n";
-import type { Metric } from "@/screens/health/metrics";
 import type { Area } from "@/theme";
 import { fromSteps, MASS, VOLUME, type Unit, type Units } from "@/utils/units";
+import type { Metric } from "./metrics";
 
 export const FAST_EMOJI = "⏳";
 

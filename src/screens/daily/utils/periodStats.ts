@@ -1,9 +1,9 @@
-import type { Metric } from "@/screens/health/metrics";
-import type { DayFacts } from "@/screens/summary/utils/facts";
-import { isMet, progressOn } from "@/screens/summary/utils/progress";
-import { scoreDay } from "@/screens/summary/utils/score";
 import { fraction, meanOf, rounded, times, type Fraction } from "@/utils/fraction";
 import { inSteps, MASS, type Units } from "@/utils/units";
+import type { Metric } from "../metrics";
+import type { DayFacts } from "./facts";
+import { isMet, progressOn } from "./progress";
+import { scoreDay } from "./score";
 
 export type Measure = Metric | "score";
 

@@ -1,11 +1,11 @@
 import { useNavigationState, useRoute } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { feelReached } from "@/hooks";
-import { useDaySummary } from "@/screens/summary/useDaySummary";
-import type { DayFacts } from "@/screens/summary/utils/facts";
 import { useSettings, type Settings } from "@/settings";
 import type { Day } from "@/types/time";
-import { READINGS } from "./readings";
+import { READINGS } from "../readings";
+import { useDaySummary } from "../useDaySummary";
+import type { DayFacts } from "../utils/facts";
 
 /**
  * Lets the user feel an entry reach a goal, while its tab is the open one, also from under a form. Opening the tab,

@@ -3,10 +3,10 @@ import { useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
 import { useSettings } from "@/settings";
 import { useLargeText } from "@/theme";
-import { daySentence } from "./daySentence";
-import { noteText } from "./noteWording";
+import { daySentence } from "../daySentence";
+import { noteText } from "../noteWording";
+import type { DaySummary } from "../useDaySummary";
 import ScoreRing from "./ScoreRing";
-import type { DaySummary } from "./useDaySummary";
 
 export default function SummaryCard({ summary, testID }: { summary: DaySummary; testID: string }) {
 	const router = useRouter();
