@@ -28,6 +28,7 @@ export { default as RepeatField } from "./form/RepeatField";
 export { default as SwitchField } from "./form/SwitchField";
 export { default as TextField } from "./form/TextField";
 export { default as WallPicker } from "./form/WallPicker";
+export { default as WeekdaysField } from "./form/WeekdaysField";
 export { default as withEntry, type EntryProps } from "./form/withEntry";
 export { default as withRecord, type EditorProps } from "./form/withRecord";
 export { default as Icon, type IconName } from "./Icon";

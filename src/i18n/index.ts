@@ -13,4 +13,5 @@ export {
 } from "./dates";
 export { readLocale, useLocaleKey } from "./deviceLocale";
 export { showAmount, showFigure, showNumber } from "./numbers";
+export { showRepeat } from "./repeats";
 export { t, type MessageKey } from "./translate";

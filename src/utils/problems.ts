@@ -14,6 +14,7 @@ export type ProblemCode =
 	| "timeNeedsDate"
 	| "endBeforeStart"
 	| "lastDayTooEarly"
+	| "longerThanGap"
 	| "overlap"
 	| "noWeekday"
 	| "wrongWord";

@@ -1,14 +1,57 @@
 import type { Day } from "@/types/time";
 import { daysBetween, isoWeekday, shiftDay, shiftMonth } from "./days";
 
-export const REPEATS = ["none", "daily", "weekdays", "weekly", "monthly", "yearly"] as const;
+export const PLAIN_REPEATS = ["none", "daily", "weekdays", "weekly", "monthly", "yearly"] as const;
+export const REPEAT_UNITS = ["day", "week", "month", "year"] as const;
 
-export type Repeat = (typeof REPEATS)[number];
+export type PlainRepeat = (typeof PLAIN_REPEATS)[number];
+export type RepeatUnit = (typeof REPEAT_UNITS)[number];
+
+/** As it is stored: a plain one's name, "3 month", or "2 week 24" for Tuesday and Thursday. Equal rules have equal text. */
+export type Repeat = PlainRepeat | `${number} ${RepeatUnit}` | `${number} week ${string}`;
+
+export type Repeating = Exclude<Repeat, "none">;
+
+/** `weekdays` are ISO and in order. Without any, weeks keep the anchor's weekday. */
+export type RepeatRule = { every: number; unit: RepeatUnit; weekdays: number[] };
+
+const SPELLED_OUT: Partial<Record<Repeat, Repeating>> = {
+	daily: "1 day",
+	weekdays: "1 week 12345",
+	weekly: "1 week",
+	monthly: "1 month",
+	yearly: "1 year",
+};
+
+export const isPlainRepeat = (repeat: Repeat): repeat is PlainRepeat => repeat === "none" || repeat in SPELLED_OUT;
+
+export function ruleOf(repeat: Repeating): RepeatRule {
+	const [every, unit, weekdays = ""] = (SPELLED_OUT[repeat] ?? repeat).split(" ");
+	return { every: Number(every), unit: unit as RepeatUnit, weekdays: [...weekdays].map(Number) };
+}
+
+export function repeatOf({ every, unit, weekdays }: RepeatRule): Repeat {
+	const text = `${every} ${unit} ${unit === "week" ? weekdays.join("") : ""}`.trim() as Repeating;
+	return PLAIN_REPEATS.find((plain) => SPELLED_OUT[plain] === text) ?? text;
+}
 
 /** 1 looks ahead and −1 looks back. */
 type Way = 1 | -1;
 
 const monthNumber = (day: Day): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
+
+function everyFewDays(anchor: Day, day: Day, way: Way, days: number): Day {
+	return days === 1 ? day : shiftDay(anchor, days * way * Math.ceil((way * daysBetween(anchor, day)) / days));
+}
+
+// Weeks count from the Monday of the anchor's, whatever day the user's week starts on.
+function onWeekdays(anchor: Day, day: Day, way: Way, { every, weekdays }: RepeatRule): Day {
+	const cycle = 7 * every;
+	const sinceMonday = daysBetween(anchor, day) + isoWeekday(anchor) - 1;
+	const distances = weekdays.map((weekday) => (((way * (weekday - 1 - sinceMonday)) % cycle) + cycle) % cycle);
+	const distance = Math.min(...distances);
+	return distance === 0 ? day : shiftDay(day, way * distance);
+}
 
 // Each date is counted from the anchor, so a short month moves none of those after it.
 function everyFewMonths(anchor: Day, day: Day, way: Way, months: number): Day {
@@ -17,25 +60,26 @@ function everyFewMonths(anchor: Day, day: Day, way: Way, months: number): Day {
 	return daysBetween(day, near) * way >= 0 ? near : shiftMonth(anchor, count + way * months);
 }
 
-const NEAREST: Record<Repeat, (anchor: Day, day: Day, way: Way) => Day> = {
-	none: (anchor) => anchor,
-	daily: (_, day) => day,
-	weekdays: (_, day, way) => (isoWeekday(day) <= 5 ? day : shiftDay(day, (way === 1 ? 8 : 5) - isoWeekday(day))),
-	weekly: (anchor, day, way) => shiftDay(anchor, 7 * way * Math.ceil((way * daysBetween(anchor, day)) / 7)),
-	monthly: (anchor, day, way) => everyFewMonths(anchor, day, way, 1),
-	yearly: (anchor, day, way) => everyFewMonths(anchor, day, way, 12),
-};
+function nearest(repeat: Repeat, anchor: Day, day: Day, way: Way): Day {
+	if (repeat === "none") return anchor;
+	const rule = ruleOf(repeat);
+	const { every, unit, weekdays } = rule;
+	if (unit === "month" || unit === "year")
+		return everyFewMonths(anchor, day, way, unit === "year" ? 12 * every : every);
+	if (weekdays.length > 0) return onWeekdays(anchor, day, way, rule);
+	return everyFewDays(anchor, day, way, unit === "week" ? 7 * every : every);
+}
 
 /** A repeat has nothing before its anchor. Only "none" can have no day left. */
 export function scheduledOnOrAfter(repeat: Exclude<Repeat, "none">, anchor: Day, day: Day): Day;
 export function scheduledOnOrAfter(repeat: Repeat, anchor: Day, day: Day): Day | null;
 export function scheduledOnOrAfter(repeat: Repeat, anchor: Day, day: Day): Day | null {
-	const next = NEAREST[repeat](anchor, day < anchor ? anchor : day, 1);
+	const next = nearest(repeat, anchor, day < anchor ? anchor : day, 1);
 	return next >= day ? next : null;
 }
 
 /** Null before the repeat's first day. */
 export function scheduledOnOrBefore(repeat: Repeat, anchor: Day, day: Day): Day | null {
-	const latest = NEAREST[repeat](anchor, day, -1);
+	const latest = nearest(repeat, anchor, day, -1);
 	return latest >= anchor && latest <= day ? latest : null;
 }

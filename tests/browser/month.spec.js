@@ -15,7 +15,7 @@ async function setUpRoutine(user) {
 	await saveWith(user, { name: "Música" });
 	await user.type("field-note", "First day of the new version ☕");
 	await user.tapTwice("save");
-	await tapAll(user, "tab-plan", "new-in-plan", "field-repeat-weekly");
+	await tapAll(user, "tab-plan", "new-in-plan", "open-repeat", "field-repeat-weekly");
 	await saveWith(user, { title: "Bins" });
 	await tapAll(user, "plan-goals", "new-in-plan");
 	await saveWith(user, { title: "Read", target: "2" });

@@ -62,7 +62,7 @@ test("a rule is not offered for one occurrence, and saving nothing asks nothing"
 	const before = dump(sqlite.database);
 	await tapAll(user, "event-row", "save");
 	expect([all("save").length, dump(sqlite.database)]).toEqual([0, before]);
-	await tapAll(user, "event-row", "field-repeat-none", "save");
+	await tapAll(user, "event-row", "open-repeat", "field-repeat-none", "save");
 	await user.isAsked("the others that you choose are deleted");
 	await expect(user.answer("scope-one")).rejects.toThrow();
 });

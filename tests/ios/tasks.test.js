@@ -19,7 +19,7 @@ testFailedWrites({
 	"unticking a repeat": [["task-checkbox"], {}, ["task-checkbox"], daily],
 	"undoing a tick in Plan": [["tab-plan", "task-checkbox"], {}, ["undo"], daily],
 	"a repeat with an alert": [
-		["task-open", "field-repeat-weekly", "field-alert-10"],
+		["task-open", "open-repeat", "field-repeat-weekly", "open-alert", "field-alert-10"],
 		{ title: "Keep me" },
 		["save"],
 		daily,
@@ -132,7 +132,15 @@ test("a tick is shown before anything is read for missed repeats or for alerts",
 
 test("a repeat on weekdays needs a date, and starts on a weekday", async () => {
 	const user = await launch({ now: "2027-01-09T10:00:00-03:00" });
-	await tapAll(user, "tab-plan", "filter-undated", "new-in-plan", "field-repeat-weekdays", "clear-dueDate");
+	await tapAll(
+		user,
+		"tab-plan",
+		"filter-undated",
+		"new-in-plan",
+		"open-repeat",
+		"field-repeat-weekdays",
+		"clear-dueDate",
+	);
 	await saveWith(user, { title: "Stand-up" });
 	await user.sees("problem-dueDate");
 	await tapAll(user, "field-repeat-weekdays", "save");

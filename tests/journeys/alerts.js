@@ -71,7 +71,7 @@ export const alerts = [
 	),
 
 	journey("a task's alert keeps its wall time after a flight, and copes with the task's deletion", {}, async (user) => {
-		await tapAll(user, "add", "add-task", "field-alert-0");
+		await tapAll(user, "add", "add-task", "open-alert", "field-alert-0");
 		await saveWith(user, { title: "Check in", dueTime: "18:00" });
 		await user.sees("task-row");
 		await user.travel("Europe/Lisbon");

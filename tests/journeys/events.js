@@ -118,7 +118,7 @@ export const events = [
 		"a repeat keeps its wall time in the zone where it was made, also when it is edited from another",
 		{ zone: "America/New_York" },
 		async (user) => {
-			await tapAll(user, "tab-plan", "plan-calendar", "new-in-plan", "field-repeat-weekly");
+			await tapAll(user, "tab-plan", "plan-calendar", "new-in-plan", "open-repeat", "field-repeat-weekly");
 			await saveWith(user, { title: "Choir", "start-time": "18:00" });
 			await user.sees("event-row", "6:00 PM – 7:00 PM");
 			await user.travel("America/Sao_Paulo");
@@ -160,11 +160,11 @@ export const events = [
 	}),
 
 	journey("weekdays skip the weekend, a month's end is kept, and a last day ends a repeat", {}, async (user) => {
-		await tapAll(user, "tab-plan", "plan-calendar", "new-in-plan", "field-repeat-weekdays");
+		await tapAll(user, "tab-plan", "plan-calendar", "new-in-plan", "open-repeat", "field-repeat-weekdays");
 		await saveWith(user, { title: "Stand-up", lastDay: "2027-01-05" });
 		await user.sees("problem-lastDay", "before the first");
 		await saveWith(user, { lastDay: "2027-01-11" });
-		await tapAll(user, "calendar-2027-01-31", "new-in-plan", "field-repeat-monthly");
+		await tapAll(user, "calendar-2027-01-31", "new-in-plan", "open-repeat", "field-repeat-monthly");
 		await saveWith(user, { title: "Rent" });
 		for (const day of ["06", "08", "11"]) await user.sees(`dot-2027-01-${day}`);
 		for (const day of ["09", "10", "12"]) await user.misses(`dot-2027-01-${day}`);

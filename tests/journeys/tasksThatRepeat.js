@@ -4,7 +4,7 @@ import { TODAY } from "../support/rows";
 
 export const tasksThatRepeat = [
 	journey("monthly from 31 January gives 28 February, then 31 March, and Undo goes back", {}, async (user) => {
-		await tapAll(user, "tab-plan", "filter-upcoming", "new-in-plan", "field-repeat-monthly");
+		await tapAll(user, "tab-plan", "filter-upcoming", "new-in-plan", "open-repeat", "field-repeat-monthly");
 		await saveWith(user, { title: "Rent", dueDate: "2027-01-31" });
 		await user.tap("task-checkbox");
 		await user.seesAll("task-row", [/Feb 28 · Monthly/]);

@@ -3,17 +3,17 @@ import { showTime, t } from "@/i18n";
 import { ALERT_MINUTES, UNTIMED, type Alert } from "@/utils/alerts";
 import AppText from "../AppText";
 import ChipGroup from "../ChipGroup";
-import Field from "./Field";
+import FoldedField from "./FoldedField";
 
 const CHOICES = ["none", ...ALERT_MINUTES] as const;
 
 /** Without `hasTime`, it says which time the alert counts from. */
 type Props = FieldProps<Alert> & { hasTime: boolean };
 
-export default function AlertField({ name, value, onChange, problem, hasTime }: Props) {
+export default function AlertField({ name, value, onChange, hasTime }: Props) {
 	const label = t("alertChoice.title");
 	return (
-		<Field name={name} label={label} problem={problem}>
+		<FoldedField name={name} label={label} summary={t(`alertChoice.${value ?? "none"}`)}>
 			<ChipGroup
 				label={label}
 				choices={CHOICES.map((choice) => ({ value: choice, label: t(`alertChoice.${choice}`) }))}
@@ -26,6 +26,6 @@ export default function AlertField({ name, value, onChange, problem, hasTime }: 
 					{t("alertChoice.untimed", { time: showTime(UNTIMED) })}
 				</AppText>
 			)}
-		</Field>
+		</FoldedField>
 	);
 }

@@ -25,6 +25,7 @@ type Props = FieldProps<string> &
 		| "autoCapitalize"
 		| "autoCorrect"
 		| "selection"
+		| "selectTextOnFocus"
 		| "onPressIn"
 	> & {
 		/** Shows a counter near this length. Typing is never cut off: saving names the excess. */

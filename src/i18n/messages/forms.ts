@@ -62,6 +62,8 @@ export const problem = bilingual(
 		timeNeedsDate: "A time needs a due date.",
 		endBeforeStart: "The end must be after the start.",
 		lastDayTooEarly: "The last day can't be before the first.",
+		longerThanGap:
+			"It would still be going when it repeats. End is when one of them ends; to stop the repeat, set Last day.",
 		overlap: "These times overlap another fast.",
 		noWeekday: "Choose at least one day.",
 		wrongWord: "That isn't the word, so nothing was deleted.",
@@ -82,6 +84,8 @@ export const problem = bilingual(
 		timeNeedsDate: "Para ter hora, a tarefa precisa de uma data.",
 		endBeforeStart: "O fim deve ser depois do início.",
 		lastDayTooEarly: "O último dia não pode ser antes do primeiro.",
+		longerThanGap:
+			"Ele ainda estaria em curso ao se repetir. Fim é quando cada um termina; para encerrar a repetição, use Último dia.",
 		overlap: "Esses horários se sobrepõem a outro jejum.",
 		noWeekday: "Escolha pelo menos um dia.",
 		wrongWord: "Essa não é a palavra, então nada foi apagado.",

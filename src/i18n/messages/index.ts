@@ -2,9 +2,11 @@ import * as events from "./events";
 import * as fasting from "./fasting";
 import * as forms from "./forms";
 import * as health from "./health";
+import * as journal from "./journal";
 import * as mood from "./mood";
 import * as plan from "./plan";
 import * as reminders from "./reminders";
+import * as repeats from "./repeats";
 import * as settings from "./settings";
 import * as shell from "./shell";
 import * as storage from "./storage";
@@ -18,9 +20,11 @@ export const MESSAGES = {
 	...fasting,
 	...forms,
 	...health,
+	...journal,
 	...mood,
 	...plan,
 	...reminders,
+	...repeats,
 	...settings,
 	...shell,
 	...storage,

@@ -148,36 +148,3 @@ export const goals = bilingual(
 		countedAndReached: "Meta alcançada! %{title}: %{figure}",
 	},
 );
-
-export const repeats = bilingual(
-	{ none: "Never", daily: "Daily", weekdays: "Weekdays", weekly: "Weekly", monthly: "Monthly", yearly: "Yearly" },
-	{
-		none: "Nunca",
-		daily: "Todo dia",
-		weekdays: "Dias úteis",
-		weekly: "Toda semana",
-		monthly: "Todo mês",
-		yearly: "Todo ano",
-	},
-);
-
-export const alertChoice = bilingual(
-	{
-		title: "Alert",
-		none: "None",
-		0: "At the time",
-		10: "10 min before",
-		60: "1 hour before",
-		1440: "1 day before",
-		untimed: "Without a time, it counts from %{time}.",
-	},
-	{
-		title: "Alerta",
-		none: "Nenhum",
-		0: "Na hora",
-		10: "10 min antes",
-		60: "1 hora antes",
-		1440: "1 dia antes",
-		untimed: "Sem horário, vale como %{time}.",
-	},
-);

@@ -3,7 +3,7 @@ import type { Day, Instant, Zone } from "@/types/time";
 import { stampAt, timeOf } from "@/utils/timestamps";
 import type { Reminder, ReminderTick } from "./types";
 
-export function showRepeat({ repeat, date, weekdays }: Reminder, today: Day): string {
+export function showRingDays({ repeat, date, weekdays }: Reminder, today: Day): string {
 	if (date !== null) return showNearDay(date, today);
 	return repeat === "custom"
 		? weekdays.map((day) => showWeekday(day, "weekday")).join(", ")

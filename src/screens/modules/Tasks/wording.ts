@@ -1,4 +1,4 @@
-import { showNearDay, showTime, t } from "@/i18n";
+import { showNearDay, showRepeat, showTime, t } from "@/i18n";
 import type { Day } from "@/types/time";
 import { daysBetween } from "@/utils/days";
 import { dayOf } from "@/utils/timestamps";
@@ -25,7 +25,7 @@ export function showDetails(task: Task, today: Day, list?: TaskFilter): string {
 		showDueDate(task, today, list),
 		task.dueTime && showTime(task.dueTime),
 		task.priority !== "medium" && t(`tasks.priorityOf.${task.priority}`),
-		task.repeat !== "none" && t(`repeats.${task.repeat}`),
+		task.repeat !== "none" && showRepeat(task.repeat),
 		task.missed && t("tasks.missed"),
 		task.followsMiss && isOpen(task) && t("tasks.lastMissed"),
 	];

@@ -30,7 +30,7 @@ export default function EventFormFields({ form, isNew }: Props) {
 			<MomentField {...form.field("start")} onChange={moveStart} label={t("form.start")} dateOnly={draft.allDay} />
 			<MomentField {...form.field("end")} label={t("form.end")} dateOnly={draft.allDay} />
 			<RepeatField {...form.field("repeat")} />
-			{draft.repeat !== "none" && (
+			{draft.repeat.choice !== "none" && (
 				<PickerField {...form.field("lastDay")} mode="date" label={t("events.lastDay")} optional />
 			)}
 			<AlertField {...form.field("alert")} hasTime={!draft.allDay} />

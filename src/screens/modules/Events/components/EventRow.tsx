@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { AlertMark, AppText, Stack, Touchable } from "@/components";
 import { useRouter, useToday } from "@/hooks";
-import { showDuration, t } from "@/i18n";
+import { showDuration, showRepeat, t } from "@/i18n";
 import { RADIUS, SPACE, themedSheet } from "@/theme";
 import type { Day } from "@/types/time";
 import type { Occurrence } from "../types";
@@ -23,7 +23,7 @@ export default function EventRow({ occurrence, listedOn, standing }: Props) {
 	const { event, day } = occurrence;
 	const isOver = standing?.is === "over";
 	const cue = showStanding(standing);
-	const repeat = event.repeat === "none" ? "" : ` · ${t(`repeats.${event.repeat}`)}`;
+	const repeat = event.repeat === "none" ? "" : ` · ${showRepeat(event.repeat)}`;
 	return (
 		<Touchable
 			onPress={() => router.navigate("EventEditor", { id: event.id, date: day, listedOn })}

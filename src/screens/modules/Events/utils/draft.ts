@@ -2,6 +2,7 @@ import type { Day, Time, Timestamp } from "@/types/time";
 import { daysBetween, isDay, shiftDay } from "@/utils/days";
 import { andThen, checkAll, Problem, refuse, type Checked } from "@/utils/problems";
 import { momentOf, readDay, readMoment, type Moment } from "@/utils/readMoment";
+import { readRepeat, repeatDraftOf, type RepeatDraft } from "@/utils/readRepeat";
 import { NOTE_LIMIT, readOptionalText, readText, TITLE_LIMIT } from "@/utils/readText";
 import { scheduledOnOrAfter } from "@/utils/repeats";
 import { dayOf, HOUR, instantOf, stampAt, stampOn, timeOf } from "@/utils/timestamps";
@@ -11,7 +12,7 @@ import { lastDayTouched } from "./occurrences";
 export type DraftSpan = { start: Moment; end: Moment; allDay: boolean };
 
 export type EventDraft = DraftSpan &
-	Pick<EventFields, "title" | "repeat" | "alert"> & { lastDay: string; notes: string };
+	Pick<EventFields, "title" | "alert"> & { repeat: RepeatDraft; lastDay: string; notes: string };
 
 /** An hour long, from the next full hour on today and from noon on any other day. */
 export function blankFields(date: Day, now: Timestamp): EventFields {
@@ -35,6 +36,7 @@ export function draftOf({ start, end, lastDay, notes, ...rest }: EventFields): E
 		momentOf(rest.allDay ? stampOn(dayOf(stamp), hidden) : stamp);
 	return {
 		...rest,
+		repeat: repeatDraftOf(rest.repeat),
 		start: moment(start, "12:00"),
 		end: moment(end, "13:00"),
 		lastDay: lastDay ?? "",
@@ -75,7 +77,8 @@ export function checkEvent(draft: EventDraft, shown?: EventFields): Checked<Even
 		notes: readOptionalText(draft.notes, NOTE_LIMIT),
 		start: read(draft.start, "00:00"),
 		end: read(draft.end, "23:59"),
-		lastDay: draft.repeat === "none" || draft.lastDay === "" ? null : readDay(draft.lastDay),
+		repeat: readRepeat(draft.repeat),
+		lastDay: draft.repeat.choice === "none" || draft.lastDay === "" ? null : readDay(draft.lastDay),
 	});
 	return andThen(fields, (value) => {
 		const { start, end, repeat, lastDay } = value;

@@ -3,7 +3,7 @@ import { attempt, useQuery, useRouter, useToday } from "@/hooks";
 import { showTime, t } from "@/i18n";
 import { addCheckIn, CHECK_IN_TIME } from "../checkIn";
 import { checkInReminder } from "../database";
-import { showRepeat } from "../wording";
+import { showRingDays } from "../wording";
 
 /** Offers a daily reminder that opens the mood form. Once there is one, it leads to that reminder's editor. */
 export default function CheckInOffer() {
@@ -29,7 +29,7 @@ export default function CheckInOffer() {
 	return (
 		<ListRow
 			title={t("checkIn.title")}
-			detail={`${showTime(time)} · ${enabled ? showRepeat(reminder, today) : t("reminders.off")}`}
+			detail={`${showTime(time)} · ${enabled ? showRingDays(reminder, today) : t("reminders.off")}`}
 			leading={
 				<Icon name={enabled ? "notifications" : "notifications-off-outline"} tone={enabled ? "accent" : "muted"} />
 			}

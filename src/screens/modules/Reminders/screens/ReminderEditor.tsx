@@ -4,6 +4,7 @@ import {
 	PickerField,
 	SwitchField,
 	TextField,
+	WeekdaysField,
 	withRecord,
 	type EditorProps,
 } from "@/components";
@@ -14,7 +15,6 @@ import { NAME_LIMIT, TITLE_LIMIT } from "@/utils/readText";
 import { stampNow } from "@/utils/timestamps";
 import { categoryLabel } from "../categories";
 import TickHistory from "../components/TickHistory";
-import WeekdaysField from "../components/WeekdaysField";
 import { allCategories, currentReminders, reminderTable, ticksOn } from "../database";
 import { REMINDER_REPEATS, type Reminder } from "../types";
 import { checkReminder, NEW_CATEGORY, newReminderDraft, reminderDraftOf } from "../utils/draft";

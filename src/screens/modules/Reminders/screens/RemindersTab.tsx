@@ -7,7 +7,7 @@ import ReminderRow from "../components/ReminderRow";
 import { allCategories, currentReminders, pastRemindersPage } from "../database";
 import type { Reminder } from "../types";
 import { nextDue } from "../utils/firings";
-import { showRepeat } from "../wording";
+import { showRingDays } from "../wording";
 
 const PAST_AT_FIRST = 3;
 const PAST_A_PAGE = 20;
@@ -36,7 +36,7 @@ export default function RemindersTab() {
 		const isPast = reminder.date !== null && nextDue(reminder, instantOf(now)) === null;
 		const category = isEarlier(reminder) && categoryOf(reminder);
 		const state = isPast ? t("reminders.past") : !reminder.enabled && t("reminders.off");
-		const detail = [showTime(reminder.time), showRepeat(reminder, today), category && categoryLabel(category), state];
+		const detail = [showTime(reminder.time), showRingDays(reminder, today), category && categoryLabel(category), state];
 		return (
 			<ReminderRow
 				reminder={reminder}

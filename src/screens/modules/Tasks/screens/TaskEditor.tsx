@@ -15,8 +15,8 @@ import { removeIfConfirmed, useForm, useToday } from "@/hooks";
 import { t } from "@/i18n";
 import { useLook } from "@/theme";
 import type { Routes } from "@/types/routes";
+import type { RepeatDraft } from "@/utils/readRepeat";
 import { NOTE_LIMIT, TITLE_LIMIT } from "@/utils/readText";
-import type { Repeat } from "@/utils/repeats";
 import { stampNow } from "@/utils/timestamps";
 import { deleteWithUndo } from "../actions";
 import NextOccurrence from "../components/NextOccurrence";
@@ -43,8 +43,8 @@ function TaskEditor({ dueDate, list, saved }: EditorProps<Routes["TaskEditor"], 
 	// A finished task that is given a new date is meant to be done again.
 	const changeDate = (day: string): void =>
 		form.change({ dueDate: day, ...(task.done && { done: day === (task.dueDate ?? "") }) });
-	const changeRepeat = (repeat: Repeat): void =>
-		form.change({ repeat, dueDate: draft.dueDate || (repeat === "none" ? "" : today) });
+	const changeRepeat = (repeat: RepeatDraft): void =>
+		form.change({ repeat, dueDate: draft.dueDate || (repeat.choice === "none" ? "" : today) });
 	const remove = (): Promise<void | false> =>
 		isOccurrence(task) && !task.done
 			? deleteWithUndo(task)

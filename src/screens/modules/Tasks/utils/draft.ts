@@ -1,13 +1,16 @@
 import type { Day, Timestamp } from "@/types/time";
 import { checkAll, Problem, type Checked } from "@/utils/problems";
 import { readDay, readTime } from "@/utils/readMoment";
+import { readRepeat, repeatDraftOf, type RepeatDraft } from "@/utils/readRepeat";
 import { NOTE_LIMIT, readOptionalText, readText, TITLE_LIMIT } from "@/utils/readText";
-import { scheduledOnOrAfter } from "@/utils/repeats";
+import { scheduledOnOrAfter, type Repeat } from "@/utils/repeats";
 import type { Task } from "../types";
 import { isOccurrence, ONE_OFF, OPEN } from "./series";
 
-export type TaskDraft = Pick<Task, "id" | "priority" | "done" | "repeat" | "alert"> &
-	Record<"title" | "notes" | "dueDate" | "dueTime", string>;
+export type TaskDraft = Pick<Task, "id" | "priority" | "done" | "alert"> & { repeat: RepeatDraft } & Record<
+		"title" | "notes" | "dueDate" | "dueTime",
+		string
+	>;
 
 export function blankTask(id: string, dueDate: Day | null, now: Timestamp): Task {
 	const details = { title: "", notes: null, dueTime: null, priority: "medium", alert: null } as const;
@@ -16,11 +19,11 @@ export function blankTask(id: string, dueDate: Day | null, now: Timestamp): Task
 
 export function taskDraftOf({ id, title, notes, dueDate, dueTime, priority, done, repeat, alert }: Task): TaskDraft {
 	const texts = { title, notes: notes ?? "", dueDate: dueDate ?? "", dueTime: dueTime ?? "" };
-	return { id, priority, done, repeat, alert, ...texts };
+	return { id, priority, done, repeat: repeatDraftOf(repeat), alert, ...texts };
 }
 
 /** A repeat needs a date, and one on weekdays that is set for a weekend starts on the Monday. */
-function readDueDate({ dueDate, repeat }: TaskDraft, from: Task): Day | null | Problem {
+function readDueDate(dueDate: string, repeat: Repeat, from: Task): Day | null | Problem {
 	const isAsSaved = dueDate === from.dueDate && repeat === from.repeat;
 	if (repeat === "none" || isAsSaved || (from.done && isOccurrence(from)))
 		return dueDate === "" ? null : readDay(dueDate);
@@ -31,12 +34,14 @@ function readDueDate({ dueDate, repeat }: TaskDraft, from: Task): Day | null | P
 export function checkTask(draft: TaskDraft, from: Task): Checked<Task> {
 	const { dueDate, dueTime } = draft;
 	const time = dueDate === "" ? new Problem("timeNeedsDate") : readTime(dueTime);
+	const repeat = readRepeat(draft.repeat);
 	return checkAll({
 		...from,
 		...draft,
 		title: readText(draft.title, TITLE_LIMIT),
 		notes: readOptionalText(draft.notes, NOTE_LIMIT),
-		dueDate: readDueDate(draft, from),
+		repeat,
+		dueDate: readDueDate(dueDate, repeat instanceof Problem ? "none" : repeat, from),
 		dueTime: dueTime === "" ? null : time,
 		alert: dueDate === "" ? null : draft.alert,
 	});
