@@ -2,28 +2,19 @@ import { StackActions, type NavigationContainerRef } from "@react-navigation/nat
 import { attempt, readClock, showToast } from "@/hooks";
 import { t } from "@/i18n";
 import type { Notifier, Subject, UserResponse } from "@/notifications";
-import { eventTable } from "@/screens/modules/Events";
-import { actOnReminder, reminderTable } from "@/screens/modules/Reminders";
-import { taskOfAlert } from "@/screens/modules/Tasks";
-import type { StackRoutes } from "@/types/routes";
+import { eventDestination } from "@/screens/modules/Events";
+import { actOnReminder, reminderDestination } from "@/screens/modules/Reminders";
+import { taskDestination } from "@/screens/modules/Tasks";
+import type { Destination, StackRoutes } from "@/types/routes";
+import type { Instant } from "@/types/time";
 import { inBackground } from "@/utils/faults";
-import { dayOf, stampNow } from "@/utils/timestamps";
 
 type Navigation = NavigationContainerRef<StackRoutes>;
 
-type Destination = { [Name in keyof StackRoutes]: [Name, StackRoutes[Name]] }[keyof StackRoutes];
-
-/** Null if the record is gone. */
-async function destinationOf(subject: Subject): Promise<Destination | null> {
+async function destinationOf(subject: Subject, deliveredAt: Instant): Promise<Destination | null> {
 	if (subject.kind === "fast") return ["Tabs", { screen: "Fasting" }];
-	const { id } = subject;
-	if (subject.kind === "event") return (await eventTable.byId(id).load()) && ["EventEditor", { id, date: subject.day }];
-	if (subject.kind === "task") {
-		const task = await taskOfAlert({ recordId: id, day: subject.day });
-		return task && ["TaskEditor", { id: task.id }];
-	}
-	const reminder = await reminderTable.byId(id).load();
-	return reminder && (reminder.isCheckIn ? ["MoodEditor", { date: dayOf(stampNow()) }] : ["ReminderEditor", { id }]);
+	if (subject.kind === "reminder") return reminderDestination(subject, deliveredAt);
+	return subject.kind === "task" ? taskDestination(subject) : eventDestination(subject);
 }
 
 /** An editor opens over whatever is open. Going back to a tab closes forms, and each asks before it loses anything. */
@@ -44,7 +35,7 @@ async function handle({ subject, action, deliveredAt }: UserResponse, navigation
 		await attempt(() => actOnReminder(action, subject, deliveredAt));
 		return;
 	}
-	const destination = await destinationOf(subject);
+	const destination = await destinationOf(subject, deliveredAt);
 	if (destination) go(navigation, destination);
 	else showToast({ about: "gone", message: t("notifications.gone") });
 }

@@ -21,3 +21,6 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Stac
 
 /** A health form opens from a day, and on the entry with `id` to correct it. */
 export type EntryParams = { date: Day; id?: string };
+
+/** A route with its parameters. */
+export type Destination = { [Name in keyof StackRoutes]: [Name, StackRoutes[Name]] }[keyof StackRoutes];

@@ -6,7 +6,7 @@ import { dump } from "../support/databaseFile";
 import { device } from "../support/device";
 import { FAILED } from "../support/failedWrites";
 import { expectFaults } from "../support/faults";
-import { launch, settle } from "../support/iosUser";
+import { launch, resultOf, settle } from "../support/iosUser";
 import { saveWith, tapAll } from "../support/journey";
 import { sqlite } from "../support/nodeSqlite";
 import { dayFrom, fast, reminder, stamp, TODAY } from "../support/rows";
@@ -93,7 +93,7 @@ test.each(["open", "done", "snooze"])("%s on a deleted reminder says so, and wri
 
 test("Done works on a reminder that was wiped and then put back, and not in between", async () => {
 	const user = await afterPillRang();
-	const [[delivery], saved] = [device.notifier.delivered, await reminderTable.byId("pill").load()];
+	const [[delivery], saved] = [device.notifier.delivered, await resultOf(reminderTable.byId("pill").load)];
 	await tapAll(user, "open-settings", "delete-all");
 	await user.type("field-confirmation", "DELETE");
 	await user.tap("confirm");

@@ -16,6 +16,13 @@ import { START, tidy } from "./start";
 const scratch = scratchFolder();
 afterAll(() => fs.rmSync(scratch, { recursive: true }));
 
+// What still waits on the test's clock would hold up the connection's queue in the next test.
+afterEach(async () => {
+	Object.assign(sqlite, { delayMs: 0 });
+	await settle();
+	sqlite.callMs = 0;
+});
+
 const appStateListeners = new Set();
 AppState.addEventListener = (_, listener) => {
 	appStateListeners.add(listener);
@@ -31,7 +38,19 @@ export const openQuestion = () => question;
 export async function settle(action = () => {}, milliseconds = 40) {
 	await act(async () => void action());
 	await act(() => jest.advanceTimersByTimeAsync(milliseconds));
-	await act(() => jest.advanceTimersByTimeAsync(40));
+	// A test that slows the database wants to act while it is still busy.
+	let seen;
+	do {
+		seen = sqlite.activity;
+		await act(() => jest.advanceTimersByTimeAsync(40));
+	} while (sqlite.activity !== seen && !sqlite.delayMs);
+}
+
+/** Gives what a read or a write resolves to, letting the time pass that the database needs. */
+export async function resultOf(work) {
+	let promise;
+	await settle(() => (promise = work()).catch(() => {}));
+	return promise;
 }
 
 export const textOf = (node) => (typeof node === "string" ? node : node.children.map(textOf).join(""));
@@ -199,7 +218,12 @@ export async function launch(options) {
 		backup,
 		notifier: createMemoryNotifier({ answer: deniesNotifications ? "denied" : "granted" }),
 	});
-	Object.assign(sqlite, { file: path.join(scratch, `${++launchCount}.db`), beforeStatement: undefined, delayMs: 0 });
+	Object.assign(sqlite, {
+		file: path.join(scratch, `${++launchCount}.db`),
+		beforeStatement: undefined,
+		callMs: 3,
+		delayMs: 0,
+	});
 	if (records) writeDatabase(sqlite.file, records, format);
 	prepareFile?.(sqlite.file);
 	question = undefined;

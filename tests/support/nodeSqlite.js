@@ -1,6 +1,7 @@
 // Stands in for expo-sqlite's native module with real SQLite, under the library's real JavaScript.
 const fs = require("node:fs");
 const path = require("node:path");
+const { setImmediate } = require("node:timers");
 const { bytesOf, copyInto, openFile, openScratch } = require("./scratchDatabases");
 
 const sqlite = {
@@ -12,9 +13,20 @@ const sqlite = {
 	beforeStatement: undefined,
 	/** Called with each database and its name as it is opened. */
 	onOpen: undefined,
-	/** How long each statement takes, for a slow phone. */
+	/** How long each call takes on the test's clock. */
+	callMs: 0,
+	/** How much longer each statement takes, for a slow phone. */
 	delayMs: 0,
+	/** Goes up as each call starts and as it is carried out, so a test can wait until the database is at rest. */
+	activity: 0,
 };
+
+/** On iOS every call crosses to another thread. One that answered at once would hide races. */
+async function crossing() {
+	sqlite.activity++;
+	await new Promise((resolve) => (sqlite.callMs ? setTimeout(resolve, sqlite.callMs) : setImmediate(resolve)));
+	sqlite.activity++;
+}
 
 const FOLDER = "/Documents/SQLite";
 const LIVE = "organizer.db";
@@ -36,6 +48,7 @@ class NativeDatabase {
 		Object.assign(this, { name: path.basename(file), bytes });
 	}
 	async initAsync() {
+		await crossing();
 		// As on a phone. Node's own defaults would turn keys on, and quietly refuse unsafe pragmas.
 		const options = { enableForeignKeyConstraints: false, defensive: false };
 		this.database =
@@ -44,16 +57,20 @@ class NativeDatabase {
 		sqlite.onOpen?.(this.database, this.name);
 	}
 	async serializeAsync() {
+		await crossing();
 		return bytesOf(this.database);
 	}
 	async execAsync(sql) {
+		await crossing();
 		sqlite.beforeStatement?.(sql, []);
 		this.database.exec(sql);
 	}
 	async prepareAsync(native, sql) {
+		await crossing();
 		native.statement = this.database.prepare(sql);
 	}
 	async closeAsync() {
+		await crossing();
 		if (this.database.isOpen !== false) this.database.close();
 	}
 }
@@ -63,6 +80,7 @@ const asOnIos = (value) => (typeof value === "string" ? value.split("\0")[0] : v
 
 class NativeStatement {
 	async runAsync(_database, params) {
+		await crossing();
 		const sql = this.statement.sourceSQL;
 		const values = Object.values(params).map(asOnIos);
 		if (sqlite.delayMs) await new Promise((resolve) => setTimeout(resolve, sqlite.delayMs));
@@ -73,9 +91,11 @@ class NativeStatement {
 		return { firstRowValues: this.first };
 	}
 	async getAllAsync() {
+		await crossing();
 		return this.rest;
 	}
 	async getColumnNamesAsync() {
+		await crossing();
 		return this.columns;
 	}
 }
@@ -94,9 +114,11 @@ module.exports = {
 		defaultDatabaseDirectory: FOLDER,
 		async ensureDatabasePathExistsAsync() {},
 		async backupDatabaseAsync(target, schema, source) {
+			await crossing();
 			copyInto(target.database, schema, source.database);
 		},
 		async deleteDatabaseAsync(file) {
+			await crossing();
 			const real = realPath(path.basename(file));
 			if (!fs.existsSync(real)) throw new Error(`Database ${file} not found`);
 			sqlite.beforeStatement?.("DELETE the file", []);

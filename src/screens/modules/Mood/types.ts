@@ -32,7 +32,8 @@ export type UnsavedMood = { draft: KeptDraft; isCorrection: boolean };
 
 declare module "@/types/routes" {
 	interface Routes {
-		MoodEditor: EntryParams & { draftId?: string; startsInNote?: boolean };
+		/** `askedAbout` is the day of the check-in that a new mood answers. */
+		MoodEditor: EntryParams & { askedAbout?: Day; draftId?: string; startsInNote?: boolean };
 		MoodHistory: undefined;
 		MoodTags: undefined;
 		/** An id that no tag has yet makes a new one. */

@@ -3,6 +3,7 @@ export { categoryLabel } from "./categories";
 export { default as CheckInOffer } from "./components/CheckInOffer";
 export { default as TodayReminders } from "./components/TodayReminders";
 export { recordNotificationIds, REMINDER_TABLES, reminderTable } from "./database";
+export { reminderDestination } from "./destination";
 export { planReminderNotifications, planSnoozes, ringSkippedReminders } from "./notifications";
 export { REMINDER_RECORDS } from "./records";
 export { default as Categories } from "./screens/Categories";

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useMemo, type ReactNode } from "react";
 import { Dot, EmptyNotice, MonthGrid, Page, Section, Stepper } from "@/components";
 import { useLoaded, useToday, useZone } from "@/hooks";
 import { showDayHeading, t } from "@/i18n";
@@ -11,9 +11,10 @@ import DayEvents from "./DayEvents";
 
 const monthLastDay = (day: Day): Day => shiftDay(shiftMonth(monthFirstDay(day), 1), -1);
 
-type Props = { day: Day; onChange: (day: Day) => void };
+/** `drawBelow` gives what else the shown day holds. */
+type Props = { day: Day; onChange: (day: Day) => void; drawBelow?: (day: Day) => ReactNode };
 
-export default function MonthCalendar({ day: wanted, onChange }: Props) {
+export default function MonthCalendar({ day: wanted, onChange, drawBelow }: Props) {
 	const { colors } = useLook();
 	const zone = useZone();
 	const today = useToday();
@@ -51,6 +52,7 @@ export default function MonthCalendar({ day: wanted, onChange }: Props) {
 					<EmptyNotice emoji="🗓️" title={t("events.empty")} hint={t("events.emptyHint")} />
 				)}
 			</Section>
+			{drawBelow?.(day)}
 		</Page>
 	);
 }
