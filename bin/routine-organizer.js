@@ -17,7 +17,7 @@ const COMMANDS = {
 	// An old ios/ ignores edits of app.json, and skips the pods although `npm ci` has removed files that they made.
 	phone: [
 		["expo", "prebuild", "--platform", "ios", "--clean"],
-		["expo", "run:ios", "--device", "--configuration", "Release"],
+		["expo", "run:ios", "--device", "--no-bundler", "--configuration", "Release"],
 	],
 };
 

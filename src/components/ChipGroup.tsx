@@ -40,6 +40,7 @@ export default function ChipGroup<Value extends string | number>(props: Props<Va
 		<ScrollView
 			horizontal
 			showsHorizontalScrollIndicator={false}
+			keyboardShouldPersistTaps="handled"
 			style={sheet.line}
 			contentContainerStyle={sheet.inset}
 		>

@@ -1,14 +1,16 @@
 import type { TableRecords } from "@/database";
-import { ACTIVITY_RECORDS } from "@/screens/modules/Activity";
-import { EVENT_RECORDS } from "@/screens/modules/Events";
-import { FASTING_RECORDS } from "@/screens/modules/Fasting";
-import { GOAL_RECORDS } from "@/screens/modules/Goals";
-import { MOOD_RECORDS } from "@/screens/modules/Mood";
-import { REMINDER_RECORDS } from "@/screens/modules/Reminders";
-import { SLEEP_RECORDS } from "@/screens/modules/Sleep";
-import { TASK_RECORDS } from "@/screens/modules/Tasks";
-import { WATER_RECORDS } from "@/screens/modules/Water";
-import { WEIGHT_RECORDS } from "@/screens/modules/Weight";
+import { ACTIVITY_RECORDS } from "./modules/Activity/records";
+import { EVENT_RECORDS } from "./modules/Events/records";
+import { FASTING_RECORDS } from "./modules/Fasting/records";
+import { GOAL_RECORDS } from "./modules/Goals/records";
+import { MOOD_RECORDS } from "./modules/Mood/records";
+import { REMINDER_RECORDS } from "./modules/Reminders/records";
+import { SLEEP_RECORDS } from "./modules/Sleep/records";
+import { TASK_RECORDS } from "./modules/Tasks/records";
+import { WATER_RECORDS } from "./modules/Water/records";
+import { WEIGHT_RECORDS } from "./modules/Weight/records";
+
+export { isTagInUse } from "./modules/Mood/records";
 
 /** Every module's tables. Parents stand before their children. */
 export const ALL_RECORDS: TableRecords[] = [

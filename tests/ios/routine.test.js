@@ -19,7 +19,7 @@ import { followNotifications } from "@/startup/followNotifications";
 import { followStorage } from "@/startup/followStorage";
 import { startRoutine } from "@/startup/routine";
 import { weekMonday } from "@/utils/days";
-import { REPEATS, scheduledOnOrAfter } from "@/utils/repeats";
+import { PLAIN_REPEATS, scheduledOnOrAfter } from "@/utils/repeats";
 import { dayOf, HOUR, MINUTE, stampNow } from "@/utils/timestamps";
 import { scratchFolder } from "../support/databaseFile";
 import { setLocale, setZone } from "../support/device";
@@ -113,7 +113,7 @@ const aStep = fc.record({
 	hours: fc.constantFrom(5, 24, 24, 48, 7 * 24, 31 * 24, 400 * 24, -24, -9 * 24),
 	details: fc.record(
 		{
-			repeat: fc.constantFrom(...REPEATS, "daily"),
+			repeat: fc.constantFrom(...PLAIN_REPEATS, "daily"),
 			days: fc.integer({ min: -3, max: 3 }),
 			alert: fc.constantFrom(null, 0, 60, 1440),
 			dueTime: fc.constantFrom("", "00:30", "18:00"),

@@ -37,9 +37,9 @@ test.each([
 	expect(buildForPhone(answers)).toEqual({ status: 1, printed: expect.stringMatching(reason) });
 });
 
-test("the phone build makes the native project anew, then installs a release", () => {
+test("the phone build makes the native project anew, installs a release, and leaves no server running", () => {
 	expect(buildForPhone({ xcodebuild: "Xcode 26.1", security })).toEqual({
 		status: 0,
-		printed: "prebuild --platform ios --clean\nrun:ios --device --configuration Release\n",
+		printed: "prebuild --platform ios --clean\nrun:ios --device --no-bundler --configuration Release\n",
 	});
 });

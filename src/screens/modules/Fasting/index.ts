@@ -1,7 +1,6 @@
 export { default as QuickFast } from "./components/QuickFast";
 export { activeFast, DAILY_FASTS, fastTable } from "./database";
 export { planFastNotification } from "./notification";
-export { FASTING_RECORDS } from "./records";
 export { default as FastEditor } from "./screens/FastEditor";
 export { default as FastHistory } from "./screens/FastHistory";
 export { default as FastingTab } from "./screens/FastingTab";

@@ -1,6 +1,5 @@
 export { default as TodayGoals } from "./components/TodayGoals";
 export { default as WeekGoals } from "./components/WeekGoals";
 export { goalsOfWeek, goalTable } from "./database";
-export { GOAL_RECORDS } from "./records";
 export { default as GoalEditor } from "./screens/GoalEditor";
 export { startWeekGoals } from "./writes";

@@ -8,7 +8,6 @@ export { default as MoodFace } from "./components/MoodFace";
 export { default as MoodRow } from "./components/MoodRow";
 export { default as QuickMood } from "./components/QuickMood";
 export { allMoods, DAILY_MOODS, momentsBetween, scoresBetween } from "./database";
-export { isTagInUse, MOOD_RECORDS } from "./records";
 export { default as MoodEditor } from "./screens/MoodEditor";
 export { default as MoodTagEditor } from "./screens/MoodTagEditor";
 export { default as MoodTags } from "./screens/MoodTags";

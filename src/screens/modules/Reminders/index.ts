@@ -5,7 +5,6 @@ export { default as TodayReminders } from "./components/TodayReminders";
 export { recordNotificationIds, REMINDER_TABLES, reminderTable } from "./database";
 export { reminderDestination } from "./destination";
 export { planReminderNotifications, planSnoozes, ringSkippedReminders } from "./notifications";
-export { REMINDER_RECORDS } from "./records";
 export { default as Categories } from "./screens/Categories";
 export { default as CategoryEditor } from "./screens/CategoryEditor";
 export { default as ReminderEditor } from "./screens/ReminderEditor";

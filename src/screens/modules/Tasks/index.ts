@@ -5,7 +5,6 @@ export { default as QuickTask } from "./components/QuickTask";
 export { default as TaskFilters } from "./components/TaskFilters";
 export { DAILY_TASKS, taskTable } from "./database";
 export { taskDestination } from "./destination";
-export { TASK_RECORDS } from "./records";
 export { default as TaskEditor } from "./screens/TaskEditor";
 export type { TaskFilter } from "./types";
 export { useHasTasks } from "./useHasTasks";

@@ -1,5 +1,4 @@
 export { default as Hydration } from "./components/Hydration";
 export { DAILY_WATER } from "./database";
 export { hydrationOf, type WaterProgress } from "./utils/hydration";
-export { WATER_RECORDS } from "./records";
 export { default as WaterEditor } from "./screens/WaterEditor";

@@ -1,5 +1,5 @@
 import { daysFrom } from "@/utils/days";
-import { REPEATS } from "@/utils/repeats";
+import { PLAIN_REPEATS } from "@/utils/repeats";
 import { dayOf, stampOn } from "@/utils/timestamps";
 import { fc, holdsFor } from "../../../../../tests/support/property";
 import { daysWithEvents, occurrencesOn } from "./occurrences";
@@ -50,7 +50,7 @@ test("a day has a dot exactly when it lists an event, in any zone", () => {
 	const zones = fc.constantFrom(LISBON, "Pacific/Kiritimati", "Pacific/Pago_Pago", "America/New_York");
 	const starts = fc.constantFrom("00:00", "01:30", "22:00");
 	const ends = fc.constantFrom("03-14T23:00", "03-15T00:00", "03-17T06:00");
-	holdsFor(fc.constantFrom(...REPEATS), starts, ends, zones, zones, (repeat, start, end, made, here) => {
+	holdsFor(fc.constantFrom(...PLAIN_REPEATS), starts, ends, zones, zones, (repeat, start, end, made, here) => {
 		const one = event(`2027-03-14T${start}`, `2027-${end}`, repeat, { zone: made });
 		const listed = days.filter((day) => occurrencesOn([one], day, here).length > 0);
 		expect(listed).not.toEqual([]);

@@ -1,5 +1,5 @@
 import { daysFrom, shiftDay } from "@/utils/days";
-import { REPEATS } from "@/utils/repeats";
+import { PLAIN_REPEATS } from "@/utils/repeats";
 import { dayOf, stampOn, timeOf } from "@/utils/timestamps";
 import { fc, holdsFor } from "../../../../../tests/support/property";
 import { fieldsOf } from "./draft";
@@ -82,26 +82,31 @@ test("any run of edits and deletes changes the occurrences in its scope, and no 
 	});
 	const listed = (parts) => occurrences(parts, "2027-04-05");
 
-	holdsFor(fc.constantFrom(...REPEATS.slice(1)), firsts, fc.array(step, { maxLength: 6 }), (repeat, first, steps) => {
-		let parts = series(repeat, first);
-		for (const [index, { pick, scope, action }] of steps.entries()) {
-			const repeating = listed(parts).filter(({ event }) => event.repeat !== "none");
-			const tapped = repeating[pick % repeating.length];
-			if (!tapped) return;
-			const [title, hour] = [`title ${index}`, 10 + index];
-			const expected = listed(parts).flatMap((occurrence) => {
-				const was = read(occurrence);
-				if (!{ one: was.day === tapped.day, later: was.day >= tapped.day, all: true }[scope]) return was;
-				const now = { ...was, isAlone: was.isAlone || scope === "one" };
-				const retimed = was.isAlone ? was : { ...now, time: `${hour}:00` };
-				return { rename: { ...now, title }, retime: retimed, delete: [] }[action];
-			});
-			parts =
-				action === "delete"
-					? afterDeleting({ ...tapped, parts }, scope)
-					: save(parts, tapped.day, action === "rename" ? { title } : at(tapped.day, hour), scope);
-			expect(listed(parts).map(read)).toEqual(expected);
-			expect(new Set(parts.map(({ id }) => id)).size).toBe(parts.length);
-		}
-	});
+	holdsFor(
+		fc.constantFrom(...PLAIN_REPEATS.slice(1)),
+		firsts,
+		fc.array(step, { maxLength: 6 }),
+		(repeat, first, steps) => {
+			let parts = series(repeat, first);
+			for (const [index, { pick, scope, action }] of steps.entries()) {
+				const repeating = listed(parts).filter(({ event }) => event.repeat !== "none");
+				const tapped = repeating[pick % repeating.length];
+				if (!tapped) return;
+				const [title, hour] = [`title ${index}`, 10 + index];
+				const expected = listed(parts).flatMap((occurrence) => {
+					const was = read(occurrence);
+					if (!{ one: was.day === tapped.day, later: was.day >= tapped.day, all: true }[scope]) return was;
+					const now = { ...was, isAlone: was.isAlone || scope === "one" };
+					const retimed = was.isAlone ? was : { ...now, time: `${hour}:00` };
+					return { rename: { ...now, title }, retime: retimed, delete: [] }[action];
+				});
+				parts =
+					action === "delete"
+						? afterDeleting({ ...tapped, parts }, scope)
+						: save(parts, tapped.day, action === "rename" ? { title } : at(tapped.day, hour), scope);
+				expect(listed(parts).map(read)).toEqual(expected);
+				expect(new Set(parts.map(({ id }) => id)).size).toBe(parts.length);
+			}
+		},
+	);
 });
