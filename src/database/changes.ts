@@ -53,13 +53,17 @@ export async function commit(
 	plan: Changes | (() => Promise<Changes | Planned<unknown>>),
 	{ quiet }: Options = {},
 ): Promise<unknown> {
-	const { written, result } = await betweenWrites(async () => {
-		const planned = typeof plan === "function" ? await plan() : plan;
-		const { changes, result } = "changes" in planned ? planned : { changes: planned, result: undefined };
-		const written = [changes].flat();
-		if (written.length > 0) await write(written);
-		return { written, result };
-	});
-	if (!quiet && written.length > 0) await announce((table) => written.some((change) => change.table === table));
-	return result;
+	let tried: readonly Change[] = [];
+	try {
+		return await betweenWrites(async () => {
+			const planned = typeof plan === "function" ? await plan() : plan;
+			const { changes, result } = "changes" in planned ? planned : { changes: planned, result: undefined };
+			tried = [changes].flat();
+			if (tried.length > 0) await write(tried);
+			return result;
+		});
+	} finally {
+		// A write can fail after its commit, so the screens read what is there either way.
+		if (!quiet && tried.length > 0) await announce((table) => tried.some((change) => change.table === table));
+	}
 }

@@ -8,13 +8,15 @@ import {
 	type SQLiteStatement,
 } from "expo-sqlite";
 import { create } from "zustand";
+import { reportFault } from "@/utils/faults";
 import { createQueue } from "@/utils/queue";
 import { storageFailureOf } from "./failures";
 import type { Handle, SqlValue } from "./handle";
 import { liveFile } from "./liveFile";
-import { prepareSchema } from "./schema";
+import { lockFile, prepareSchema } from "./schema";
 
-export type Connection = Handle & { database: SQLiteDatabase };
+/** Once a call `hasFailed`, SQLite may be stuck halfway through it, and then accepts later writes without committing them. */
+export type Connection = Handle & { database: SQLiteDatabase; hasFailed: () => boolean };
 
 export const DATABASE_FOLDER: string = defaultDatabaseDirectory;
 
@@ -31,9 +33,16 @@ function connect(database: SQLiteDatabase): Connection {
 	// A statement has one cursor, so two reads with the same SQL take turns on it.
 	const statements = new Map<string, { inOrder: ReturnType<typeof createQueue>; prepared?: SQLiteStatement }>();
 	let isOpen = true;
+	let hasFailed = false;
+
+	function fail(error: unknown): never {
+		hasFailed = true;
+		throw error;
+	}
 	return {
 		database,
-		exec: (sql) => database.execAsync(sql),
+		hasFailed: () => hasFailed,
+		exec: (sql) => database.execAsync(sql).catch(fail),
 		// Closing also finalizes the statements.
 		async close() {
 			if (isOpen) await database.closeAsync();
@@ -42,10 +51,12 @@ function connect(database: SQLiteDatabase): Connection {
 		rows<Row>(sql: string, params: SqlValue[] = []) {
 			const statement = statements.get(sql) ?? { inOrder: createQueue() };
 			statements.set(sql, statement);
-			return statement.inOrder(async () => {
-				statement.prepared ??= await database.prepareAsync(sql);
-				return (await statement.prepared.executeAsync<Row>(params)).getAllAsync();
-			});
+			return statement
+				.inOrder(async () => {
+					statement.prepared ??= await database.prepareAsync(sql);
+					return (await statement.prepared.executeAsync<Row>(params)).getAllAsync();
+				})
+				.catch(fail);
 		},
 	};
 }
@@ -61,14 +72,20 @@ function startAfresh(): void {
 }
 
 async function close(): Promise<void> {
-	await connection?.close();
+	const closing = connection;
 	connection = undefined;
+	// Closing writes too, so it fails on a full disk. What was committed is in the log, where the next connection finds it.
+	await closing?.close().catch(reportFault);
+}
+
+async function connectAnew(): Promise<Connection> {
+	await close();
+	return (connection = await openApart(liveFile()));
 }
 
 async function open(isSuspect: boolean): Promise<void> {
 	try {
-		connection = connect(await openDatabaseAsync(liveFile()));
-		await prepareSchema(connection, isSuspect);
+		await prepareSchema(await connectAnew(), isSuspect);
 	} catch (error) {
 		refuse(error);
 		throw error;
@@ -79,10 +96,7 @@ async function open(isSuspect: boolean): Promise<void> {
 
 /** Opens and migrates the database, after closing it if this is a retry. A suspect file is checked whole first. */
 export function openDatabase(isSuspect = false): Promise<void> {
-	return inTurn(async () => {
-		await close();
-		await open(isSuspect || useDamage.getState().damage !== undefined);
-	});
+	return inTurn(() => open(isSuspect || useDamage.getState().damage !== undefined));
 }
 
 export const eraseFile = (name: string): Promise<void> => deleteDatabaseAsync(name);
@@ -115,10 +129,22 @@ export function replaceDatabase(swapFiles: () => void): Promise<void> {
 
 type Work<Result> = (connection: Connection) => Promise<Result>;
 
+// Reads that share a turn must not each make a connection.
+const oneAtATime = createQueue();
+
+function cleanConnection(): Promise<Connection> {
+	return oneAtATime(async () => {
+		if (connection && !connection.hasFailed()) return connection;
+		const clean = await connectAnew();
+		await prepareSchema(clean, false);
+		return clean;
+	});
+}
+
 async function run<Result>(work: Work<Result>): Promise<Result> {
-	if (refusal || !connection) throw refusal;
+	if (refusal) throw refusal;
 	try {
-		return await work(connection);
+		return await work(await cleanConnection());
 	} catch (error) {
 		// Once damage shows, nothing more is written to the file.
 		if (storageFailureOf(error)) refuse(error);
@@ -128,6 +154,16 @@ async function run<Result>(work: Work<Result>): Promise<Result> {
 
 export function withConnection<Result>(work: Work<Result>): Promise<Result> {
 	return inTurn(() => run(work));
+}
+
+/** As `withConnection`, but a file that the app could not take into use is given too, just as it is. */
+export function withLiveFile<Result>(work: Work<Result>): Promise<Result> {
+	return inTurn(async () => {
+		if (!refusal) return run(work);
+		const unprepared = await connectAnew();
+		await lockFile(unprepared);
+		return work(unprepared);
+	});
 }
 
 /** Reads share a turn, so a screen waits for its slowest read and not for their sum. */
@@ -140,7 +176,7 @@ export function untilReadable(): Promise<void> {
 	return inTurn.sharing(async () => {});
 }
 
-/** A database apart from the app's own, so its damage is never taken for theirs. It is in memory unless it has a name. */
+/** A connection outside the queue, so its damage is never taken for the live file's. It is in memory unless it has a name. */
 export async function openApart(source: string | Uint8Array = ":memory:"): Promise<Connection> {
 	const options = { useNewConnection: true };
 	return connect(

@@ -26,14 +26,16 @@ export async function migrate(handle: Handle, version: number): Promise<void> {
 	});
 }
 
+/** There is only this connection, and an exclusive lock lets WAL work without shared memory, as in a browser. */
+export const lockFile = ({ exec }: Handle): Promise<void> => exec("PRAGMA locking_mode = EXCLUSIVE");
+
 /**
  * Brings a database to today's format. One that is newer or damaged is refused before anything is written.
  * Reading every page takes too long for each launch, so it is done before a migration and when `isSuspect`.
  */
 export async function prepareSchema(handle: Handle, isSuspect: boolean): Promise<void> {
 	const { exec, rows } = handle;
-	// There is only this connection, and an exclusive lock lets WAL work without shared memory, as in a browser.
-	await exec("PRAGMA locking_mode = EXCLUSIVE");
+	await lockFile(handle);
 	const [header] = await rows<{ user_version: number }>("PRAGMA user_version");
 	const version = header?.user_version ?? 0;
 	if (version > MIGRATIONS.length) throw new NewerFormatError(`The database has format ${version}`);

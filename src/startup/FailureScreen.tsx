@@ -4,7 +4,7 @@ import { ActionButton, EmptyNotice } from "@/components";
 import { storageFailureOf } from "@/database";
 import { relaunch } from "@/hooks";
 import { t } from "@/i18n";
-import RestoreOverDamage from "@/screens/backup/RestoreOverDamage";
+import RescueRows from "@/screens/backup/RescueRows";
 import DeleteAllForm from "@/screens/settings/DeleteAllForm";
 import { SPACE } from "@/theme";
 
@@ -23,9 +23,10 @@ export default function FailureScreen({ error, otherwise }: Props) {
 		>
 			<EmptyNotice emoji="🧰" title={t(`failure.${kind}.title`)} hint={t(`failure.${kind}.hint`)} />
 			<ActionButton look="filled" label={t("failure.retry")} onPress={relaunch} testID="retry" />
-			{kind === "damaged" && <RestoreOverDamage />}
-			{isDeleting && <DeleteAllForm />}
-			{kind === "damaged" && !isDeleting && (
+			<RescueRows canSave={kind !== "damaged"} />
+			{isDeleting ? (
+				<DeleteAllForm />
+			) : (
 				<ActionButton
 					look="danger"
 					label={t("settings.deleteAll")}

@@ -10,7 +10,7 @@ import { runJob } from "./jobs";
 import { addBackup } from "./restore/addBackup";
 import { contentsOf } from "./restore/contents";
 import { readBackup } from "./restore/readBackup";
-import { replaceDamaged } from "./restore/replaceDamaged";
+import { replaceUnusable } from "./restore/replaceUnusable";
 import type { OnProgress } from "./types";
 import { describeContents, describeRestored } from "./wording";
 
@@ -52,9 +52,9 @@ export function restoreBackup(): Promise<void> {
 	});
 }
 
-export function restoreOverDamage(): Promise<void> {
+export function restoreInPlace(): Promise<void> {
 	return restoreBy(t("backup.restore.setsAside"), async (backup, onProgress) => {
-		const restored = await replaceDamaged(backup, dayOf(stampNow()), onProgress);
+		const restored = await replaceUnusable(backup, dayOf(stampNow()), onProgress);
 		relaunch();
 		showToast({ about: "backup", message: describeRestored(restored) });
 		return null;

@@ -16,8 +16,8 @@ async function buildSpare(backup: Connection, today: Day, onProgress: OnProgress
 	}
 }
 
-/** Builds a whole database from the backup first, and only then sets the damaged one aside. A relaunch opens it. */
-export async function replaceDamaged(backup: Connection, today: Day, onProgress: OnProgress): Promise<Restored> {
+/** Builds a whole database from the backup first, and only then sets the unusable one aside. A relaunch opens it. */
+export async function replaceUnusable(backup: Connection, today: Day, onProgress: OnProgress): Promise<Restored> {
 	await eraseSpare();
 	const restored = await buildSpare(backup, today, onProgress).catch(async (error: unknown) => {
 		await eraseSpare().catch(reportFault);
