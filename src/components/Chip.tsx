@@ -1,16 +1,18 @@
 import { SPACE, themedSheet } from "@/theme";
 import AppText from "./AppText";
 import Dot from "./Dot";
+import Icon, { type IconName } from "./Icon";
 import Touchable, { type TouchableProps } from "./Touchable";
 
-type Props = TouchableProps & { label: string; isOn: boolean; dot?: string };
+type Props = TouchableProps & { label: string; isOn: boolean; dot?: string; icon?: IconName };
 
-export default function Chip({ label, isOn, dot, role = "radio", ...rest }: Props) {
+export default function Chip({ label, isOn, dot, icon, role = "radio", ...rest }: Props) {
 	const sheet = useSheet();
 	const state = role === "checkbox" ? { "aria-checked": isOn } : { chosen: isOn };
 	return (
 		<Touchable role={role} style={[sheet.chip, isOn && sheet.on]} {...state} {...rest}>
 			{dot && <Dot color={dot} size={8} />}
+			{icon && <Icon name={icon} size={18} />}
 			<AppText kind={isOn ? "buttonLabel" : "secondary"} style={sheet.label}>
 				{label}
 			</AppText>

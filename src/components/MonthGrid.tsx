@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useToday } from "@/hooks";
 import { showDay, showWeekdayBriefly, t } from "@/i18n";
 import { useSettings } from "@/settings";
-import { FONT, RADIUS, SPACE, TARGET, themedSheet } from "@/theme";
+import { FAINT_SHADOW, FONT, RADIUS, SPACE, TARGET, themedSheet } from "@/theme";
 import type { Day } from "@/types/time";
 import { isoWeekday, monthFirstDay, monthWeeks } from "@/utils/days";
 import AppText from "./AppText";
@@ -14,27 +14,37 @@ export type DayMark = { label: string; mark: ReactNode };
 
 type Props = {
 	selected: Day;
+	/** Any day of the month to show, if that is not the selected day's. */
+	month?: Day;
 	onSelect: (day: Day) => void;
-	markOf: (day: Day) => DayMark | undefined;
+	markOf?: (day: Day) => DayMark | undefined;
 	/** Later days cannot be picked, unless they hold something. */
 	last?: Day;
-	/** Makes room for a mark as wide as a day, with the number above it. */
+	/** Makes room for a mark as wide as a day, with the number above it, on a card. */
 	hasLargeMarks?: boolean;
 	/** Each day's test id is this and the day. */
 	testID: string;
 };
 
-/** The selected day's month. */
-export default function MonthGrid({ selected, onSelect, markOf, last, hasLargeMarks, testID }: Props) {
+/** On a narrow phone it reaches into the margins, so that each day stays large enough for a finger. */
+export default function MonthGrid({
+	selected,
+	month = selected,
+	onSelect,
+	markOf,
+	last,
+	hasLargeMarks,
+	testID,
+}: Props) {
 	const sheet = useSheet();
 	const today = useToday();
-	const weeks = monthWeeks(selected, useSettings().weekStart);
+	const weeks = monthWeeks(month, useSettings().weekStart);
 
 	function drawDay(day: Day) {
-		if (monthFirstDay(day) !== monthFirstDay(selected)) return <View key={day} style={sheet.cell} />;
+		if (monthFirstDay(day) !== monthFirstDay(month)) return <View key={day} style={sheet.cell} />;
 		const isSelected = day === selected;
 		const isToday = day === today;
-		const held = markOf(day);
+		const held = markOf?.(day);
 		return (
 			<Touchable
 				key={day}
@@ -64,7 +74,7 @@ export default function MonthGrid({ selected, onSelect, markOf, last, hasLargeMa
 	}
 
 	return (
-		<View>
+		<View style={[sheet.grid, hasLargeMarks && sheet.card]}>
 			<View aria-hidden style={sheet.week} testID="weekdays">
 				{weeks[0]?.map((day) => (
 					<AppText key={day} kind="axisLabel" tone="muted" centered style={sheet.weekday}>
@@ -82,6 +92,15 @@ export default function MonthGrid({ selected, onSelect, markOf, last, hasLargeMa
 }
 
 const useSheet = themedSheet((colors) => ({
+	grid: { alignSelf: "center", width: "100%", minWidth: 7 * TARGET },
+	card: {
+		minWidth: 7 * TARGET + 2 * SPACE.hair,
+		padding: SPACE.hair,
+		paddingTop: SPACE.snug,
+		borderRadius: RADIUS.card,
+		backgroundColor: colors.card,
+		boxShadow: FAINT_SHADOW,
+	},
 	week: { flexDirection: "row", justifyContent: "space-between", paddingBottom: 2 },
 	weekday: { width: TARGET, textTransform: "uppercase" },
 	cell: { width: TARGET, height: TARGET, borderRadius: TARGET / 2, alignItems: "center", justifyContent: "center" },

@@ -5,6 +5,7 @@ import { runToastAction, useLastTap, useToasts } from "@/hooks";
 import { t } from "@/i18n";
 import { SPACE, TAB_BAR, TARGET } from "@/theme";
 import ToastBar from "./ToastBar";
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
 /** Older toasts keep their Undo, and come into sight as the newer ones are used. */
 const IN_SIGHT = 2;
@@ -14,7 +15,8 @@ export default function Toasts() {
 	const { toasts } = useToasts();
 	const hasFailedRead = useHasFailedRead();
 	const { height } = useWindowDimensions();
-	const resting = useSafeAreaInsets().bottom + TAB_BAR.height + TAB_BAR.rise + SPACE.hair;
+	const resting =
+		Math.max(useKeyboardHeight(), useSafeAreaInsets().bottom + TAB_BAR.height + TAB_BAR.rise) + SPACE.hair;
 	// Undo must not slide under a finger that is tapping +1 again and again.
 	const bottom = useLastTap(({ tap }) =>
 		tap?.repeats && height - tap.y < resting + SHELF_HEIGHT ? height - tap.y + TARGET : resting,

@@ -18,6 +18,7 @@ export { default as EmptyNotice } from "./EmptyNotice";
 export { default as AlertField } from "./form/AlertField";
 export { default as AmountField } from "./form/AmountField";
 export { default as ChoiceField } from "./form/ChoiceField";
+export { default as DayBeforeField } from "./form/DayBeforeField";
 export { default as DayEntries, DayPages, useListedDay } from "./form/DayEntries";
 export { default as EditorFrame } from "./form/EditorFrame";
 export { default as EntryFrame } from "./form/EntryFrame";

@@ -17,11 +17,8 @@ export function dayPageQuery<Entry extends Dated>(
 	);
 }
 
-/** The last entry on or before a day, or null. `order` is what the table's index holds after the date. */
+/** The last entry on or before a day, if there is one. `order` is what the table's index holds after the date. */
 export function lastEntryQuery<Entry extends Dated>(table: Table<Entry>, ...order: string[]) {
 	const newestFirst = ["date", ...order, "rowid"].map((column) => `${column} DESC`);
-	return defineQuery([table], async (date: Day) => {
-		const [last] = await table.select(`WHERE date <= ? ORDER BY ${newestFirst} LIMIT 1`, date);
-		return last ?? null;
-	});
+	return defineQuery([table], (date: Day) => table.select(`WHERE date <= ? ORDER BY ${newestFirst} LIMIT 1`, date));
 }

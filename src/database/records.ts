@@ -26,10 +26,12 @@ export type TableRecords = {
 	/** SELECTs, each bounded by an index, of the first and the last day that it gives facts to. A plan has no last. */
 	firstDay?: string;
 	lastDay?: string;
+	/** The setting that its rows are held against on their `date`. */
+	goal?: string;
 };
 
 /** For a table of the health log, which has an index on its `date`. */
-export function entryRecords(table: { name: string }, countedAs: MessageKey): TableRecords {
+export function entryRecords(table: { name: string }, countedAs: MessageKey, goal?: string): TableRecords {
 	const edge = (aggregate: string): string => `SELECT ${aggregate}(date) FROM ${table.name}`;
-	return { table, countedAs, writtenOn: "date", firstDay: edge("min"), lastDay: edge("max") };
+	return { table, countedAs, goal, writtenOn: "date", firstDay: edge("min"), lastDay: edge("max") };
 }

@@ -1,3 +1,4 @@
+export { addEntryWithUndo } from "./addEntryWithUndo";
 export { ask } from "./ask";
 export { askToConfirm } from "./askToConfirm";
 export { readClock, useClock, useToday, useZone } from "./clock";
@@ -18,6 +19,7 @@ export {
 	type ToastAction,
 } from "./toasts";
 export { useForm, useUnsavedFormCount, type FieldProps, type Form, type FormActions } from "./useForm";
+export { useOpenInPlace } from "./useOpenInPlace";
 export { usePages, type Pages } from "./usePages";
 export { usePickedDay } from "./usePickedDay";
 export { useLoaded, useQuery } from "./useQuery";

@@ -1,34 +1,40 @@
 import { CommonActions, usePreventRemove, useRoute } from "@react-navigation/native";
-import { use, useEffect, useRef, useState } from "react";
+import { use, useEffect, useEffectEvent, useRef } from "react";
 import { Keyboard } from "react-native";
 import { create } from "zustand";
-import { newId } from "@/database";
 import { t } from "@/i18n";
-import type { Timestamp } from "@/types/time";
+import type { Day, Timestamp } from "@/types/time";
 import type { Checked, Problem, Problems } from "@/utils/problems";
 import { stampNow } from "@/utils/timestamps";
 import { askToConfirm } from "./askToConfirm";
+import { useClock } from "./clock";
 import { ScreenGate } from "./redrawGate";
 import { dismissToast, showToast, toastAbout } from "./toasts";
+import { useOpening, type Opening } from "./useOpening";
 import { useRefusal } from "./useRefusal";
 import { useRouter } from "./useRouter";
+import { useSoleEdits } from "./useSoleEdits";
 import { attempt } from "./writes";
 
 type FormOptions<Draft, Value> = {
+	/** The day of the screen behind, for a record that has a day. */
+	openedOn?: Day;
+	/** Names the record, where its route's `id` does not. */
+	record?: string;
 	/**
-	 * The contents with nothing changed, given the time of opening and an id for a new record. It is asked on every
-	 * render, so a field that the user has not touched follows the stored record.
+	 * The contents with nothing changed. It is asked on every render, so a field that the user has not touched follows
+	 * the stored record, and an unchanged form follows the clock.
 	 */
-	initial: (opening: { now: Timestamp; id: string }) => Draft;
+	initial: (opening: Opening) => Draft;
 	/** Unsaved edits from an earlier run, to start from. */
 	restored?: Partial<Draft>;
 	check: (draft: Draft, now: Timestamp) => Checked<Value> | Promise<Checked<Value>>;
 	/** Resolves to false if the user called it off. */
 	save: (value: Value) => Promise<void | boolean>;
-	/** Names the day, week or list that a record went to, if the screen behind the form will not show it. */
-	placeOf?: (value: Value) => string | undefined;
-	/** Told the unsaved edits after each change, and null once there are none. */
-	onUnsaved?: (edits: Partial<Draft> | null) => void;
+	/** Names the day, week or list that a record went to, unless it is sure to be in sight behind the form. */
+	placeOf?: (value: Value, dayBehind: Day) => string | undefined;
+	/** Told the unsaved edits at the start and after each change, and null once there are none. */
+	onUnsaved?: (edits: Partial<Draft> | null, initial: Draft) => void;
 };
 
 export type FieldProps<Value> = { name: string; value: Value; onChange: (value: Value) => void; problem?: Problem };
@@ -39,13 +45,15 @@ export type FormActions = {
 	submit: () => Promise<void>;
 	/** Runs another write that ends the form, such as deleting, by the same path as saving. */
 	finishWith: (write: () => Promise<void | boolean>) => Promise<void>;
-	/** True at once without unsaved changes, and otherwise if the user agrees to lose them. */
-	mayDiscard: () => Promise<boolean>;
 };
 
 export type Form<Draft> = FormActions & {
 	draft: Draft;
+	/** The fields that the user has set, also to what they were. */
+	edits: Partial<Draft>;
 	isChanged: boolean;
+	opening: Opening;
+	dayBehind: Day;
 	change: (patch: Partial<Draft>) => void;
 	/** Goes back to the initial contents, after asking. Resolves to whether it did. */
 	discard: () => Promise<boolean>;
@@ -68,9 +76,10 @@ export function useForm<Draft extends object, Value>(options: FormOptions<Draft,
 	const router = useRouter();
 	const route = useRoute();
 	const gate = use(ScreenGate);
-	const [opening] = useState(() => ({ now: stampNow(), id: newId() }));
-	const [edits, setEdits] = useState<Partial<Draft>>(options.restored ?? {});
+	const { id } = (route.params ?? {}) as { id?: string };
 	const stage = useRef<"open" | "writing" | "finished">("open");
+	const { opening, dayBehind, moveOn } = useOpening(options.openedOn);
+	const [edits, setEdits] = useSoleEdits<Partial<Draft>>(options.record ?? id, options.restored ?? {}, leave);
 
 	const initial = options.initial(opening);
 	const draft = { ...initial, ...edits };
@@ -78,10 +87,22 @@ export function useForm<Draft extends object, Value>(options: FormOptions<Draft,
 	const { refused, refuse, problemOf } = useRefusal(draft, () => options.check(draft, stampNow()));
 
 	useEffect(() => {
-		if (!isChanged) return;
+		if (!isChanged) return useClock.subscribe(moveOn);
 		useUnsavedFormCount.setState((count) => count + 1);
 		return () => useUnsavedFormCount.setState((count) => count - 1);
-	}, [isChanged]);
+	}, [isChanged, moveOn]);
+
+	const tellOfFirstEdits = useEffectEvent(() => isChanged && options.onUnsaved?.(differing(edits, initial), initial));
+	useEffect(() => void tellOfFirstEdits(), []);
+
+	// It names its own screen, since another may have opened over it.
+	function leave(): void {
+		stage.current = "finished";
+		const { key, routes } = router.getState();
+		if (routes.some((open) => open.key === route.key)) {
+			router.dispatch({ ...CommonActions.goBack(), source: route.key, target: key });
+		}
+	}
 
 	async function mayDiscard(): Promise<boolean> {
 		const question = { title: t("form.discardTitle"), message: t("form.discardMessage"), action: t("form.discard") };
@@ -91,7 +112,7 @@ export function useForm<Draft extends object, Value>(options: FormOptions<Draft,
 	async function mayLeave(): Promise<boolean> {
 		if (!(await mayDiscard())) return false;
 		stage.current = "finished";
-		options.onUnsaved?.(null);
+		options.onUnsaved?.(null, initial);
 		return true;
 	}
 
@@ -100,12 +121,15 @@ export function useForm<Draft extends object, Value>(options: FormOptions<Draft,
 		if (stage.current === "open") void mayLeave().then((isAgreed) => isAgreed && router.dispatch(data.action));
 	});
 
-	function change(patch: Partial<Draft>): void {
+	function keep(next: Partial<Draft>): void {
 		if (stage.current !== "open") return;
-		const next = differing({ ...edits, ...patch }, initial);
+		const unsaved = differing(next, initial);
 		setEdits(next);
-		options.onUnsaved?.(hasAny(next) ? next : null);
+		if (!hasAny(unsaved)) moveOn();
+		options.onUnsaved?.(hasAny(unsaved) ? unsaved : null, initial);
 	}
+
+	const change = (patch: Partial<Draft>): void => keep({ ...edits, ...patch });
 
 	async function finishWith(write: () => Promise<void | boolean>): Promise<void> {
 		if (stage.current !== "open") return;
@@ -113,17 +137,13 @@ export function useForm<Draft extends object, Value>(options: FormOptions<Draft,
 		// The keyboard would hide the toast.
 		Keyboard.dismiss();
 		// An Undo from before this edit would take the edit with it.
-		const outdated = toastAbout((route.params as { id?: string } | undefined)?.id);
+		const outdated = toastAbout(id);
 		gate.close();
 		const isWritten = await attempt(write);
 		stage.current = isWritten ? "finished" : "open";
 		if (!isWritten) return gate.open();
 		if (outdated) dismissToast(outdated);
-		// It names its own screen, since another may have opened over it during a slow write.
-		const { key, routes } = router.getState();
-		if (routes.some((open) => open.key === route.key)) {
-			router.dispatch({ ...CommonActions.goBack(), source: route.key, target: key });
-		}
+		leave();
 	}
 
 	async function checkAndSave(): Promise<boolean> {
@@ -132,7 +152,7 @@ export function useForm<Draft extends object, Value>(options: FormOptions<Draft,
 			refuse(checked.problems);
 			return false;
 		}
-		const place = options.placeOf?.(checked.value);
+		const place = options.placeOf?.(checked.value, dayBehind);
 		if ((await options.save(checked.value)) === false) return false;
 		if (place) showToast({ about: "place", message: t("form.savedIn", { place }) });
 		return true;
@@ -140,13 +160,15 @@ export function useForm<Draft extends object, Value>(options: FormOptions<Draft,
 
 	return {
 		draft,
+		edits,
 		isChanged,
+		opening,
+		dayBehind,
 		refused,
 		change,
-		mayDiscard,
 		async discard() {
 			const isAgreed = await mayDiscard();
-			if (isAgreed) change(initial);
+			if (isAgreed) keep({});
 			return isAgreed;
 		},
 		submit: () => finishWith(checkAndSave),
@@ -154,7 +176,7 @@ export function useForm<Draft extends object, Value>(options: FormOptions<Draft,
 		field: (name) => ({
 			name,
 			value: draft[name],
-			onChange: (value) => change({ ...edits, [name]: value }),
+			onChange: (value) => keep({ ...edits, [name]: value }),
 			problem: problemOf(name),
 		}),
 	};

@@ -5,13 +5,18 @@ import { goalsOn } from "./goals";
 import { remember, usePreferences } from "./preferences";
 import type { PastGoals, Settings, SettingsHistory } from "./types";
 
-const GOAL_COLUMNS = { id: "plain", waterGoalMl: "plain", sleepGoalH: "plain", activityGoalMin: "plain" } as const;
+const GOAL_COLUMNS = {
+	id: "plain",
+	waterGoalMl: "plain",
+	sleepGoalH: "plain",
+	activityGoalMin: "plain",
+	targetKg: "plain",
+} as const;
 
 const pastGoalsTable = defineTable<PastGoals>("pastGoals", GOAL_COLUMNS);
 
 const settingsTable = defineTable<Settings>("settings", {
 	...GOAL_COLUMNS,
-	targetKg: "plain",
 	weekStart: "plain",
 	units: "plain",
 });
@@ -47,7 +52,7 @@ type Days = { today: Day; firstLogged: Day };
 /** A changed goal counts from today, or for all days while nothing earlier is logged. */
 async function keepingPastGoals(next: Settings, { today, firstLogged }: Days): Promise<Change[]> {
 	const stored = await SETTINGS.load();
-	const goals = ["waterGoalMl", "sleepGoalH", "activityGoalMin"] as const;
+	const goals = ["waterGoalMl", "sleepGoalH", "activityGoalMin", "targetKg"] as const;
 	if (goals.every((goal) => next[goal] === stored[goal])) return [];
 	if (firstLogged >= today) return [pastGoalsTable.change("DELETE FROM pastGoals")];
 

@@ -8,6 +8,7 @@ import { taskDestination } from "@/screens/modules/Tasks";
 import type { Destination, StackRoutes } from "@/types/routes";
 import type { Instant } from "@/types/time";
 import { inBackground } from "@/utils/faults";
+import { untilCaughtUp } from "./routine";
 
 type Navigation = NavigationContainerRef<StackRoutes>;
 
@@ -31,6 +32,7 @@ function go(navigation: Navigation, [name, params]: Destination): void {
 async function handle({ subject, action, deliveredAt }: UserResponse, navigation: Navigation): Promise<void> {
 	// A response can come before the news that the app is in the foreground.
 	readClock();
+	await untilCaughtUp();
 	if (subject.kind === "reminder" && action !== "open") {
 		await attempt(() => actOnReminder(action, subject, deliveredAt));
 		return;

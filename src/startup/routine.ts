@@ -19,9 +19,12 @@ function whileOpen(work: () => Promise<unknown>): void {
 
 /** Closes missed tasks and starts the week's goals. On a full disk the app still opens, and the next round tries again. */
 export async function startRoutine(): Promise<void> {
-	await catchUp().catch(reportFault);
+	await untilCaughtUp();
 	isStarted = true;
 }
+
+/** A response to a notification can come before the launch or the foreground has brought the routine up to date. */
+export const untilCaughtUp = (): Promise<unknown> => catchUp().catch(reportFault);
 
 /** Once started, keeps repeats up to date with the day and the records, until the returned function is called. */
 export function followRoutine(): () => void {

@@ -1,13 +1,34 @@
 import type { Day, Time, Timestamp } from "@/types/time";
-import { isDay } from "./days";
+import { isDay, shiftDay } from "./days";
 import { Problem } from "./problems";
-import { dayOf, instantOf, isTime, restamp, timeOf } from "./timestamps";
+import { dayOf, instantOf, isSmallHour, isTime, restamp, timeOf } from "./timestamps";
 
 /** A date and time as they stand in their pickers, with the timestamp that they started from. */
 export type Moment = { date: string; time: string; original: Timestamp };
 
 export function momentOf(stamp: Timestamp): Moment {
 	return { date: dayOf(stamp), time: timeOf(stamp), original: stamp };
+}
+
+/** An entry's moment, which may count for the day before its own. */
+export type EntryMoment = Moment & { isForDayBefore?: true };
+
+export function entryMomentOf({ date, at }: { date: Day; at: Timestamp }): EntryMoment {
+	return { ...momentOf(at), isForDayBefore: date < dayOf(at) || undefined };
+}
+
+export const countedDay = (day: Day, { isForDayBefore }: EntryMoment): Day =>
+	isForDayBefore ? shiftDay(day, -1) : day;
+
+/** The day that it counts for as it stands, passing over a date that is half typed. */
+export function dayPickedIn(moment: EntryMoment): Day {
+	return countedDay(isDay(moment.date) ? moment.date : dayOf(moment.original), moment);
+}
+
+/** Another date, or a time in broad day, says by itself which day is meant. */
+export function afterPicking(before: EntryMoment, picked: Moment): EntryMoment {
+	const isSameNight = picked.date === before.date && (picked.time === "" || isSmallHour(picked.time));
+	return { ...picked, isForDayBefore: isSameNight ? before.isForDayBefore : undefined };
 }
 
 export function readDay(text: string): Day | Problem {

@@ -14,6 +14,9 @@ export const dayOf = (stamp: Timestamp): Day => stamp.slice(0, 10) as Day;
 /** The wall time where the timestamp was written, whatever the zone is now. */
 export const timeOf = (stamp: Timestamp): Time => stamp.slice(11, 16) as Time;
 
+/** The day turns at midnight, but until 04:00 people may still mean the one before. */
+export const isSmallHour = (time: string): boolean => isTime(time) && time < "04:00";
+
 export const instantOf = (stamp: Timestamp): Instant => Date.parse(stamp);
 
 export const offsetTextOf = (stamp: Timestamp): string => stamp.slice(-6);

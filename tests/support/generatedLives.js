@@ -18,7 +18,13 @@ const tagId = oneOf("work", "rest", uuid(0), uuid(1), uuid(2));
 const categoryId = oneOf(...CATEGORIES, uuid(0), uuid(1), uuid(2));
 const tagIds = fc.uniqueArray(tagId, { maxLength: 2 });
 const alert = oneOf(null, 10);
-const goals = { waterGoalMl: oneOf(2000, 2500, 3000), sleepGoalH: oneOf(8, 7.5), activityGoalMin: oneOf(30, 45) };
+const goals = {
+	waterGoalMl: oneOf(2000, 2500, 3000),
+	sleepGoalH: oneOf(8, 7.5),
+	activityGoalMin: oneOf(30, 45),
+	targetKg: oneOf(null, 70.307),
+};
+const units = oneOf("metric", "imperial");
 const shaped = (fields, shape) => record(fields).map((row) => ({ ...row, ...shape(row) }));
 const hoursAfter = (start, hours) =>
 	new Date(Date.parse(start) + (hours - 3) * 3_600_000).toISOString().replace("Z", "-03:00");
@@ -30,9 +36,8 @@ export const ROWS = {
 	settings: record({
 		id: oneOf("settings"),
 		...goals,
-		targetKg: oneOf(null, 70.307),
 		weekStart: oneOf("mon", "sun"),
-		units: oneOf("metric", "imperial"),
+		units,
 	}),
 	pastGoals: record({ id: day, ...goals }),
 	moodTags: record({ id: tagId, name: fc.option(name) }),
@@ -40,6 +45,7 @@ export const ROWS = {
 		id,
 		date: day,
 		at: moment,
+		isTimeKnown: flag,
 		score: oneOf(1, 5),
 		note: maybe(text),
 		tagIds: tagIds.map(JSON.stringify),
@@ -54,8 +60,8 @@ export const ROWS = {
 		durationMin: oneOf(420),
 	}),
 	activityEntries: record({ id, date: day, type: oneOf("run"), minutes: oneOf(20, 40), steps: oneOf(null, 900) }),
-	weightEntries: record({ id, date: day, kg: oneOf(72.4, 72.711, 70) }),
-	waterEntries: record({ id, date: day, at: moment, ml: oneOf(250, 500) }),
+	weightEntries: record({ id, date: day, kg: oneOf(72.4, 72.711, 70), units }),
+	waterEntries: record({ id, date: day, at: moment, ml: oneOf(250, 500), units }),
 	tasks: shaped(
 		{
 			id,

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { showDay, showWeekdayBriefly } from "@/i18n";
-import { SPACE, TARGET, themedSheet } from "@/theme";
+import { SPACE, themedSheet } from "@/theme";
 import type { Day } from "@/types/time";
 import { isoWeekday } from "@/utils/days";
 import AppText from "../AppText";
-import { AXIS_STEPS, nearestLogged, type Axis } from "./axis";
+import { AXIS_STEPS, type Axis } from "./axis";
 import GoalLine from "./GoalLine";
 import TrendLine, { PLOT_HEIGHT, type PointColor } from "./TrendLine";
 
@@ -37,8 +37,6 @@ export default function TrendChart(props: Props) {
 	const { days, values, pointColors, goals, axis, unit, drawMark, descriptions, selected, onSelect, joinsGaps } = props;
 	const sheet = useSheet();
 	const columnWidth = (useWindowDimensions().width - MARGIN - MARK_WIDTH) / days.length;
-	// A month's columns are narrower than a finger, so a tap also reaches the logged days around it.
-	const reach = Math.floor(TARGET / 2 / columnWidth);
 	const isWeek = days.length <= 7;
 
 	return (
@@ -72,7 +70,7 @@ export default function TrendChart(props: Props) {
 						role="button"
 						aria-label={`${showDay(day, "full")}: ${descriptions[index]}`}
 						accessibilityState={{ selected: day === selected }}
-						onPress={() => onSelect(days[nearestLogged(values, index, reach)] ?? day)}
+						onPress={() => onSelect(day)}
 						style={sheet.column}
 						testID={`trend-day-${day}`}
 					/>

@@ -26,12 +26,3 @@ export function axisTowards(values: readonly number[], target: number | undefine
 }
 
 export const holds = ({ min, max }: Axis, value: number): boolean => value >= min && value <= max;
-
-/** The logged day nearest to a tapped one and at most `reach` days off, or else the tapped day itself. */
-export function nearestLogged(values: readonly (number | undefined)[], tapped: number, reach: number): number {
-	for (let distance = 0; distance <= reach; distance++) {
-		const found = [tapped - distance, tapped + distance].find((index) => values[index] !== undefined);
-		if (found !== undefined) return found;
-	}
-	return tapped;
-}

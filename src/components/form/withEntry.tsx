@@ -5,21 +5,21 @@ import type { EntryParams } from "@/types/routes";
 import type { Day } from "@/types/time";
 import withRecord, { type EditorProps } from "./withRecord";
 
-/** `last` is what a new entry starts from: the last one up to its day. */
-export type EntryProps<Entry> = EditorProps<EntryParams, Entry> & { last?: Entry };
+/** `recent` is what a new entry starts from, newest first. */
+export type EntryProps<Entry, Params = EntryParams> = EditorProps<Params, Entry> & { recent: Entry[] };
 
-/** `withRecord` for a health form. A new one is drawn once the last entry is in, so its fields never change under a finger. */
-export default function withEntry<Entry>(
+/** `withRecord` for a health form. A new one is drawn once the recent entries are in, so its fields never change under a finger. */
+export default function withEntry<Entry, Params extends EntryParams>(
 	table: Table<Entry>,
-	lastUpTo: (date: Day) => Query<Entry | null>,
-	Form: ComponentType<EntryProps<Entry>>,
+	recentUpTo: (date: Day) => Query<Entry[]>,
+	Form: ComponentType<EntryProps<Entry, Params>>,
 ) {
-	function NewEntry({ date }: { date: Day }) {
-		const last = useQuery(lastUpTo(date));
-		return last !== undefined && <Form date={date} saved={undefined} last={last ?? undefined} />;
+	function NewEntry(props: EditorProps<Params, Entry>) {
+		const recent = useQuery(recentUpTo(props.date));
+		return recent && <Form {...props} recent={recent} />;
 	}
 
-	return withRecord<Entry, EntryParams>(table, (props) =>
-		props.saved ? <Form {...props} /> : <NewEntry date={props.date} />,
+	return withRecord<Entry, Params>(table, (props) =>
+		props.saved ? <Form {...props} recent={[]} /> : <NewEntry {...props} />,
 	);
 }

@@ -1,9 +1,10 @@
 import { FIRST_RELEASE } from "./firstRelease";
 import { KEPT_HISTORY } from "./keptHistory";
+import { MOOD_TAGS } from "./moodTags";
 import { REMINDER_TICKS } from "./reminderTicks";
 import { REPEATING_EVENTS } from "./repeatingEvents";
 import { REPEATING_TASKS } from "./repeatingTasks";
-import { MOOD_TAGS } from "./moodTags";
+import { TRUE_FIGURES } from "./trueFigures";
 
 /**
  * Step N takes the database from format version N − 1 to N. A released step is never edited: add another.
@@ -16,4 +17,5 @@ export const MIGRATIONS: readonly string[] = [
 	REPEATING_TASKS,
 	REPEATING_EVENTS,
 	REMINDER_TICKS,
+	TRUE_FIGURES,
 ];

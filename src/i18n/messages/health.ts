@@ -9,6 +9,10 @@ export const entries = bilingual(
 		log: "Log",
 		briefDuration: "%{hours} h %{minutes}",
 		backToToday: "Back to today",
+		countForYesterday: "Count for yesterday",
+		countForDayBefore: "Count for the day before",
+		countedForYesterday: "Counted for yesterday",
+		added: "Added %{amount}",
 	},
 	{
 		replaced: "Substituído: %{before} por %{after}",
@@ -18,6 +22,10 @@ export const entries = bilingual(
 		log: "Anotar",
 		briefDuration: "%{hours} h %{minutes}",
 		backToToday: "Voltar para hoje",
+		countForYesterday: "Contar para ontem",
+		countForDayBefore: "Contar para o dia anterior",
+		countedForYesterday: "Contado para ontem",
+		added: "Adicionado: %{amount}",
 	},
 );
 
@@ -83,12 +91,10 @@ export const water = bilingual(
 		title: "Water",
 		field: "Amount (%{unit})",
 		other: "Other",
-		added: "Added %{amount}",
 	},
 	{
 		title: "Água",
 		field: "Quantidade (%{unit})",
 		other: "Outro",
-		added: "Adicionado: %{amount}",
 	},
 );

@@ -9,8 +9,8 @@ import { DAILY_WEIGHT } from "@/screens/modules/Weight";
 import { goalsOn, type SettingsHistory } from "@/settings";
 import type { Day } from "@/types/time";
 import { daysBetween, daysFrom, shiftDay } from "@/utils/days";
-import { VOLUME } from "@/utils/units";
 import { WEIGHT_WINDOW_DAYS, type DayFacts } from "./utils/facts";
+import { isOnTarget } from "./utils/progress";
 
 const SOURCES = {
 	moods: DAILY_MOODS,
@@ -33,18 +33,19 @@ export function factsBetween(first: Day, last: Day): Query<FactsLog> {
 
 export function factsOn(date: Day, log: FactsLog, settings: SettingsHistory): DayFacts {
 	const goals = goalsOn(settings, date);
-	const water = log.water[date];
+	const [water, weight] = [log.water[date], log.weight[date]];
 	const daysBefore = daysFrom(shiftDay(date, -WEIGHT_WINDOW_DAYS), WEIGHT_WINDOW_DAYS);
 	return {
 		date,
 		goals,
 		mood: dailyAverage(log.moods[date] ?? []),
 		sleep: log.sleep[date],
-		water: water && hydrationOf(water, goals.waterGoalMl, VOLUME[settings.units]),
+		water: water && hydrationOf(water, goals.waterGoalMl, settings.units),
 		activity: log.activity[date],
 		tasks: log.tasks[date] ?? { due: 0, done: 0 },
-		kg: log.weight[date],
-		kgBefore: daysBefore.flatMap((day) => log.weight[day] ?? []),
+		kg: weight?.kg,
+		isOnTarget: weight !== undefined && isOnTarget(weight, goals.targetKg),
+		kgBefore: daysBefore.flatMap((day) => log.weight[day]?.kg ?? []),
 		fasts: (log.fasts[date] ?? []).map(({ minutes, isCompleted }) => ({ minutes, isCompleted: isCompleted === 1 })),
 	};
 }

@@ -1,12 +1,11 @@
 import { showAmount, showDuration, t } from "@/i18n";
 import type { Settings } from "@/settings";
 import type { PlainMetric } from "@/theme";
-import { percentOf } from "@/utils/percent";
 import { twoDigits } from "@/utils/timestamps";
 import { MASS, VOLUME, type Units } from "@/utils/units";
 import { scaleOf } from "./scales";
 import type { DayFacts } from "./utils/facts";
-import { goalOn, isMet, isOnTarget, progressOn, type GoalPart } from "./utils/progress";
+import { goalOn, isMet, percentDone, progressOn, type GoalPart } from "./utils/progress";
 
 /** One metric of one day, in words. `value` is null when nothing is logged, and `brief` is its form for a narrow tile. */
 type Reading = { value: string | null; brief?: string; detail?: string; percent?: number; isReached: boolean };
@@ -25,7 +24,7 @@ function towardsGoal(part: Exclude<GoalPart, "tasks">, facts: DayFacts, units: U
 	const progress = progressOn(facts)[part];
 	const goal = goalOn(part, facts, units);
 	return {
-		percent: percentOf(progress?.amount ?? 0, goal),
+		percent: percentDone(progress),
 		isReached: isMet(progress),
 		detail: detail ?? t("entries.goal", { amount: scaleOf(part, units).show(goal) }),
 	};
@@ -41,10 +40,10 @@ export const READINGS: Record<PlainMetric, (facts: DayFacts, settings: Settings)
 		const detail = steps ? t("activity.stepCount", { count: steps }) : undefined;
 		return { ...timeSpent(minutes), ...towardsGoal("activity", facts, units, detail) };
 	},
-	weight: ({ kg }, { targetKg, units }) => ({
+	weight: ({ kg, isOnTarget, goals: { targetKg } }, { units }) => ({
 		value: kg === undefined ? null : showAmount(kg, MASS[units]),
 		detail: targetKg === null ? undefined : t("entries.target", { amount: showAmount(targetKg, MASS[units]) }),
-		isReached: isOnTarget(kg, targetKg, units),
+		isReached: isOnTarget,
 	}),
 	water: (facts, { units }) => ({
 		value: facts.water ? showAmount(facts.water.ml, VOLUME[units]) : null,

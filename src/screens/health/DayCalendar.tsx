@@ -1,25 +1,24 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
-import { useZone } from "@/hooks";
-import { useLook } from "@/theme";
+import { useState } from "react";
+import { MonthGrid, Stack, Stepper } from "@/components";
+import { showDayHeading } from "@/i18n";
 import type { Day } from "@/types/time";
-import { dayOf, instantOf, stampAt, stampOn } from "@/utils/timestamps";
+import { monthFirstDay, shiftMonth } from "@/utils/days";
 
-export type CalendarProps = { day: Day; last: Day; onPick: (day: Day) => void; testID: string };
+type Props = { day: Day; last: Day; onPick: (day: Day) => void };
 
-/** The system's month calendar. */
-export default function DayCalendar({ day, last, onPick, testID }: CalendarProps) {
-	const { scheme, colors } = useLook();
-	const zone = useZone();
+/** Stepping through its months picks nothing. */
+export default function DayCalendar({ day, last, onPick }: Props) {
+	const [month, setMonth] = useState(monthFirstDay(day));
+
 	return (
-		<DateTimePicker
-			mode="date"
-			display="inline"
-			value={new Date(instantOf(stampOn(day, "12:00", zone)))}
-			maximumDate={new Date(instantOf(stampOn(last, "23:59", zone)))}
-			onValueChange={(_, picked) => onPick(dayOf(stampAt(picked.getTime(), zone)))}
-			accentColor={colors.strong}
-			themeVariant={scheme}
-			testID={testID}
-		/>
+		<Stack gap="hair" testID="day-picker">
+			<Stepper
+				unit="month"
+				title={showDayHeading(month, "month")}
+				onStep={(step) => setMonth(shiftMonth(month, step))}
+				isLast={month >= monthFirstDay(last)}
+			/>
+			<MonthGrid selected={day} month={month} last={last} onSelect={onPick} testID="day-picker" />
+		</Stack>
 	);
 }

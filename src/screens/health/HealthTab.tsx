@@ -56,7 +56,7 @@ export default function HealthTab() {
 		>
 			<Page>
 				<MoodCard date={date} average={facts?.mood} />
-				<DraftLinks />
+				<DraftLinks date={date} />
 				<ActionButton
 					icon="book-outline"
 					label={t("mood.history")}

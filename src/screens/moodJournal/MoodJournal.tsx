@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Segmented, Stack } from "@/components";
 import { usePickedDay } from "@/hooks";
 import { t } from "@/i18n";
+import type { MoodFilter } from "@/screens/modules/Mood";
 import { SPACE } from "@/theme";
 import CalendarView from "./CalendarView";
 import NotesView from "./NotesView";
@@ -13,6 +14,7 @@ const VIEWS = ["calendar", "notes", "patterns"] as const;
 export default function MoodJournal() {
 	const [view, setView] = useState<(typeof VIEWS)[number]>("calendar");
 	const [day, pickDay] = usePickedDay();
+	const [filter, setFilter] = useState<MoodFilter>({ text: "", scores: [], tagId: null });
 	return (
 		<Stack fill gap="none">
 			<View style={sheet.controls}>
@@ -25,7 +27,9 @@ export default function MoodJournal() {
 				/>
 			</View>
 			{view === "calendar" && <CalendarView day={day} onPick={pickDay} />}
-			{view === "notes" && <NotesView />}
+			{view === "notes" && (
+				<NotesView filter={filter} onChange={(part) => setFilter((before) => ({ ...before, ...part }))} />
+			)}
 			{view === "patterns" && <PatternsView />}
 		</Stack>
 	);

@@ -1,11 +1,9 @@
-import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { EmptyNotice, PagedList, SectionTitle, Stack } from "@/components";
 import { useLoaded, usePages, useToday } from "@/hooks";
 import { showNearDay, t } from "@/i18n";
-import { DayHeading, MoodRow, moodsMatching, prepareSearch, type MoodFilter } from "@/screens/modules/Mood";
+import { DayHeading, MoodRow, moodsMatching, type MoodFilter } from "@/screens/modules/Mood";
 import { SPACE } from "@/theme";
-import { inBackground } from "@/utils/faults";
 import { isBlank } from "@/utils/readNumber";
 import FilterChips from "./components/FilterChips";
 import SearchBox from "./components/SearchBox";
@@ -36,23 +34,22 @@ function Matches({ filter }: { filter: MoodFilter }) {
 	);
 }
 
-export default function NotesView() {
-	const [filter, setFilter] = useState<MoodFilter>({ text: "", scores: [], tagId: null });
-	const change = (part: Partial<MoodFilter>): void => setFilter((before) => ({ ...before, ...part }));
+export default function NotesView({
+	filter,
+	onChange,
+}: {
+	filter: MoodFilter;
+	onChange: (part: Partial<MoodFilter>) => void;
+}) {
 	// The last matches stay, marked by their own search, until the next have loaded.
 	const read = (json: string): MoodFilter => JSON.parse(json) as MoodFilter;
-	const [shown, firstPage] = useLoaded(JSON.stringify(filter), (json) => moodsMatching(read(json), FIRST_PAGE + 1, 0));
-
-	const isListed = firstPage !== undefined;
-	useEffect(() => {
-		if (isListed) inBackground(prepareSearch());
-	}, [isListed]);
+	const [shown] = useLoaded(JSON.stringify(filter), (json) => moodsMatching(read(json), FIRST_PAGE + 1, 0));
 
 	return (
 		<>
 			<Stack gap="rows" style={sheet.controls}>
-				<SearchBox value={filter.text} onChange={(text) => change({ text })} />
-				<FilterChips filter={filter} onChange={change} />
+				<SearchBox value={filter.text} onChange={(text) => onChange({ text })} />
+				<FilterChips filter={filter} onChange={onChange} />
 			</Stack>
 			<Matches key={shown} filter={read(shown)} />
 		</>

@@ -10,6 +10,7 @@ import { shiftDay } from "@/utils/days";
 import MeanBar from "./components/MeanBar";
 import PatternCard from "./components/PatternCard";
 import UnclearList from "./components/UnclearList";
+import { journalDays } from "./utils/journalDays";
 import { compareHabits, DAY_PARTS, moodInPart, moodOnWeekday, PATTERN_DAYS } from "./utils/patterns";
 import { showDays } from "./wording";
 
@@ -24,11 +25,7 @@ export default function PatternsView() {
 	const tags = useMoodTags();
 	if (!facts || !moments || !tags) return null;
 
-	const days = dailyFacts(facts, settings).map((day) => ({
-		...day,
-		moments: moments[day.date] ?? [],
-		isOver: day.date < today,
-	}));
+	const days = journalDays(dailyFacts(facts, settings), moments, today);
 	const loggedCount = days.filter(({ mood }) => mood).length;
 	if (loggedCount === 0) {
 		return (

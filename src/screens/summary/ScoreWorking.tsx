@@ -4,7 +4,7 @@ import { showNumber, t } from "@/i18n";
 import { scaleOf } from "@/screens/daily/scales";
 import type { DaySummary } from "@/screens/daily/useDaySummary";
 import type { DayFacts } from "@/screens/daily/utils/facts";
-import { progressOn } from "@/screens/daily/utils/progress";
+import { asJudged, progressOn } from "@/screens/daily/utils/progress";
 import { cutOff, PARTS, type Part } from "@/screens/daily/utils/score";
 import { useSettings } from "@/settings";
 import type { Fraction } from "@/utils/fraction";
@@ -17,8 +17,9 @@ function showExactly(figure: Fraction): string {
 
 function workingOf(part: Part, facts: DayFacts, units: Units): string {
 	if (part === "mood") return facts.mood ? `(${showExactly(facts.mood.mean)} − 1) ÷ 4` : "";
-	const { amount = 0, goal = 0 } = progressOn(facts)[part] ?? {};
-	const show = part === "tasks" ? showNumber : scaleOf(part, units).show;
+	const progress = progressOn(facts)[part] ?? { amount: 0, goal: 0 };
+	const { amount, goal } = asJudged(progress);
+	const show = part === "tasks" ? showNumber : scaleOf(part, progress.asEntered?.units ?? units).show;
 	return `${show(amount)} ÷ ${show(goal)}`;
 }
 

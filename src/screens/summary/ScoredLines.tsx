@@ -4,12 +4,11 @@ import { t } from "@/i18n";
 import ReachedLine from "@/screens/daily/components/ReachedLine";
 import { scaleOf } from "@/screens/daily/scales";
 import type { DayFacts } from "@/screens/daily/utils/facts";
-import { goalOn, isMet, progressOn, type GoalPart } from "@/screens/daily/utils/progress";
+import { goalOn, isMet, percentDone, progressOn, type GoalPart } from "@/screens/daily/utils/progress";
 import { PARTS } from "@/screens/daily/utils/score";
 import { describeAverage, faceOf, MoodFace, moodWord, nearestScore } from "@/screens/modules/Mood";
 import { useSettings } from "@/settings";
 import { AreaTheme, METRIC_EMOJI } from "@/theme";
-import { percentOf } from "@/utils/percent";
 
 function MoodLine({ facts: { mood } }: { facts: DayFacts }) {
 	if (!mood) {
@@ -30,7 +29,7 @@ function PartLine({ part, facts }: { part: GoalPart; facts: DayFacts }) {
 	const { units } = useSettings();
 	const today = useToday();
 	const progress = progressOn(facts)[part];
-	const percent = progress ? percentOf(progress.amount, progress.goal) : 0;
+	const percent = percentDone(progress);
 	const isReached = isMet(progress);
 
 	function word(): { title: string; detail?: string } {

@@ -4,15 +4,16 @@ import { showAmount, showDuration, showMoment, t } from "@/i18n";
 import ReachedLine from "@/screens/daily/components/ReachedLine";
 import { FAST_EMOJI } from "@/screens/daily/scales";
 import type { DayFacts } from "@/screens/daily/utils/facts";
-import { isOnTarget } from "@/screens/daily/utils/progress";
 import { activeFast } from "@/screens/modules/Fasting";
 import { useSettings } from "@/settings";
 import { METRIC_EMOJI } from "@/theme";
 import { MASS } from "@/utils/units";
 
 /** The day's weight and fasts, which never count towards its score. */
-export default function UnscoredLines({ facts: { date, kg, fasts } }: { facts: DayFacts }) {
-	const { targetKg, units } = useSettings();
+export default function UnscoredLines({ facts }: { facts: DayFacts }) {
+	const { date, kg, fasts } = facts;
+	const { targetKg } = facts.goals;
+	const { units } = useSettings();
 	const today = useToday();
 	const running = useQuery(activeFast());
 	const unit = MASS[units];
@@ -26,7 +27,7 @@ export default function UnscoredLines({ facts: { date, kg, fasts } }: { facts: D
 				leading={<Emoji symbol={METRIC_EMOJI.weight} />}
 				testID="line-weight"
 			>
-				{isOnTarget(kg, targetKg, units) && <ReachedLine label={t("summary.targetReached")} />}
+				{facts.isOnTarget && <ReachedLine label={t("summary.targetReached")} />}
 			</ListRow>
 			{fasts.map(({ minutes, isCompleted }, index) => (
 				<ListRow

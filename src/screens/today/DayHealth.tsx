@@ -32,7 +32,7 @@ const MetricTile = memo(function MetricTile({ metric, date, value, brief, isReac
 				invitation={t("entries.log")}
 				isReached={isReached}
 				aria-label={spoken.filter(Boolean).join(", ")}
-				onPress={() => router.navigate(EDITORS[metric], { date })}
+				onPress={() => router.navigate(EDITORS[metric], { date, ...(metric === "activity" && { repeatsLast: true }) })}
 				testID={`quick-${metric}`}
 			/>
 		</AreaTheme>
@@ -46,7 +46,7 @@ export default function DayHealth({ today, children }: { today: Day; children: R
 	return (
 		<>
 			<AreaTheme area="water">
-				<Hydration date={today} ml={facts && (facts.water?.ml ?? 0)} />
+				<Hydration date={today} ml={facts && (facts.water?.ml ?? 0)} percent={facts?.water?.percent} />
 			</AreaTheme>
 			<Stack row wrap gap="rows">
 				{TILES.map((metric) => (

@@ -39,7 +39,9 @@ type Series = (number | undefined)[];
 function axisFor(metric: Metric, values: Series, goals: Series): Axis {
 	const known = (series: Series): number[] => series.filter((value) => value !== undefined);
 	if (metric === "mood") return { min: 1, max: 5 };
-	return metric === "weight" ? axisTowards(known(values), goals[0]) : axisAround(known([...values, ...goals]), true);
+	return metric === "weight"
+		? axisTowards(known(values), known(goals).at(-1))
+		: axisAround(known([...values, ...goals]), true);
 }
 
 const drawFace = (score: number) => <MoodFace score={score as MoodScore} size={24} />;
@@ -54,7 +56,7 @@ type Props = { metric: Metric; period: Period; selected: DayFacts; onSelect: (da
 
 /** The selected day's value stands above the chart, so it is in sight whenever the chart is. */
 export default function ChartCard({ metric, period: { days, first, last }, selected, onSelect }: Props) {
-	const { units, targetKg } = useSettings();
+	const { units } = useSettings();
 	const { scheme } = useLook();
 	const moodColors = useMoodColors();
 	const { show, axisUnit, stepsPerUnit } = scaleOf(metric, units);
@@ -62,6 +64,7 @@ export default function ChartCard({ metric, period: { days, first, last }, selec
 
 	function goalOf(facts: DayFacts): number | undefined {
 		if (hasGoal(metric)) return goalOn(metric, facts, units);
+		const { targetKg } = facts.goals;
 		return metric === "weight" && targetKg !== null ? inSteps(targetKg, MASS[units]) : undefined;
 	}
 

@@ -5,11 +5,11 @@ import { faceOf, MoodFace, nearestScore, useMoodColors } from "@/screens/modules
 import { useSettings } from "@/settings";
 import { AreaTheme, METRIC_EMOJI, useLook } from "@/theme";
 import { fraction } from "@/utils/fraction";
-import { compare, describeBasis, describeBefore } from "./statWording";
+import { compare, describeBasis, describeBefore, describeTotal } from "./statWording";
 import { isComplete, type Tally, type WeekReview } from "./utils/review";
 import WeekTile from "./WeekTile";
 
-const AVERAGED = ["mood", "sleep", "activity", "water", "weight"] as const;
+const MEASURED = ["mood", "sleep", "activity", "water", "weight"] as const;
 
 const COUNTED = [
 	{ kind: "tasks", area: undefined, emoji: METRIC_EMOJI.tasks },
@@ -28,9 +28,12 @@ export default function WeekFigures({ review: { days, stats, totals, totalsBefor
 	const { colors } = useLook();
 	const details = { length: showDuration(totals.fasts.averageMin), percent: totals.goals.percent };
 
-	function drawAverage(metric: (typeof AVERAGED)[number]) {
+	function drawMetric(metric: (typeof MEASURED)[number]) {
 		const { area, show } = scaleOf(metric, units);
-		const { average, daysMet } = stats[metric];
+		const { average, averageBefore, daysMet } = stats[metric];
+		// People count a week's activity as a total.
+		const isTotal = metric === "activity";
+		const [figure, before] = isTotal ? [totals.activeMin, totalsBefore.activeMin] : [average, averageBefore];
 		const face = metric === "mood" && average !== undefined ? nearestScore(fraction(average, 10)) : undefined;
 		const emoji = metric === "mood" ? faceOf(null) : METRIC_EMOJI[metric];
 		return (
@@ -39,10 +42,10 @@ export default function WeekFigures({ review: { days, stats, totals, totalsBefor
 					picture={face ? <MoodFace score={face} size={24} /> : drawEmoji(emoji)}
 					color={face && moodColors[face].strong}
 					title={t(`${metric}.title`)}
-					value={average === undefined ? undefined : show(average)}
-					basis={describeBasis(stats[metric], days.length).join("\n")}
+					value={figure === undefined ? undefined : show(figure)}
+					basis={isTotal ? describeTotal(stats[metric], show) : describeBasis(stats[metric], days.length).join("\n")}
 					reached={daysMet > 0 ? t("week.daysMet", { count: daysMet }) : undefined}
-					{...compare(stats[metric], show)}
+					{...compare(figure, before, show)}
 					testID={`week-${metric}`}
 				/>
 			</AreaTheme>
@@ -70,7 +73,7 @@ export default function WeekFigures({ review: { days, stats, totals, totalsBefor
 
 	return (
 		<Stack row wrap>
-			{AVERAGED.map(drawAverage)}
+			{MEASURED.map(drawMetric)}
 			{COUNTED.map(drawCount)}
 		</Stack>
 	);

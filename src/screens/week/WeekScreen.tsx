@@ -25,7 +25,7 @@ export default function WeekScreen({ route: { params }, navigation }: ScreenProp
 
 	const { first, days, scores } = review;
 	const { score } = review.stats;
-	const { before, change } = compare(score, showNumber);
+	const { before, change } = compare(score.average, score.averageBefore, showNumber);
 	const standouts = standoutsOf(review).map((standout) => standoutText(standout, units));
 	return (
 		<Page>

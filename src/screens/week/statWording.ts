@@ -9,16 +9,24 @@ export function describeBasis({ daysLogged }: PeriodStats, dayCount: number): st
 	return daysLogged === dayCount ? [basis] : [basis, t("week.unlogged", { days: dayCount - daysLogged })];
 }
 
+export function describeTotal({ daysLogged, average }: PeriodStats, show: Scale["show"]): string {
+	return average === undefined
+		? t("common.notLogged")
+		: t("week.totalOf", { count: daysLogged, average: show(average) });
+}
+
 export function describeBefore(value: string | undefined): string {
 	return value === undefined ? t("week.nothingBefore") : t("week.before", { value });
 }
 
 export function compare(
-	{ averageBefore, change }: PeriodStats,
+	figure: number | undefined,
+	before: number | undefined,
 	show: Scale["show"],
 ): { before: string; change?: string } {
+	const change = figure !== undefined && before !== undefined && figure - before;
 	return {
-		before: describeBefore(averageBefore === undefined ? undefined : show(averageBefore)),
+		before: describeBefore(before === undefined ? undefined : show(before)),
 		change: change ? showDifference(change, show) : undefined,
 	};
 }

@@ -1,9 +1,11 @@
 import type { Handle, SqlValue } from "@/database/handle";
+import { ALL_RECORDS } from "@/screens/records";
+import type { DailyGoals } from "@/settings";
 import { goalsOn } from "@/settings/goals";
 import type { PastGoals, Settings, SettingsHistory } from "@/settings/types";
 import type { Day } from "@/types/time";
 import type { Restored } from "../types";
-import { historyFor, isSameGoals, type ScoredDays } from "../utils/goalHistory";
+import { historyFor, isSameGoals } from "../utils/goalHistory";
 
 type Field = keyof Settings;
 
@@ -18,25 +20,31 @@ async function defaultSettings({ rows }: Handle): Promise<Settings> {
 	return defaults as Settings;
 }
 
-/** The past days that have something to hold against a goal. */
-async function scoredDaysIn({ rows }: Handle, schema: string, today: Day): Promise<Day[]> {
-	const dates = ["sleep", "activity", "water"].map((kind) => `SELECT date FROM ${schema}.${kind}Entries`);
+async function pastDaysIn({ rows }: Handle, table: string, today: Day): Promise<Day[]> {
 	const [row] = await rows<{ days: string }>(
-		`SELECT json_group_array(date) AS days FROM (${dates.join(" UNION ")}) WHERE date < ?`,
+		`SELECT json_group_array(DISTINCT date) AS days FROM ${table} WHERE date < ?`,
 		[today],
 	);
 	return JSON.parse(row?.days ?? "[]") as Day[];
 }
 
-/** Each past day keeps the goals that it had: the phone's where the phone has entries, and otherwise the backup's. */
+/** Each past day keeps each goal that it had: the phone's where the phone has entries for it, and otherwise the backup's. */
 async function mergePastGoals(
 	handle: Handle,
 	{ ours, theirs, merged }: Record<"ours" | "theirs" | "merged", SettingsHistory>,
 	today: Day,
 ): Promise<PastGoals[]> {
-	const scored = async (schema: string, history: SettingsHistory): Promise<ScoredDays> =>
-		(await scoredDaysIn(handle, schema, today)).map((day) => [day, goalsOn(history, day)]);
-	const days = [...new Map([...(await scored("backup", theirs)), ...(await scored("main", ours))])];
+	const kept = new Map<Day, DailyGoals>();
+	for (const [schema, history] of Object.entries({ backup: theirs, main: ours })) {
+		for (const { table, goal } of ALL_RECORDS) {
+			if (!goal) continue;
+			for (const day of await pastDaysIn(handle, `${schema}.${table.name}`, today)) {
+				const goals = goalsOn(history, day);
+				kept.set(day, { ...(kept.get(day) ?? goals), [goal]: goals[goal as keyof DailyGoals] });
+			}
+		}
+	}
+	const days = [...kept];
 	const fits = (pastGoals: PastGoals[]): boolean => {
 		const history = { ...merged, pastGoals };
 		return days.every(([day, goals]) => isSameGoals(goalsOn(history, day), goals));
@@ -68,8 +76,9 @@ export async function mergeSettings(handle: Handle, changed: string[], today: Da
 	if (pastGoals !== ours.pastGoals) {
 		await rows("DELETE FROM main.pastGoals");
 		await rows(
-			`INSERT INTO main.pastGoals (id, waterGoalMl, sleepGoalH, activityGoalMin)
-			SELECT value ->> 'id', value ->> 'waterGoalMl', value ->> 'sleepGoalH', value ->> 'activityGoalMin' FROM json_each(?)`,
+			`INSERT INTO main.pastGoals (id, waterGoalMl, sleepGoalH, activityGoalMin, targetKg)
+			SELECT value ->> 'id', value ->> 'waterGoalMl', value ->> 'sleepGoalH', value ->> 'activityGoalMin',
+				value ->> 'targetKg' FROM json_each(?)`,
 			[JSON.stringify(pastGoals)],
 		);
 	}

@@ -5,7 +5,10 @@ import type { Day } from "@/types/time";
 export type ScoredDays = [Day, DailyGoals][];
 
 export const isSameGoals = (a: DailyGoals, b: DailyGoals): boolean =>
-	a.waterGoalMl === b.waterGoalMl && a.sleepGoalH === b.sleepGoalH && a.activityGoalMin === b.activityGoalMin;
+	a.waterGoalMl === b.waterGoalMl &&
+	a.sleepGoalH === b.sleepGoalH &&
+	a.activityGoalMin === b.activityGoalMin &&
+	a.targetKg === b.targetKg;
 
 /** The shortest history that gives each day its goals, and `current` from today on. */
 export function historyFor(days: ScoredDays, today: Day, current: DailyGoals): PastGoals[] {

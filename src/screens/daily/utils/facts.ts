@@ -14,6 +14,7 @@ export type DayFacts = {
 	activity: { minutes: number; steps: number } | undefined;
 	tasks: { due: number; done: number };
 	kg: number | undefined;
+	isOnTarget: boolean;
 	/** The weights of the days before that it is compared with. */
 	kgBefore: number[];
 	/** Those that ended on this day. */

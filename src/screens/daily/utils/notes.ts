@@ -11,6 +11,7 @@ export type Note =
 // These are fixed, whatever the goals.
 export const SHORT_SLEEP_MIN = 360;
 const LOW_MOOD = fraction(2);
+const LOW_WATER_PERCENT = 50;
 const ACTIVE_MIN = 30;
 const GOOD_MOOD = fraction(4);
 const WEIGHT_CHANGE_KG = fraction(1);
@@ -28,7 +29,7 @@ export function notesFor(facts: DayFacts, hasScore: boolean, isEveningOrPast: bo
 	if (mood && sleepMin !== undefined && sleepMin < SHORT_SLEEP_MIN && !exceeds(mood, LOW_MOOD)) {
 		notes.push({ kind: "low-sleep", sleepMin, mood });
 	}
-	if (hasScore && isEveningOrPast && (!water || water.total * 2 < water.goal)) {
+	if (hasScore && isEveningOrPast && (!water || water.percent < LOW_WATER_PERCENT)) {
 		notes.push({ kind: "hydration", waterMl: water?.ml ?? 0, goalMl: facts.goals.waterGoalMl });
 	}
 	if (mood && activityMin !== undefined && activityMin >= ACTIVE_MIN && !exceeds(GOOD_MOOD, mood)) {

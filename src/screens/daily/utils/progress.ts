@@ -1,3 +1,5 @@
+import type { WaterProgress } from "@/screens/modules/Water";
+import { percentOf } from "@/utils/percent";
 import { inSteps, MASS, VOLUME, type Units } from "@/utils/units";
 import type { DayFacts } from "./facts";
 
@@ -5,7 +7,7 @@ import type { DayFacts } from "./facts";
 export type GoalPart = "sleep" | "water" | "activity" | "tasks";
 
 /** Whole minutes, tasks, or steps of the user's unit of water. */
-export type Progress = { amount: number; goal: number };
+export type Progress = { amount: number; goal: number; asEntered?: WaterProgress["asEntered"] };
 
 const sleepGoalMin = ({ goals }: DayFacts): number => Math.round(goals.sleepGoalH * 60);
 
@@ -20,7 +22,7 @@ export function progressOn(facts: DayFacts): Record<GoalPart, Progress | undefin
 	const { sleep, water, activity, tasks, goals } = facts;
 	return {
 		sleep: sleep && { amount: sleep.minutes, goal: sleepGoalMin(facts) },
-		water: water && { amount: water.total, goal: water.goal },
+		water,
 		activity: activity && { amount: activity.minutes, goal: goals.activityGoalMin },
 		tasks: tasks.due > 0 ? { amount: tasks.done, goal: tasks.due } : undefined,
 	};
@@ -30,7 +32,14 @@ export function isMet(progress: Progress | undefined): boolean {
 	return progress !== undefined && progress.amount >= progress.goal;
 }
 
-/** A target may lie above or below, so only a weight that reads as the target itself has reached it. */
-export function isOnTarget(kg: number | undefined, targetKg: number | null, units: Units): boolean {
-	return kg !== undefined && targetKg !== null && inSteps(kg, MASS[units]) === inSteps(targetKg, MASS[units]);
+/** The figures that a percentage, a score or a note comes from, whatever units are shown. */
+export const asJudged = (progress: Progress): Progress => progress.asEntered ?? progress;
+
+export function percentDone(progress: Progress | undefined): number {
+	return progress ? percentOf(asJudged(progress).amount, asJudged(progress).goal) : 0;
+}
+
+/** A target may lie above or below, so only a weight that reads as the target, in its own units, has reached it. */
+export function isOnTarget({ kg, units }: { kg: number; units: Units }, targetKg: number | null): boolean {
+	return targetKg !== null && inSteps(kg, MASS[units]) === inSteps(targetKg, MASS[units]);
 }

@@ -1,6 +1,6 @@
 import { fraction, meanOf, minus, rounded, times, type Fraction } from "@/utils/fraction";
 import type { DayFacts } from "./facts";
-import { progressOn, type GoalPart } from "./progress";
+import { asJudged, progressOn, type GoalPart } from "./progress";
 
 export type Part = "mood" | GoalPart;
 
@@ -13,7 +13,9 @@ export type Score = { score: number | null; mean: Fraction | null; shares: Parti
 function pointsFor(part: Part, facts: DayFacts): Fraction | undefined {
 	if (part === "mood") return facts.mood ? times(minus(facts.mood.mean, fraction(1)), fraction(100, 4)) : undefined;
 	const progress = progressOn(facts)[part];
-	return progress && fraction(100 * Math.min(progress.amount, progress.goal), progress.goal);
+	if (!progress) return undefined;
+	const { amount, goal } = asJudged(progress);
+	return fraction(100 * Math.min(amount, goal), goal);
 }
 
 /** The mean of the parts that have data, each capped at 100, rounded once. */

@@ -13,6 +13,7 @@ export type ActivityEntry = {
 
 declare module "@/types/routes" {
 	interface Routes {
-		ActivityEditor: EntryParams;
+		/** With `repeatsLast` it starts from the last activity, even if that is the same day's. */
+		ActivityEditor: EntryParams & { repeatsLast?: boolean };
 	}
 }

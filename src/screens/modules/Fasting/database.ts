@@ -1,4 +1,4 @@
-import { dailyLogQuery, defineQuery, defineTable, type Change, type DailySource } from "@/database";
+import { dailyLogQuery, defineQuery, defineTable, type DailySource } from "@/database";
 import type { Timestamp } from "@/types/time";
 import type { Fast, FastProtocol } from "./types";
 
@@ -61,15 +61,4 @@ export function neighboursOf(id: string, start: Timestamp): Promise<Fast[]> {
 		id,
 		start,
 	);
-}
-
-/** Hides a custom protocol, and deletes it too if no fast uses it. */
-export function retiringProtocol(id: string): Change[] {
-	return [
-		protocolTable.change("UPDATE fastProtocols SET hidden = 1 WHERE id = ?", id),
-		protocolTable.change(
-			"DELETE FROM fastProtocols WHERE id = ?1 AND NOT EXISTS (SELECT 1 FROM fasts WHERE protocolId = ?1)",
-			id,
-		),
-	];
 }

@@ -1,9 +1,19 @@
 import { commit, newId } from "@/database";
-import { addWithUndo, ask, askToConfirm, dismissToast, feelTap, showToast, toastAbout } from "@/hooks";
+import {
+	addWithUndo,
+	ask,
+	askToConfirm,
+	dismissToast,
+	feelTap,
+	removeIfConfirmed,
+	showToast,
+	toastAbout,
+} from "@/hooks";
 import { showMoment, t } from "@/i18n";
+import { remember } from "@/settings";
 import type { Timestamp } from "@/types/time";
 import { dayOf, stampAt, stampNow } from "@/utils/timestamps";
-import { fastTable, neighboursOf } from "./database";
+import { fastTable, neighboursOf, protocolTable } from "./database";
 import type { Fast, FastProtocol } from "./types";
 import { overlapping } from "./utils/draft";
 import { endedAt, isFarPastTarget, plannedEnd, startedAt } from "./utils/timer";
@@ -59,4 +69,26 @@ export async function endFast(fast: Fast, pickEnd: () => void): Promise<void> {
 		if (answer === null) return;
 	}
 	await endAt(fast, stampNow());
+}
+
+export const saveFast = (fast: Fast, from?: Fast): Promise<void> => commit(fastTable.put(fast, from));
+
+export const removeFast = (id: string): Promise<void | false> =>
+	removeIfConfirmed(t("fasting.deleteTitle"), fastTable.remove(id));
+
+/** A new protocol becomes the chosen one. */
+export async function saveProtocol(protocol: FastProtocol, from: FastProtocol | undefined): Promise<void> {
+	await commit(protocolTable.put(protocol, from));
+	if (!from) await remember("protocolId", protocol.id);
+}
+
+/** Hides a custom protocol, and deletes it too if no fast uses it. */
+export function retireProtocol(id: string): Promise<void | false> {
+	return removeIfConfirmed(t("fasting.deleteProtocolTitle"), [
+		protocolTable.change("UPDATE fastProtocols SET hidden = 1 WHERE id = ?", id),
+		protocolTable.change(
+			"DELETE FROM fastProtocols WHERE id = ?1 AND NOT EXISTS (SELECT 1 FROM fasts WHERE protocolId = ?1)",
+			id,
+		),
+	]);
 }

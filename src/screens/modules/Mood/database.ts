@@ -5,6 +5,7 @@ export const moodTable = defineTable<MoodEntry>("moodEntries", {
 	id: "plain",
 	date: "plain",
 	at: "plain",
+	isTimeKnown: "flag",
 	score: "plain",
 	note: "plain",
 	tagIds: "json",
@@ -30,7 +31,7 @@ export const scoresBetween = dailyLogQuery({ scores: DAILY_MOODS });
 export const momentsBetween = dailyLogQuery({
 	moments: perDay<MoodMoment[]>(
 		moodTable,
-		"json_group_array(json_object('time', substr(at, 12, 5), 'score', score, 'tagIds', json(tagIds)))",
+		"json_group_array(json_object('at', iif(isTimeKnown, at, NULL), 'score', score, 'tagIds', json(tagIds)))",
 	),
 });
 

@@ -9,11 +9,9 @@ const LONGEST_WAIT_MS = 3000;
 export type DraftKeeper = {
 	/** Writes the draft after a pause. Null removes it at once. */
 	keep: (draft: KeptDraft | null) => void;
-	/** Writes the draft again, since another form on the same entry may have replaced it. */
-	renew: () => void;
 	flush: () => Promise<void>;
 	/** Runs a write that takes the draft's place. Nothing that was waiting follows it, unless it fails. */
-	replaceBy: (write: () => Promise<void>) => Promise<void>;
+	replaceBy: (write: (draft: KeptDraft | null) => Promise<void>) => Promise<void>;
 	/** Holds the draft for one form until the returned function is called. */
 	hold: () => () => void;
 };
@@ -65,12 +63,11 @@ export function createDraftKeeper(id: string): DraftKeeper {
 	return {
 		keep,
 		flush,
-		renew: () => void (latest && keep(latest)),
 		async replaceBy(write) {
 			const [before, wasDue] = [latest, isDue];
 			latest = null;
 			stopWaiting();
-			await write().catch((error: unknown) => {
+			await write(before).catch((error: unknown) => {
 				latest = before;
 				if (wasDue) markDue();
 				throw error;

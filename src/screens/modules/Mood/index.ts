@@ -11,7 +11,7 @@ export { allMoods, DAILY_MOODS, momentsBetween, scoresBetween } from "./database
 export { default as MoodEditor } from "./screens/MoodEditor";
 export { default as MoodTagEditor } from "./screens/MoodTagEditor";
 export { default as MoodTags } from "./screens/MoodTags";
-export { moodsMatching, prepareSearch, type MoodFilter } from "./search";
+export { moodsMatching, type MoodFilter } from "./search";
 export { loadMoodTags, useMoodTags } from "./tags";
 export type { MoodMoment, MoodScore, MoodTag } from "./types";
 export { useMoodAverage } from "./useMoodAverage";

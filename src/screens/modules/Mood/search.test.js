@@ -3,7 +3,7 @@ import { fc } from "../../../../tests/support/property";
 import { mood, TODAY } from "../../../../tests/support/rows";
 import { moodTable } from "./database";
 import { moodsMatching } from "./search";
-import { excerptOf } from "./utils/search";
+import { excerptOf } from "./utils/excerpt";
 
 const folded = (text) => text.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
 const SIGNS = [..."aAãÃcÇéErRřśSяЯ1%_'\"*?[]^-\\.($😀", "a\u0303"];
@@ -19,7 +19,7 @@ test("a search and its marked part find just what matches apart from case and ac
 				[folded(around + typed), typed],
 				[around, other],
 			]) {
-				await commit(moodTable.put({ id: "one", ...mood(TODAY, 3, note), tagIds: [] }));
+				await commit(moodTable.put({ id: "one", ...mood(TODAY, 3, note), tagIds: [], isTimeKnown: true }));
 				const isThere = folded(note).includes(folded(text));
 				expect(await moodsMatching({ text, scores: [], tagId: null }, 1, 0).load()).toHaveLength(Number(isThere));
 				expect(folded(excerptOf(note, text).match)).toBe(isThere ? folded(text) : "");
@@ -34,9 +34,21 @@ test.each([
 	["aa", "Ãa"],
 	["e a", "Café\nà noite"],
 	["dia a", "Dia à toa"],
+	["long walk", "A long\n\nwalk"],
+	["long walk", "A long  walk"],
+	["long  walk", "A long walk"],
+	["viet", "Tiếng Việt"],
+	["da nang", "Đà Nẵng"],
+	["strasse", "Die Straße"],
+	["straße", "DIE STRASSE"],
+	["stras", "Die Straße"],
+	["lodz", "Łódź"],
+	["coeur", "Mon cœur"],
+	["it's", "It’s"],
+	["ΟΔΟΣ", "οδός"],
 ])("%j is found in %j", async (text, note) => {
 	await openDatabase();
-	await commit(moodTable.put({ id: "one", ...mood(TODAY, 3, note), tagIds: [] }));
+	await commit(moodTable.put({ id: "one", ...mood(TODAY, 3, note), tagIds: [], isTimeKnown: true }));
 	expect(await moodsMatching({ text, scores: [], tagId: null }, 1, 0).load()).toHaveLength(1);
 });
 

@@ -1,20 +1,23 @@
 import type { EntryParams } from "@/types/routes";
-import type { Day, Time, Timestamp } from "@/types/time";
-import type { Moment } from "@/utils/readMoment";
+import type { Day, Timestamp } from "@/types/time";
+import type { EntryMoment } from "@/utils/readMoment";
 
 export type MoodScore = 1 | 2 | 3 | 4 | 5;
 
 export type MoodEntry = {
 	id: string;
+	/** The day that it counts for: that of `at`, or the one before. */
 	date: Day;
 	at: Timestamp;
+	/** False for a day that was filled in without choosing a time. */
+	isTimeKnown: boolean;
 	score: MoodScore;
 	note: string | null;
 	tagIds: string[];
 };
 
-/** What patterns need of an entry, which leaves out its note. */
-export type MoodMoment = Pick<MoodEntry, "score" | "tagIds"> & { time: Time };
+/** What patterns need of an entry, which leaves out its note. `at` is null if its time is not known. */
+export type MoodMoment = Pick<MoodEntry, "score" | "tagIds"> & { at: Timestamp | null };
 
 export type MoodTag = { id: string; name: string };
 
@@ -22,10 +25,14 @@ export type MoodTag = { id: string; name: string };
 export type StoredTag = { id: string; name: string | null };
 
 /** The form's contents. */
-export type MoodDraft = { id: string; score: MoodScore | null; note: string; tagIds: string[]; at: Moment };
+export type MoodDraft = Pick<MoodEntry, "id" | "tagIds" | "isTimeKnown"> & {
+	score: MoodScore | null;
+	note: string;
+	at: EntryMoment;
+};
 
-/** The contents as they are stored while unsaved, with the fields that the user changed. Format 3 had neither those nor tags. */
-export type KeptDraft = Omit<MoodDraft, "tagIds"> & { tagIds?: string[]; touched?: string[] };
+/** The contents as they are stored while unsaved, with the fields that the user changed. Earlier formats stored less. */
+export type KeptDraft = Partial<MoodDraft> & Omit<MoodDraft, "tagIds" | "isTimeKnown"> & { touched?: string[] };
 
 /** `isCorrection` holds while an entry has the draft's id. */
 export type UnsavedMood = { draft: KeptDraft; isCorrection: boolean };

@@ -1,4 +1,3 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { createDraftKeeper, type DraftKeeper } from "./draftKeeper";
@@ -17,6 +16,5 @@ export function useDraftKeeper(id: string): DraftKeeper {
 		};
 	}, [keeper]);
 
-	useFocusEffect(keeper.renew);
 	return keeper;
 }

@@ -1,4 +1,6 @@
 import { commit } from "@/database";
+import { offerUndo } from "@/hooks";
+import { t } from "@/i18n";
 import { draftTable, moodTable, tagTable } from "./database";
 import type { KeptDraft, MoodEntry, MoodTag } from "./types";
 import { isStarter } from "./utils/tags";
@@ -9,6 +11,18 @@ export function keepMoodDraft(id: string, draft: KeptDraft | null): Promise<void
 
 export function saveMood(entry: MoodEntry, from?: MoodEntry): Promise<void> {
 	return commit([moodTable.put(entry, from), draftTable.remove(entry.id)]);
+}
+
+/** Undo also brings back what was typed over the entry and not saved, as its draft. */
+export async function removeMood(id: string, draft: KeptDraft | null): Promise<void> {
+	const entry = await commit(async () => ({
+		result: await moodTable.byId(id).load(),
+		changes: [moodTable.remove(id), draftTable.remove(id)],
+	}));
+	const restoring = [entry && moodTable.put(entry), draft && draftTable.put({ id, draft })].filter(
+		(change) => change !== null,
+	);
+	if (restoring.length > 0) offerUndo({ about: id, message: t("mood.deleted") }, () => commit(restoring));
 }
 
 export function saveTag(tag: MoodTag): Promise<void> {

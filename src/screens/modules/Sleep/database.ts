@@ -1,4 +1,5 @@
-import { dayPageQuery, defineTable, lastEntryQuery, perDay } from "@/database";
+import { dayPageQuery, defineQuery, defineTable, perDay } from "@/database";
+import type { Day } from "@/types/time";
 import type { SleepEntry } from "./types";
 
 export const sleepTable = defineTable<SleepEntry>("sleepEntries", {
@@ -12,7 +13,12 @@ export const sleepTable = defineTable<SleepEntry>("sleepEntries", {
 
 export const sleepOn = dayPageQuery(sleepTable);
 
-export const lastSleep = lastEntryQuery(sleepTable);
+const RECENT_NIGHTS = 7;
+
+/** The last nights up to a day, newest first. */
+export const recentNights = defineQuery([sleepTable], (date: Day) =>
+	sleepTable.select("WHERE date <= ? ORDER BY date DESC LIMIT ?", date, RECENT_NIGHTS),
+);
 
 export const DAILY_SLEEP = perDay<{ minutes: number; quality: number }>(
 	sleepTable,

@@ -1,10 +1,10 @@
 import { View } from "react-native";
-import { Card, MonthGrid, Page, type DayMark } from "@/components";
+import { MonthGrid, Page, type DayMark } from "@/components";
 import { useLoaded, useToday } from "@/hooks";
 import { showDayHeading, t } from "@/i18n";
 import { dailyAverage, describeAverage, MoodFace, nearestScore, scoresBetween } from "@/screens/modules/Mood";
 import { CheckInOffer } from "@/screens/modules/Reminders";
-import { SPACE, themedSheet } from "@/theme";
+import { themedSheet } from "@/theme";
 import type { Day } from "@/types/time";
 import { monthFirstDay, shiftMonth } from "@/utils/days";
 import { monthLastDay } from "../utils/spans";
@@ -39,9 +39,9 @@ export default function MonthPage({ day, onPick, onMove, onOpenYear }: Props) {
 				other="year"
 				onOther={onOpenYear}
 			/>
-			<Card style={sheet.grid}>
-				<MonthGrid hasLargeMarks selected={shown} last={today} onSelect={onPick} markOf={markOf} testID="mood-day" />
-			</Card>
+
+			<MonthGrid hasLargeMarks selected={shown} last={today} onSelect={onPick} markOf={markOf} testID="mood-day" />
+
 			<PickedDay date={shown} />
 			<SpanFigures span="month" scores={log.scores} />
 			<CheckInOffer />
@@ -50,6 +50,5 @@ export default function MonthPage({ day, onPick, onMove, onOpenYear }: Props) {
 }
 
 const useSheet = themedSheet((colors) => ({
-	grid: { paddingHorizontal: SPACE.hair, paddingTop: SPACE.snug, paddingBottom: SPACE.hair },
 	unlogged: { width: FACE, height: FACE, borderRadius: FACE / 2, borderWidth: 1.5, borderColor: colors.track },
 }));

@@ -2,8 +2,9 @@ import type { MoodTag } from "@/screens/modules/Mood";
 import type { Time } from "@/types/time";
 import { isoWeekday } from "@/utils/days";
 import { fraction, meanOf, type Fraction } from "@/utils/fraction";
+import { timeOf } from "@/utils/timestamps";
 import { habitsWith, type Habit, type JournalDay } from "./habits";
-import { isComparable, verdictOn, type Verdict } from "./link";
+import { verdictsOn, type Verdict } from "./link";
 
 export const PATTERN_DAYS = 90;
 
@@ -24,11 +25,11 @@ export function compareHabits(days: readonly JournalDay[], tags: readonly MoodTa
 			return { day, holds, mood: facts.mood.total / facts.mood.count, mean: facts.mood.mean };
 		}),
 	}));
-	const comparisons = tried.filter(({ samples }) => isComparable(samples)).length;
-	return tried.map(({ habit, samples }) => {
+	const verdicts = verdictsOn(tried.map(({ samples }) => samples));
+	return tried.map(({ habit, samples }, index) => {
 		const side = (wanted: boolean): Figure =>
 			figureOf(samples.flatMap(({ holds, mean }) => (holds === wanted ? mean : [])));
-		return { habit, verdict: verdictOn(samples, comparisons), withIt: side(true), without: side(false) };
+		return { habit, verdict: verdicts[index] ?? "tooFew", withIt: side(true), without: side(false) };
 	});
 }
 
@@ -47,6 +48,6 @@ function partOf(time: Time): DayPart {
 }
 
 export function moodInPart(days: readonly JournalDay[], part: DayPart): Figure {
-	const moments = days.flatMap((day) => day.moments).filter(({ time }) => partOf(time) === part);
+	const moments = days.flatMap((day) => day.moments).filter(({ at }) => at && partOf(timeOf(at)) === part);
 	return figureOf(moments.map(({ score }) => fraction(score)));
 }

@@ -13,7 +13,12 @@ type Logged = { facts: DayFacts[]; goals: Goal[]; goalsBefore: Goal[] };
 
 export type Tally = { done: number; of: number };
 
-type Totals = { tasks: Tally; goals: Tally & { percent: number }; fasts: Tally & { averageMin: number } };
+type Totals = {
+	activeMin: number | undefined;
+	tasks: Tally;
+	goals: Tally & { percent: number };
+	fasts: Tally & { averageMin: number };
+};
 
 export type WeekReview = {
 	/** All seven. A day that is still to come has no score. */
@@ -31,6 +36,7 @@ function totalsOf(days: DayFacts[], goals: Goal[]): Totals {
 	const fasts = days.flatMap((facts) => facts.fasts);
 	const percents = goals.map(({ progress, target }) => Math.min(percentOf(progress, target), 100));
 	return {
+		activeMin: sum(days.map(({ activity }) => activity?.minutes ?? 0)) || undefined,
 		tasks: { done: sum(days.map(({ tasks }) => tasks.done)), of: sum(days.map(({ tasks }) => tasks.due)) },
 		goals: {
 			done: goals.filter(({ progress, target }) => progress >= target).length,

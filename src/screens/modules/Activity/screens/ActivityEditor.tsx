@@ -1,48 +1,76 @@
+import { useState } from "react";
 import { AmountField, ChoiceField, EntryFrame, PickerField, TextField, withEntry, type EntryProps } from "@/components";
-import { commit } from "@/database";
 import { placeOfEntry, useForm } from "@/hooks";
-import { showDuration, t } from "@/i18n";
-import { activityOn, activityTable, lastActivity } from "../database";
+import { t } from "@/i18n";
+import type { Routes } from "@/types/routes";
+import type { Day } from "@/types/time";
+import { activityOn, activityTable, lastOfEachType } from "../database";
 import { ACTIVITY_TYPES, type ActivityEntry } from "../types";
-import { activityDraftOf, checkActivity, withoutCopiedSteps, type ActivityDraft } from "../utils/draft";
+import { activityDraftOf, checkActivity, type ActivityDraft } from "../utils/draft";
+import { showActivity } from "../wording";
+import { saveActivity } from "../writes";
 
-const FIRST_ACTIVITY = { type: "walk", minutes: "", steps: "" } as const;
-
-function describe({ type, minutes, steps }: ActivityEntry) {
+function describe(activity: ActivityEntry) {
+	const { steps } = activity;
 	return {
-		title: `${t(`activity.types.${type}`)} · ${showDuration(minutes)}`,
+		title: showActivity(activity),
 		detail: steps === null ? undefined : t("activity.stepCount", { count: steps }),
 	};
 }
 
-function ActivityEditor({ date, saved, last }: EntryProps<ActivityEntry>) {
+function ActivityEditor({ date, saved, recent, repeatsLast }: EntryProps<ActivityEntry, Routes["ActivityEditor"]>) {
+	const [last] = recent;
+	// Filled in from the day's own entry, the form would pass for that entry.
+	const startOn = (day: Day): ActivityEntry | undefined => (repeatsLast || last?.date !== day ? last : undefined);
+
 	const form = useForm<ActivityDraft, ActivityEntry>({
-		initial: ({ id }) =>
-			saved ? activityDraftOf(saved) : { ...(last ? activityDraftOf(last) : FIRST_ACTIVITY), id, date },
+		openedOn: date,
+		initial({ id, day }) {
+			if (saved) return activityDraftOf(saved);
+			const start = startOn(day);
+			return { type: "walk", minutes: "", steps: "", ...(start && activityDraftOf(start)), id, date: day };
+		},
 		check: (draft, now) => checkActivity(draft, now, saved),
-		placeOf: (value) => placeOfEntry(value, date),
-		save: (activity) => commit(activityTable.put(activity, saved)),
+		placeOf: placeOfEntry,
+		save: (activity) => saveActivity(activity, saved),
 	});
-	const vary = (change: Partial<ActivityDraft>): void => form.change(withoutCopiedSteps(change, form.draft, last));
+	const [isTyped, setIsTyped] = useState({ minutes: Boolean(saved), steps: Boolean(saved) });
+	// Steps that were copied from the last entry hold only while its type and minutes do.
+	const vary = (change: Partial<ActivityDraft>): void =>
+		form.change({ ...change, ...(!isTyped.steps && { steps: "" }) });
+
+	function pickType(type: ActivityEntry["type"]): void {
+		const minutes = isTyped.minutes
+			? form.draft.minutes
+			: String(recent.find((entry) => entry.type === type)?.minutes ?? "");
+		if (type !== form.draft.type || minutes !== form.draft.minutes) vary({ type, minutes });
+	}
+
+	function typeIn(name: "minutes" | "steps", text: string): void {
+		setIsTyped({ ...isTyped, [name]: true });
+		(name === "minutes" ? vary : form.change)({ [name]: text });
+	}
+
 	const types = ACTIVITY_TYPES.map((value) => ({ value, label: t(`activity.types.${value}`) }));
 	return (
 		<EntryFrame form={form} table={activityTable} query={activityOn} date={form.draft.date} describe={describe}>
-			<ChoiceField
-				{...form.field("type")}
-				onChange={(type) => vary({ type })}
-				label={t("activity.type")}
-				choices={types}
-			/>
+			<ChoiceField {...form.field("type")} onChange={pickType} label={t("activity.type")} choices={types} />
 			<AmountField
 				{...form.field("minutes")}
-				onChange={(minutes) => vary({ minutes })}
+				onChange={(text) => typeIn("minutes", text)}
 				label={t("activity.minutes")}
-				isNew={!saved}
+				isNew={!saved && startOn(date) === last}
 			/>
-			<TextField {...form.field("steps")} label={t("activity.steps")} inputMode="numeric" optional />
+			<TextField
+				{...form.field("steps")}
+				onChange={(text) => typeIn("steps", text)}
+				label={t("activity.steps")}
+				inputMode="numeric"
+				optional
+			/>
 			<PickerField {...form.field("date")} mode="date" label={t("form.date")} />
 		</EntryFrame>
 	);
 }
 
-export default withEntry(activityTable, lastActivity, ActivityEditor);
+export default withEntry(activityTable, lastOfEachType, ActivityEditor);

@@ -11,18 +11,6 @@ export function activityDraftOf(entry: ActivityEntry): ActivityDraft {
 	return { ...entry, minutes: String(entry.minutes), steps: String(entry.steps ?? "") };
 }
 
-/** Steps that were copied from the last entry hold only while its type and minutes do. */
-export function withoutCopiedSteps(
-	change: Partial<ActivityDraft>,
-	draft: ActivityDraft,
-	last?: ActivityEntry,
-): Partial<ActivityDraft> {
-	const copied = last && activityDraftOf(last);
-	const isCopy = (fields: ActivityDraft): boolean =>
-		(["type", "minutes", "steps"] as const).every((name) => fields[name] === copied?.[name]);
-	return isCopy(draft) && !isCopy({ ...draft, ...change }) ? { ...change, steps: "" } : change;
-}
-
 export function checkActivity(draft: ActivityDraft, now: Timestamp, saved?: ActivityEntry): Checked<ActivityEntry> {
 	return checkAll({
 		...draft,

@@ -1,89 +1,91 @@
-import { AppText, ChoiceField, EditorFrame, MomentField, withRecord, type EditorProps } from "@/components";
-import { commit } from "@/database";
-import { placeOfEntry, removeIfConfirmed, useForm, useToday, type Form } from "@/hooks";
-import { showDuration, showNearDay, t } from "@/i18n";
+import { EditorFrame, withRecord, type EditorProps } from "@/components";
+import { placeOfEntry, useForm, useToday, type Form } from "@/hooks";
+import { showNearDay } from "@/i18n";
 import type { Routes } from "@/types/routes";
 import type { Timestamp } from "@/types/time";
 import { refuse, type Checked } from "@/utils/problems";
+import type { Moment } from "@/utils/readMoment";
 import { dayOf } from "@/utils/timestamps";
+import FastFields from "../components/FastFields";
 import { fastTable, neighboursOf } from "../database";
 import type { Fast, FastProtocol } from "../types";
 import { protocolChoices, useProtocols } from "../useProtocols";
-import {
-	checkFastTimes,
-	draftOf,
-	fieldAtFault,
-	minutesIn,
-	overlapping,
-	usualPastFast,
-	type FastDraft,
-} from "../utils/draft";
-import { startedAt } from "../utils/timer";
+import { checkFastTimes, draftOf, fieldAtFault, overlapping, pastFastTimes, type FastDraft } from "../utils/draft";
+import { startedAt, withProtocol } from "../utils/timer";
+import { removeFast, saveFast } from "../writes";
 
 async function refusingOverlap(
 	checked: Checked<Fast>,
 	saved: Fast | undefined,
 	now: Timestamp,
 ): Promise<Checked<Fast>> {
-	if (!("value" in checked) || checked.value === saved) return checked;
+	if (!("value" in checked)) return checked;
 	const fast = checked.value;
+	if (fast.start === saved?.start && fast.end === saved.end) return checked;
 	const [other] = overlapping(fast, await neighboursOf(fast.id, fast.start), now);
 	return other ? refuse(fieldAtFault(fast, saved, other), "overlap") : checked;
 }
 
-function TimeFields({ field, draft }: Pick<Form<FastDraft>, "field" | "draft">) {
-	const minutes = minutesIn(draft);
-	return (
-		<>
-			<MomentField {...field("start")} label={t("form.start")} />
-			{draft.end && <MomentField {...field("end")} value={draft.end} label={t("form.end")} />}
-			{minutes !== undefined && (
-				<AppText kind="cardHeading" tone="accent" testID="fast-length">
-					{t("fasting.length", { time: showDuration(minutes) })}
-				</AppText>
-			)}
-		</>
-	);
-}
+type Draft = Record<"start" | "end", Moment | null> & { protocolId: string };
 
-function SavedFastForm({ fast, isEnding }: { fast: Fast; isEnding: boolean }) {
-	const form = useForm<FastDraft, Fast>({
-		initial: ({ now }) => draftOf(fast, isEnding, now),
-		check: (draft, now) => refusingOverlap(checkFastTimes(draft, fast, now), fast, now),
-		save: (checked) => commit(fastTable.put(checked, fast)),
+function SavedFastForm({ fast, offered, isEnding }: { fast: Fast; offered: FastProtocol[]; isEnding: boolean }) {
+	// Its own protocol may have been changed or removed since, and the fast keeps it as it was.
+	function corrected({ protocolId }: Draft): Fast {
+		const protocol = offered.find(({ id }) => id === protocolId && id !== fast.protocolId);
+		return protocol ? withProtocol(fast, protocol) : fast;
+	}
+	const own = { value: fast.protocolId, label: fast.protocolName };
+	const choices = protocolChoices(offered).map((choice) => (choice.value === own.value ? own : choice));
+
+	const form = useForm<Draft & FastDraft, Fast>({
+		initial: ({ now }) => ({ protocolId: fast.protocolId, ...draftOf(fast, isEnding, now) }),
+		check: (draft, now) => refusingOverlap(checkFastTimes(draft, corrected(draft), now), fast, now),
+		save: (checked) => saveFast(checked, fast),
 		placeOf: ({ start }) => (fast.end ? placeOfEntry({ date: dayOf(start) }, dayOf(fast.start)) : undefined),
 	});
+
 	return (
-		<EditorFrame form={form} onDelete={() => removeIfConfirmed(t("fasting.deleteTitle"), fastTable.remove(fast.id))}>
-			<TimeFields {...form} />
+		<EditorFrame form={form} onDelete={() => removeFast(fast.id)}>
+			<FastFields
+				field={form.field}
+				fast={corrected(form.draft)}
+				times={form.draft}
+				protocols={choices.includes(own) ? choices : [...choices, own]}
+			/>
 		</EditorFrame>
 	);
 }
 
 function PastFastForm({ offered, chosen }: { offered: FastProtocol[]; chosen: FastProtocol }) {
 	const today = useToday();
-	const form = useForm({
-		initial: ({ now, id }) => ({ id, protocolId: chosen.id, ...usualPastFast(chosen.fastHours, now) }),
+
+	function filledIn(draft: Draft): { fast: Fast; times: FastDraft } {
+		const protocol = offered.find(({ id }) => id === draft.protocolId) ?? chosen;
+		const times = pastFastTimes(draft, protocol.fastHours, form.opening.now);
+		return { times, fast: startedAt(form.opening.id, protocol, times.start.original) };
+	}
+
+	const form: Form<Draft> = useForm<Draft, Fast>({
+		initial: () => ({ protocolId: chosen.id, start: null, end: null }),
 		check(draft, now) {
-			const protocol = offered.find(({ id }) => id === draft.protocolId) ?? chosen;
-			const started = startedAt(draft.id, protocol, draft.start.original);
-			return refusingOverlap(checkFastTimes(draft, started, now), undefined, now);
+			const { fast, times } = filledIn(draft);
+			return refusingOverlap(checkFastTimes(times, fast, now), undefined, now);
 		},
-		save: (checked: Fast) => commit(fastTable.put(checked)),
+		save: (checked) => saveFast(checked),
 		// History is long, so any new fast may land out of sight.
 		placeOf: ({ start }) => showNearDay(dayOf(start), today),
 	});
+
 	return (
 		<EditorFrame form={form}>
-			<ChoiceField {...form.field("protocolId")} label={t("fasting.protocol")} choices={protocolChoices(offered)} />
-			<TimeFields {...form} />
+			<FastFields field={form.field} {...filledIn(form.draft)} protocols={protocolChoices(offered)} />
 		</EditorFrame>
 	);
 }
 
 function FastEditor({ saved, isEnding = false }: EditorProps<Routes["FastEditor"], Fast>) {
 	const { offered, chosen } = useProtocols();
-	if (saved) return <SavedFastForm fast={saved} isEnding={isEnding} />;
+	if (saved) return chosen && <SavedFastForm fast={saved} offered={offered} isEnding={isEnding} />;
 	return chosen && <PastFastForm offered={offered} chosen={chosen} />;
 }
 

@@ -5,7 +5,7 @@ import { andThen, checkAll, Problem, refuse, type Checked } from "@/utils/proble
 import { momentOf, readMoment, readPastMoment, type Moment } from "@/utils/readMoment";
 import { dayOf, HOUR, instantOf, offsetTextOf, stampAt, stampOn, timeOf } from "@/utils/timestamps";
 import type { Fast } from "../types";
-import { endedAt, minuteOf, plannedEnd } from "./timer";
+import { endedAt, minuteOf, minutesOf, plannedEnd } from "./timer";
 
 const EVENING = "20:00";
 
@@ -15,27 +15,30 @@ export type FastDraft = { start: Moment; end: Moment | null };
 // The form shows minutes, so seconds that the user cannot see must not decide a status or an overlap.
 const wholeMinute = (stamp: Timestamp): Timestamp => `${dayOf(stamp)}T${timeOf(stamp)}:00.000${offsetTextOf(stamp)}`;
 
-export function checkFastTimes(draft: FastDraft, saved: Fast, now: Timestamp): Checked<Fast> {
+function withTimes(fast: Fast, times: Pick<Fast, "start" | "end">): Checked<Fast> {
+	if (times.start === fast.start && times.end === fast.end) return { value: fast.end ? endedAt(fast, fast.end) : fast };
+	const start = wholeMinute(times.start);
+	if (times.end === null) return { value: { ...fast, start } };
+	const end = wholeMinute(times.end);
+	return instantOf(end) > instantOf(start)
+		? { value: endedAt({ ...fast, start }, end) }
+		: refuse("end", "endBeforeStart");
+}
+
+export function checkFastTimes(draft: FastDraft, fast: Fast, now: Timestamp): Checked<Fast> {
 	const fields = checkAll({
 		start: readPastMoment(draft.start, now),
 		end: draft.end && readPastMoment(draft.end, now),
 	});
-	return andThen(fields, (times) => {
-		if (times.start === saved.start && times.end === saved.end) return { value: saved };
-		const start = wholeMinute(times.start);
-		if (times.end === null) return { value: { ...saved, start } };
-
-		const end = wholeMinute(times.end);
-		if (instantOf(end) <= instantOf(start)) return refuse("end", "endBeforeStart");
-		return { value: endedAt({ ...saved, start }, end) };
-	});
+	return andThen(fields, (times) => withTimes(fast, times));
 }
 
-/** The length that the form's times give, if they give one. */
-export function minutesIn({ start, end }: FastDraft): number | undefined {
-	const [from, to] = [readMoment(start), end && readMoment(end)];
-	if (from instanceof Problem || to instanceof Problem || to === null) return;
-	return minuteOf(to) > minuteOf(from) ? minuteOf(to) - minuteOf(from) : undefined;
+/** The length that History would give a fast with the form's times, if they give one. */
+export function minutesIn({ start, end }: FastDraft, fast: Fast): number | undefined {
+	const checked = andThen(checkAll({ start: readMoment(start), end: end && readMoment(end) }), (times) =>
+		withTimes(fast, times),
+	);
+	return end && "value" in checked ? minutesOf(checked.value) : undefined;
 }
 
 /** A running fast reaches up to now. Fasts that only touch do not overlap. */
@@ -54,12 +57,22 @@ export function fieldAtFault(fast: Fast, before: Fast | undefined, other: Fast):
 	return minuteOf(fast.start) >= minuteOf(other.start) ? "start" : "end";
 }
 
-/** Where a past fast starts out: from the latest evening whose fast would be over by now. */
-export function usualPastFast(targetHours: number, now: Timestamp): FastDraft {
+function usualStart(targetHours: number, now: Timestamp): Moment {
 	const latestStart = stampAt(instantOf(now) - targetHours * HOUR);
 	const day = timeOf(latestStart) < EVENING ? shiftDay(dayOf(latestStart), -1) : dayOf(latestStart);
-	const start = stampOn(day, EVENING);
-	return { start: momentOf(start), end: momentOf(stampAt(plannedEnd({ start, targetHours }))) };
+	return momentOf(stampOn(day, EVENING));
+}
+
+/** Until they are set by hand, a past fast starts on the latest evening whose fast is over by now, and ends at its target. */
+export function pastFastTimes(
+	byHand: Record<"start" | "end", Moment | null>,
+	targetHours: number,
+	now: Timestamp,
+): FastDraft {
+	const start = byHand.start ?? usualStart(targetHours, now);
+	const stamp = readMoment(start);
+	const target = plannedEnd({ start: stamp instanceof Problem ? start.original : stamp, targetHours });
+	return { start, end: byHand.end ?? momentOf(stampAt(target)) };
 }
 
 /** History reads as it was written, and a running fast reads in the zone that the user is in. */

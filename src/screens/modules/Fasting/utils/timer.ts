@@ -39,6 +39,10 @@ export function startedAt(id: string, protocol: FastProtocol, start: Timestamp):
 	return { id, protocolId, protocolName, targetHours, start, end: null, status: "active" };
 }
 
+export function withProtocol(fast: Fast, { id, name, fastHours }: FastProtocol): Fast {
+	return { ...fast, protocolId: id, protocolName: name, targetHours: fastHours };
+}
+
 export function endedAt(fast: Fast, now: Timestamp): Fast {
 	const end = instantOf(now) < instantOf(fast.start) ? fast.start : now;
 	return { ...fast, end, status: instantOf(end) >= plannedEnd(fast) ? "completed" : "ended_early" };

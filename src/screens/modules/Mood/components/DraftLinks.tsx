@@ -1,17 +1,17 @@
 import { ActionButton } from "@/components";
 import { useQuery, useRouter, useToday } from "@/hooks";
 import { showMoment, t } from "@/i18n";
-import { dayOf } from "@/utils/timestamps";
+import type { Day } from "@/types/time";
 import { UNSAVED_MOODS } from "../database";
 import { stampOfDraft } from "../utils/draft";
 
-/** The way back to what was being written when the app was closed. */
-export default function DraftLinks() {
+/** The way back to what was being written when the app was closed. `date` is the screen's own. */
+export default function DraftLinks({ date }: { date: Day }) {
 	const router = useRouter();
 	const today = useToday();
 	return useQuery(UNSAVED_MOODS)?.map(({ draft, isCorrection }) => {
 		const stamp = stampOfDraft(draft);
-		const params = { date: dayOf(stamp), ...(isCorrection ? { id: draft.id } : { draftId: draft.id }) };
+		const params = { date, ...(isCorrection ? { id: draft.id } : { draftId: draft.id }) };
 		return (
 			<ActionButton
 				key={draft.id}

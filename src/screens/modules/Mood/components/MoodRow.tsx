@@ -6,7 +6,7 @@ import { showTime } from "@/i18n";
 import { FONT, themedSheet } from "@/theme";
 import { timeOf } from "@/utils/timestamps";
 import type { MoodEntry } from "../types";
-import { excerptOf } from "../utils/search";
+import { excerptOf } from "../utils/excerpt";
 import { moodWord } from "../wording";
 import MoodFace from "./MoodFace";
 import TagPills from "./TagPills";

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { AppText, Card } from "@/components";
 import { newId } from "@/database";
-import { addWithUndo, attempt, feelTap, useRouter, useToday } from "@/hooks";
+import { addEntryWithUndo, attempt, feelTap, useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
 import { SPACE } from "@/theme";
 import { dayOf, stampNow } from "@/utils/timestamps";
@@ -26,17 +26,21 @@ function TodayAverage() {
 /** Today's row of faces: one tap saves a mood. */
 export default function QuickMood() {
 	const router = useRouter();
+	const today = useToday();
 
 	async function log(score: MoodScore): Promise<void> {
 		const at = stampNow();
-		const entry = { id: newId(), date: dayOf(at), at, score, note: null, tagIds: [] };
+		const entry = { id: newId(), date: dayOf(at), at, isTimeKnown: true, score, note: null, tagIds: [] };
 		const addNote = {
 			label: t("mood.addNote"),
 			// The toast outlasts this screen, and must not reuse a form that is open by then.
 			run: () => router.push("MoodEditor", { date: entry.date, id: entry.id, startsInNote: true }),
 			testID: "add-note",
 		};
-		await addWithUndo(moodTable, entry, { message: t("mood.saved", { word: moodWord(score) }), actions: [addNote] });
+		await addEntryWithUndo(moodTable, entry, {
+			message: t("mood.saved", { word: moodWord(score) }),
+			actions: [addNote],
+		});
 		feelTap();
 	}
 
@@ -47,7 +51,7 @@ export default function QuickMood() {
 			</AppText>
 			<MoodScale onPick={(score) => attempt(() => log(score))} testID="quick-mood" />
 			<TodayAverage />
-			<DraftLinks />
+			<DraftLinks date={today} />
 		</Card>
 	);
 }

@@ -1,7 +1,8 @@
-import { memo, useCallback, useLayoutEffect, useRef, useState } from "react";
+import { memo, useCallback, useState } from "react";
 import {
 	Afterwards,
 	Banner,
+	DayBeforeField,
 	EditorFrame,
 	Field,
 	MomentField,
@@ -10,12 +11,11 @@ import {
 	type EditorProps,
 } from "@/components";
 import { newId } from "@/database";
-import { feelTap, placeOfEntry, removeWithUndo, useForm, useQuery, useRouter, useZone } from "@/hooks";
+import { feelTap, placeOfEntry, useForm, useOpenInPlace, useQuery, useZone } from "@/hooks";
 import { t } from "@/i18n";
 import type { Routes } from "@/types/routes";
-import { isDay } from "@/utils/days";
+import { afterPicking, dayPickedIn } from "@/utils/readMoment";
 import { NOTE_LIMIT } from "@/utils/readText";
-import { stampNow } from "@/utils/timestamps";
 import MoodEntries from "../components/MoodEntries";
 import MoodScale from "../components/MoodScale";
 import TagField from "../components/TagField";
@@ -24,26 +24,36 @@ import { isHeld } from "../draftKeeper";
 import type { MoodDraft, MoodEntry, MoodScore, UnsavedMood } from "../types";
 import { useDraftKeeper } from "../useDraftKeeper";
 import { blankDraft, checkMood, draftFor, editsOf, moodDraftOf, pickedIn } from "../utils/draft";
-import { saveMood } from "../writes";
+import { removeMood, saveMood } from "../writes";
 
 type Props = EditorProps<Routes["MoodEditor"], MoodEntry>;
 
-function MoodForm({ date, saved, startsInNote, found }: Props & { found: UnsavedMood | undefined }) {
-	const router = useRouter();
+function MoodForm({
+	date,
+	saved,
+	draftId,
+	askedAbout,
+	startsInNote,
+	found,
+}: Props & { found: UnsavedMood | undefined }) {
 	const zone = useZone();
+	const openInPlace = useOpenInPlace("MoodEditor");
 	const [resumed, setResumed] = useState(found);
-	const [blank] = useState(() => blankDraft(saved?.id ?? found?.draft.id ?? newId(), date, stampNow()));
-	const untouched = saved ? moodDraftOf(saved) : blank;
-	const { id } = untouched;
+	const [id] = useState(() => saved?.id ?? draftId ?? found?.draft.id ?? newId());
 	const keeper = useDraftKeeper(id);
+
 	const form = useForm<MoodDraft, MoodEntry>({
-		initial: () => untouched,
+		openedOn: date,
+		record: id,
+		initial: ({ now, day }) =>
+			saved ? moodDraftOf(saved) : blankDraft(id, askedAbout ?? day, now, askedAbout !== undefined),
 		restored: resumed && editsOf(resumed),
-		check: checkMood,
+		check: (draft, now) => checkMood(draft, now, !saved),
 		save: (mood) => keeper.replaceBy(() => saveMood(mood, saved)),
-		placeOf: (mood) => placeOfEntry(mood, date),
-		onUnsaved: (edits) => keeper.keep(edits && { ...untouched, ...edits, touched: Object.keys(edits) }),
+		placeOf: placeOfEntry,
+		onUnsaved: (edits, untouched) => keeper.keep(edits && { ...untouched, ...edits, touched: Object.keys(edits) }),
 	});
+	const { dayBehind } = form;
 	const score = form.field("score");
 	const at = form.field("at");
 
@@ -56,28 +66,17 @@ function MoodForm({ date, saved, startsInNote, found }: Props & { found: Unsaved
 		if (await form.discard()) setResumed(undefined);
 	}
 
-	async function remove(): Promise<void | false> {
-		if (!(await form.mayDiscard())) return false;
-		await removeWithUndo(moodTable, id, t("mood.deleted"));
-		if (form.isChanged || resumed) keeper.keep(null);
-	}
-
 	// The rows keep one handler, so that typing does not draw them again.
-	const latestStartOver = useRef(startOver);
-	useLayoutEffect(() => {
-		latestStartOver.current = startOver;
-	});
-	const openInPlace = useCallback(
-		(entry: MoodEntry) =>
-			entry.id === id ? latestStartOver.current() : router.replace("MoodEditor", { date: entry.date, id: entry.id }),
-		[id, router],
+	const openRow = useCallback(
+		(entry: MoodEntry) => entry.id !== id && openInPlace({ date: dayBehind, id: entry.id }),
+		[id, dayBehind, openInPlace],
 	);
 
 	return (
 		<EditorFrame
 			form={form}
-			onDelete={saved && remove}
-			footer={<MoodEntries date={isDay(at.value.date) ? at.value.date : date} onOpen={openInPlace} />}
+			onDelete={saved && (() => keeper.replaceBy((unsaved) => removeMood(id, unsaved)))}
+			footer={<MoodEntries date={dayPickedIn(at.value)} onOpen={openRow} />}
 		>
 			{resumed && (
 				<Banner
@@ -91,6 +90,7 @@ function MoodForm({ date, saved, startsInNote, found }: Props & { found: Unsaved
 			<Field name="score" label={t("mood.title")} problem={score.problem}>
 				<MoodScale value={score.value} onPick={pickScore} testID="field-score" />
 			</Field>
+			<DayBeforeField {...at} />
 			<TextField
 				{...form.field("note")}
 				label={t("mood.note")}
@@ -104,7 +104,7 @@ function MoodForm({ date, saved, startsInNote, found }: Props & { found: Unsaved
 				<TagField {...form.field("tagIds")} />
 				<MomentField
 					{...at}
-					onChange={(moment) => at.onChange(saved ? moment : pickedIn(zone, moment))}
+					onChange={(moment) => at.onChange(afterPicking(at.value, saved ? moment : pickedIn(zone, moment)))}
 					label={t("form.when")}
 				/>
 			</Afterwards>
@@ -121,7 +121,7 @@ function MoodEditor(props: Props) {
 	const [opening, setOpening] = useState<{ found: UnsavedMood | undefined }>();
 	if (!opening && unsaved && hasTags) {
 		const free = unsaved.filter(({ draft }) => !isHeld(draft.id));
-		setOpening({ found: draftFor(free, props.date, props.saved?.id ?? props.draftId) });
+		setOpening({ found: draftFor(free, props.askedAbout ?? props.date, props.saved?.id ?? props.draftId) });
 	}
 	return opening && <SteadyForm {...props} {...opening} />;
 }

@@ -1,45 +1,37 @@
 import { StyleSheet, View } from "react-native";
 import { EntryFrame, Field, PickerField, Segmented, Stack, withEntry, type EntryProps } from "@/components";
-import { askToConfirm, oneADay, placeOfEntry, useForm } from "@/hooks";
+import { placeOfEntry, useForm } from "@/hooks";
 import { showDuration, showTime, t } from "@/i18n";
 import { goalsOn, useSettings } from "@/settings";
 import { useLargeText } from "@/theme";
 import { isDay } from "@/utils/days";
 import { timeOf } from "@/utils/timestamps";
 import SleepLength from "../components/SleepLength";
-import { lastSleep, sleepOn, sleepTable } from "../database";
+import { recentNights, sleepOn, sleepTable } from "../database";
 import type { SleepEntry } from "../types";
 import { checkSleep, newSleepDraft, sleepDraftOf, sleepLength } from "../utils/draft";
+import { putNight, saveNight } from "../writes";
 
 const QUALITIES = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
 
-const showLength = ({ durationMin }: SleepEntry): string => showDuration(durationMin);
-
-const putNight = oneADay(sleepTable, showLength);
-
-async function saveNight(night: SleepEntry, from: SleepEntry | undefined): Promise<void | false> {
-	const other = await lastSleep(night.date).load();
-	if (other?.date === night.date && other.id !== night.id) {
-		const message = t("sleep.replaceMessage", { before: showLength(other), after: showLength(night) });
-		if (!(await askToConfirm({ title: t("sleep.replaceTitle"), message, action: t("sleep.replace") }))) return false;
-	}
-	await putNight(night, from);
-}
-
 function describe(night: SleepEntry) {
 	const times = `${showTime(timeOf(night.bedtime))} – ${showTime(timeOf(night.wakeTime))}`;
-	return { title: showLength(night), detail: `${times} · ${t("sleep.qualityOf", { quality: night.quality })}` };
+	return {
+		title: showDuration(night.durationMin),
+		detail: `${times} · ${t("sleep.qualityOf", { quality: night.quality })}`,
+	};
 }
 
-function SleepEditor({ date, saved, last }: EntryProps<SleepEntry>) {
+function SleepEditor({ date, saved, recent }: EntryProps<SleepEntry>) {
 	const settings = useSettings();
 	const isStacked = useLargeText();
 	// A form that starts from its day's logged night keeps that night's zone, as a correction does.
-	const logged = saved ?? (last?.date === date ? last : undefined);
+	const logged = saved ?? recent.find((night) => night.date === date);
 	const form = useForm({
-		initial: ({ now, id }) => (saved ? sleepDraftOf(saved) : newSleepDraft(id, date, now, last)),
+		openedOn: date,
+		initial: ({ now, id, day }) => (saved ? sleepDraftOf(saved) : newSleepDraft(id, day, now, recent)),
 		check: (draft, now) => checkSleep(draft, now, logged),
-		placeOf: (value) => placeOfEntry(value, date),
+		placeOf: placeOfEntry,
 		save: (night: SleepEntry) => saveNight(night, saved),
 	});
 	const { draft } = form;
@@ -62,7 +54,7 @@ function SleepEditor({ date, saved, last }: EntryProps<SleepEntry>) {
 	);
 }
 
-export default withEntry(sleepTable, lastSleep, SleepEditor);
+export default withEntry(sleepTable, recentNights, SleepEditor);
 
 const sheet = StyleSheet.create({
 	pair: { flexDirection: "row" },

@@ -4,9 +4,9 @@ import { andThen, checkAll, refuse, type Checked } from "@/utils/problems";
 import { readPastDay, readTime } from "@/utils/readMoment";
 import { dayOf, instantOf, isTime, MINUTE, restamp, stampOn, timeOf } from "@/utils/timestamps";
 import type { SleepEntry } from "../types";
+import { usualNight } from "./usualNight";
 
 const HOURS = { min: 1, max: 16 };
-const FIRST_NIGHT = { bedtime: "23:00", wakeTime: "07:00", quality: 3 };
 
 export type SleepDraft = { id: string; date: string; bedtime: string; wakeTime: string; quality: number };
 
@@ -14,11 +14,14 @@ export function sleepDraftOf({ id, date, bedtime, wakeTime, quality }: SleepEntr
 	return { id, date, bedtime: timeOf(bedtime), wakeTime: timeOf(wakeTime), quality };
 }
 
-/** A night like the last one. Unless that is this day's own, it ends no later than now. */
-export function newSleepDraft(id: string, date: Day, now: Timestamp, last?: SleepEntry): SleepDraft {
-	const usual = last ? sleepDraftOf(last) : FIRST_NIGHT;
-	const isEarly = date === dayOf(now) && last?.date !== date && timeOf(now) < usual.wakeTime;
-	return { ...usual, id, date, wakeTime: isEarly ? timeOf(now) : usual.wakeTime };
+/** The day's own night if it has one, and otherwise the usual one. */
+export function newSleepDraft(id: string, date: Day, now: Timestamp, recent: readonly SleepEntry[]): SleepDraft {
+	const logged = recent.find((night) => night.date === date);
+	return {
+		...(logged ? sleepDraftOf(logged) : usualNight(recent, date === dayOf(now) ? timeOf(now) : undefined)),
+		id,
+		date,
+	};
 }
 
 /** The night that ends on `date`, of whatever length. Bedtime is the latest such time before waking. */

@@ -1,13 +1,12 @@
-import { StackActions } from "@react-navigation/native";
 import { Icon, ListRow } from "@/components";
-import { useQuery, useRouter, useToday } from "@/hooks";
+import { useOpenInPlace, useQuery, useToday } from "@/hooks";
 import { showNearDay, t } from "@/i18n";
 import { openOccurrence } from "../database";
 import type { TaskFilter } from "../types";
 
 /** Leads from a finished occurrence to the open one, where the repeat is changed. */
 export default function NextOccurrence({ seriesId, list }: { seriesId: string; list?: TaskFilter }) {
-	const router = useRouter();
+	const openInPlace = useOpenInPlace("TaskEditor");
 	const today = useToday();
 	const next = useQuery(openOccurrence(seriesId));
 	if (!next) return null;
@@ -17,7 +16,7 @@ export default function NextOccurrence({ seriesId, list }: { seriesId: string; l
 			detail={t("tasks.nextHint")}
 			leading={<Icon name="repeat" />}
 			trailing={<Icon name="chevron-forward" size={18} tone="muted" />}
-			onPress={() => router.dispatch(StackActions.replace("TaskEditor", { id: next.id, list }))}
+			onPress={() => openInPlace({ id: next.id, list })}
 			testID="task-next"
 		/>
 	);

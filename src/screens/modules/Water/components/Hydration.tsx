@@ -2,49 +2,42 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton, Card, Stack, TitledProgress } from "@/components";
 import { newId } from "@/database";
-import { addWithUndo, attempt, placeOfEntry, useRouter } from "@/hooks";
-import { showAmount, showFigure, t } from "@/i18n";
+import { attempt, useRouter } from "@/hooks";
+import { showAmount, showFigure, showNumber, t } from "@/i18n";
 import { goalsOn, useSettings } from "@/settings";
 import { METRIC_EMOJI, SPACE } from "@/theme";
 import type { Day } from "@/types/time";
-import { dayOf, openingStamp, stampNow } from "@/utils/timestamps";
-import { VOLUME } from "@/utils/units";
-import { waterTable } from "../database";
-import { hydrationOf } from "../utils/hydration";
+import { dayOf, stampNow } from "@/utils/timestamps";
+import { inUnit, VOLUME, type Units } from "@/utils/units";
+import type { Drink } from "../types";
+import { addWater } from "../writes";
 
-const QUICK_ML = [250, 500];
+/** A glass and a bottle, in ml. The imperial ones are 8 and 16 fl oz. */
+const SERVINGS: Record<Units, number>[] = [
+	{ metric: 250, imperial: 237 },
+	{ metric: 500, imperial: 473 },
+];
 
 type Props = {
 	date: Day;
-	/** The day's total; undefined until it has loaded. */
+	/** The day's total and its share of the goal; undefined until they have loaded. */
 	ml: number | undefined;
-	/** Inside the water form, which has no need of a button that leads to it. */
-	form?: {
-		title: string;
-		/** The day of the screen behind. An entry for another one says where it went. */
-		openedOn: Day;
-		/** The buttons add to `date`, in place of whichever day it is at the tap. */
-		keepsDate: boolean;
-		/** Told at the tap, with whether the entry gets saved. */
-		onAdd: (isSaved: Promise<boolean>) => unknown;
-	};
+	percent: number | undefined;
+	/** Inside the water form, which adds in its own way and has no need of a button that leads to it. */
+	form?: { title: string; onAdd: (drink: Drink) => unknown };
 };
 
 /** A day's bar and the two quick buttons. */
-function Hydration({ date, ml: total, form }: Props) {
+function Hydration({ date, ml: total, percent = 0, form }: Props) {
 	const router = useRouter();
 	const settings = useSettings();
-	const unit = VOLUME[settings.units];
+	const { units } = settings;
+	const unit = VOLUME[units];
 	const { waterGoalMl } = goalsOn(settings, date);
-	const { percent } = hydrationOf([total ?? 0], waterGoalMl, unit);
 
-	function add(ml: number): void {
-		const now = stampNow();
-		const at = form?.keepsDate ? openingStamp(date, now) : now;
-		const entry = { id: newId(), date: dayOf(at), at, ml };
-		const words = [t("water.added", { amount: showAmount(ml, unit) }), placeOfEntry(entry, form?.openedOn ?? date)];
-		const isSaved = attempt(() => addWithUndo(waterTable, entry, { message: words.filter(Boolean).join(" · ") }));
-		form?.onAdd(isSaved);
+	function addNow(drink: Drink): Promise<boolean> {
+		const at = stampNow();
+		return attempt(() => addWater({ ...drink, id: newId(), date: dayOf(at), at }, date));
 	}
 
 	return (
@@ -57,14 +50,14 @@ function Hydration({ date, ml: total, form }: Props) {
 				testID="water-total"
 			/>
 			<Stack row wrap centered gap="rows">
-				{QUICK_ML.map((ml) => (
+				{SERVINGS.map((serving) => (
 					<ActionButton
-						key={ml}
+						key={serving.metric}
 						repeats
 						grow
-						label={`+${showAmount(ml, unit)}`}
-						onPress={() => add(ml)}
-						testID={`water-add-${ml}`}
+						label={`+${showNumber(inUnit(serving[units], unit))} ${unit.symbol}`}
+						onPress={() => (form?.onAdd ?? addNow)({ ml: serving[units], units })}
+						testID={`water-add-${serving.metric}`}
 					/>
 				))}
 				{!form && (

@@ -1,5 +1,5 @@
 import { AmountField, EntryFrame, PickerField, withEntry, type EntryProps } from "@/components";
-import { oneADay, placeOfEntry, useForm } from "@/hooks";
+import { placeOfEntry, useForm } from "@/hooks";
 import { showAmount, showFigure, t } from "@/i18n";
 import { useSettings } from "@/settings";
 import { checkAll } from "@/utils/problems";
@@ -7,16 +7,17 @@ import { readPastDay } from "@/utils/readMoment";
 import { MASS, readAmount, WEIGHT_KG } from "@/utils/units";
 import { lastWeight, weightOn, weightTable } from "../database";
 import type { WeightEntry } from "../types";
+import { saveWeight } from "../writes";
 
-function WeightEditor({ date, saved, last }: EntryProps<WeightEntry>) {
-	const unit = MASS[useSettings().units];
-	const show = ({ kg }: WeightEntry): string => showAmount(kg, unit);
-	const putWeight = oneADay(weightTable, show);
+function WeightEditor({ date, saved, recent: [last] }: EntryProps<WeightEntry>) {
+	const { units } = useSettings();
+	const unit = MASS[units];
 	const start = saved ?? last;
 	const form = useForm({
-		initial: ({ id }) => ({
+		openedOn: date,
+		initial: ({ id, day }) => ({
 			id: saved?.id ?? id,
-			date: (saved?.date ?? date) as string,
+			date: (saved?.date ?? day) as string,
 			kg: start ? showFigure(start.kg, unit) : "",
 		}),
 		check: (draft, now) =>
@@ -25,17 +26,18 @@ function WeightEditor({ date, saved, last }: EntryProps<WeightEntry>) {
 				date: readPastDay(draft.date, now, start?.date),
 				kg: readAmount(draft.kg, unit, WEIGHT_KG, start?.kg),
 			}),
-		placeOf: (value) => placeOfEntry(value, date),
-		save: (weight: WeightEntry) => putWeight(weight, saved),
+		placeOf: placeOfEntry,
+		save: (weight: Omit<WeightEntry, "units">) =>
+			saveWeight(units, { ...weight, units: saved?.kg === weight.kg ? saved.units : units }, saved),
 	});
 	return (
 		<EntryFrame
 			form={form}
 			table={weightTable}
 			query={weightOn}
-			restore={putWeight}
+			restore={(weight) => saveWeight(units, weight)}
 			date={form.draft.date}
-			describe={(weight) => ({ title: show(weight) })}
+			describe={({ kg }) => ({ title: showAmount(kg, unit) })}
 		>
 			<AmountField {...form.field("kg")} label={t("weight.field", { unit: unit.symbol })} hasDecimals isNew={!saved} />
 			<PickerField {...form.field("date")} mode="date" label={t("form.date")} />
