@@ -49,8 +49,6 @@ export type FormActions = {
 
 export type Form<Draft> = FormActions & {
 	draft: Draft;
-	/** The fields that the user has set, also to what they were. */
-	edits: Partial<Draft>;
 	isChanged: boolean;
 	opening: Opening;
 	dayBehind: Day;
@@ -124,7 +122,7 @@ export function useForm<Draft extends object, Value>(options: FormOptions<Draft,
 	function keep(next: Partial<Draft>): void {
 		if (stage.current !== "open") return;
 		const unsaved = differing(next, initial);
-		setEdits(next);
+		setEdits(unsaved);
 		if (!hasAny(unsaved)) moveOn();
 		options.onUnsaved?.(hasAny(unsaved) ? unsaved : null, initial);
 	}
@@ -160,7 +158,6 @@ export function useForm<Draft extends object, Value>(options: FormOptions<Draft,
 
 	return {
 		draft,
-		edits,
 		isChanged,
 		opening,
 		dayBehind,

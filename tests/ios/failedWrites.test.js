@@ -38,19 +38,38 @@ const WRITES = {
 
 testFailedWrites(WRITES);
 
-test("on a full disk the note is kept, and saves once there is room", async () => {
+test("on a full disk the note is kept, and saves on a new connection once there is room", async () => {
 	const user = await launch();
 	expectFaults(/disk is full/);
 	const note = "😀".repeat(2000);
 	await tapAll(user, "tab-health", "card-mood", "field-score-4");
-	sqlite.database.exec("PRAGMA max_page_count = 1");
-	const before = dump(sqlite.database);
+	const first = sqlite.database;
+	sqlite.onOpen = (database) => database.exec("PRAGMA max_page_count = 1");
+	sqlite.onOpen(first);
+	const before = dump(first);
 	await saveWith(user, { note });
+	await user.tap("save");
 	await user.sees("toast", FAILED);
 	await user.holds("field-note", note);
 	expect(dump(sqlite.database)).toEqual(before);
+	expect(first.isOpen).toBe(false);
 
+	sqlite.onOpen = undefined;
 	sqlite.database.exec("PRAGMA max_page_count = 100000");
 	await user.tap("save");
+	await user.restart();
 	expect(dump(sqlite.database)).toMatchObject({ moodEntries: [{ note }], moodDrafts: [] });
+});
+
+test("a failure that leaves SQLite inside a transaction loses no later save", async () => {
+	const user = await launch();
+	expectFaults(/disk is full/);
+	sqlite.beforeStatement = () => {
+		sqlite.beforeStatement = undefined;
+		sqlite.database.exec("BEGIN");
+		throw new Error("database or disk is full");
+	};
+	await tapAll(user, "quick-mood-1", "quick-mood-5");
+	await user.restart();
+	await user.sees("today-mood-average", "5.0 · Great · 1 entry");
 });

@@ -72,12 +72,14 @@ test("on a slow database, a form reopened right after Discard does not bring the
 	await user.wait(20_000);
 });
 
-test("a form's draft is kept again after another form on the same mood has saved", async () => {
+test("an editor that is opened again keeps its draft, until that is saved", async () => {
 	const user = await launch();
 	await tapAll(user, "quick-mood-4", "tab-health", "mood-row");
 	await user.type("field-note", "Underneath");
-	await user.wait(500);
-	await tapAll(user, "add-note", "field-score-2", "save");
+	await user.tap("add-note");
 	await user.wait(500);
 	expect(draftNotes()).toEqual(["Underneath"]);
+	await user.tap("save");
+	await user.wait(5000);
+	expect(draftNotes()).toEqual([]);
 });

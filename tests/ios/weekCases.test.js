@@ -1,7 +1,7 @@
 import { cases, days, goals, pastGoals, weeklyGoals } from "../fixtures/week.json";
 import { all, launch, textOf } from "../support/iosUser";
 import { tapAll } from "../support/journey";
-import { activity, dayFrom, fast, mood, sleep, stamp, task, water } from "../support/rows";
+import { activity, dayFrom, fast, mood, sleep, stamp, task, TODAY, water } from "../support/rows";
 
 const rowsOf = (make) => Object.entries(days).flatMap(([date, day]) => make(date, day) ?? []);
 
@@ -34,7 +34,21 @@ test.each(cases.map((one) => [one.name, one]))("%s", async (_, expected) => {
 	const user = await launch({ records: { ...records, settings } });
 	await tapAll(user, "summary-card", "open-week", ...Array(expected.weeksBack).fill("week-previous"));
 
-	for (const [metric, { average, logged, unlogged, met, before, change }] of Object.entries(expected.averages)) {
+	const { activity: active, ...averages } = expected.averages;
+	const sameDays = [0, 1, 2, 3, 4, 5, 6].filter((index) => dayFrom(expected.first, index) <= TODAY);
+	const [total, totalBefore] = [0, -7].map((shift) => {
+		const minutes = sameDays
+			.flatMap((index) => days[dayFrom(expected.first, index + shift)]?.activity ?? [])
+			.reduce((a, b) => a + b);
+		return `${Math.floor(minutes / 60)} h ${minutes % 60} min`.replace(/^0 h | 0 min$/, "");
+	});
+	await user.sees(
+		"week-activity",
+		new RegExp(`Activity${total}.*Total of ${active.logged} day[^]*Before: ${totalBefore}$`),
+	);
+	await user.sees("week-activity", active.average);
+
+	for (const [metric, { average, logged, unlogged, met, before, change }] of Object.entries(averages)) {
 		const id = `week-${metric}`;
 		const figures = metric === "score" && change ? `${average} (${change})` : average + (change ?? "");
 		await user.sees(id, `${figures}${logged === 1 ? "From" : "Average of"} ${logged} day`);

@@ -142,8 +142,8 @@ export const health = [
 			await user.returnAt(stamp(TOMORROW, "07:30"));
 			await user.sees("water-total", /^0\/2000/);
 			await user.tap("water-add-500");
-			await user.sees("toast", "Added 500 ml · Today");
-			await user.holds("field-date", TODAY);
+			await user.sees("toast", /^Added 500 mlUndo/);
+			await user.holds("field-date", TOMORROW);
 			await user.holds("field-ml", "");
 			await user.tap("save");
 			await user.sees("quick-sleep");
@@ -215,13 +215,13 @@ export const health = [
 	),
 
 	journey(
-		"Health's date opens a picker, every arrow tap counts, and one tap leads back to today",
+		"Health's date opens a calendar, every arrow tap counts, and one tap leads back to today",
 		{ records: { activityEntries: [activity("2026-11-20", 45)], moodEntries: [mood("2026-11-18", 4)] } },
 		async (user) => {
 			await user.tap("tab-health");
 			await user.misses("day-today");
 			await user.tap("day-title");
-			await user.type("day-picker", "2026-11-20");
+			await tapAll(user, "month-previous", "month-previous", "day-picker-2026-11-20");
 			await user.sees("card-activity", "45 min");
 			await user.misses("day-picker");
 			await user.tapTwice("day-previous", 0, 100);

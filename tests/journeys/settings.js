@@ -55,6 +55,8 @@ export const settings = [
 			await user.sees("water-total", "1000/2500 ml (40%)");
 			await tapAll(user, "tab-health", "day-previous", "open-summary");
 			await user.sees("summary-score", "75");
+			await user.sees("line-weight", /No weight logged$/);
+			await user.tap("day-next");
 			await user.sees("line-weight", "Your target is 70.0 kg");
 		},
 	),
@@ -63,12 +65,12 @@ export const settings = [
 		await tapAll(user, "open-settings", "field-units-imperial");
 		await user.holds("field-waterGoalMl", "67.6");
 		await user.tap("save");
-		await user.sees("water-add-250", "+8.5 fl oz");
+		await user.sees("water-add-250", "+8 fl oz");
 		await tapAll(user, "water-add-250", "tab-health", "card-weight");
 		await saveWith(user, { kg: "160.3" });
 		await user.sees("card-weight", "160.3 lb");
 		await tapAll(user, "tab-today", "open-settings", "field-units-metric", "save");
-		await user.sees("water-total", "250/2000 ml");
+		await user.sees("water-total", "237/2000 ml");
 		await user.tap("tab-health");
 		await user.sees("card-weight", "72.7 kg");
 	}),

@@ -21,10 +21,10 @@ export const today = [
 	}),
 
 	journey(
-		"the compact row's forms start from the last entry, and it shows what is logged",
+		"the compact row's forms start from the usual night and the last entries, and it shows what is logged",
 		{
 			records: {
-				sleepEntries: [sleep(dayFrom(TODAY, -9), 480), sleep(dayFrom(TODAY, -2), 425)],
+				sleepEntries: [sleep(dayFrom(TODAY, -9), 480), sleep(dayFrom(TODAY, -2), 425), sleep(dayFrom(TODAY, -1), 240)],
 				activityEntries: [activity(dayFrom(TODAY, -3), 10), { ...activity(dayFrom(TODAY, -3), 35, 4200), type: "run" }],
 				weightEntries: [{ date: dayFrom(TODAY, -20), kg: 72.4 }],
 			},

@@ -37,11 +37,13 @@ export const trends = [
 	),
 
 	journey(
-		"in a month a tap beside a point reaches it, and arrows reach every day",
+		"in a month a tap reaches a gap beside a point, and arrows reach every day",
 		{ records: { moodEntries } },
 		async (user) => {
-			await tapAll(user, "tab-health", "open-trends", "range-30", "trend-day-2026-12-24");
-			await user.sees("day-title", "December 26");
+			await tapAll(user, "tab-health", "open-trends", "range-30", "trend-day-2026-12-25");
+			await user.sees("day-title", "December 25");
+			await user.sees("log-day", "Dec 25");
+			await user.tap("day-next");
 			await user.sees("trend-value", "2.0 · Bad · 1 entry");
 			await user.tap("day-next");
 			await user.sees("trend-value", "Not logged");

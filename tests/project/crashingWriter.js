@@ -24,11 +24,12 @@ async function writeUntilKilled() {
 		const moods = Array.from({ length: 10 }, (_, part) => ({
 			id: `${id}-${part}`,
 			tagIds: [],
+			isTimeKnown: true,
 			...mood(TODAY, 3, ".".repeat(1900)),
 		}));
 		await commit([
 			weightTable.change("DELETE FROM weightEntries WHERE date = ?", TODAY),
-			weightTable.put({ id, date: TODAY, kg: 70 }),
+			weightTable.put({ id, date: TODAY, kg: 70, units: "metric" }),
 			...moods.map((entry) => moodTable.put(entry)),
 		]);
 		report(`saved ${id}`);

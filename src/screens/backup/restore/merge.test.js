@@ -80,11 +80,17 @@ test("every mood, drink and activity of the backup arrives, and every reminder b
 
 test("each past day keeps its goals: the phone's where it has entries, and otherwise the backup's", () =>
 	holdsFor(life, life, async (theirs, ours) => {
-		const goalsByDay = (rows, days = rows) =>
+		const GOALS = { sleep: "sleepGoalH", water: "waterGoalMl", activity: "activityGoalMin", weight: "targetKg" };
+		const goalsByDay = (rows) =>
 			Object.fromEntries(
-				[...days.sleepEntries, ...days.waterEntries, ...days.activityEntries]
-					.filter(({ date }) => date < TODAY)
-					.map(({ date }) => [date, goalsOn({ ...rows.settings[0], pastGoals: rows.pastGoals }, date)]),
+				Object.entries(GOALS).flatMap(([metric, goal]) =>
+					rows[`${metric}Entries`]
+						.filter(({ date }) => date < TODAY)
+						.map(({ date }) => [
+							`${date} ${goal}`,
+							goalsOn({ ...rows.settings[0], pastGoals: rows.pastGoals }, date)[goal],
+						]),
+				),
 			);
 		const { rows } = await restore(fileOf(theirs), fileOf(ours));
 		const before = { ...goalsByDay(contents(fileOf(theirs))), ...goalsByDay(contents(fileOf(ours))) };

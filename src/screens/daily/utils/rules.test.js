@@ -1,3 +1,4 @@
+import { hydrationOf } from "@/screens/modules/Water";
 import { fraction, rounded } from "@/utils/fraction";
 import { percentOf } from "@/utils/percent";
 import { fc, holdsFor } from "../../../../tests/support/property";
@@ -14,7 +15,7 @@ const dayOf = ({ sleepMin, waterMl, activityMin, mood, ...rest }, goals) => ({
 	mood: mood && { mean: mood },
 	sleep: sleepMin && { minutes: sleepMin },
 	activity: activityMin && { minutes: activityMin },
-	water: waterMl && { total: waterMl, goal: goals.waterGoalMl },
+	water: waterMl && hydrationOf([{ ml: waterMl, units: "metric" }], goals.waterGoalMl, "metric"),
 });
 
 const anyFacts = fc.record({

@@ -16,6 +16,9 @@ const SMALLEST_GAP = 0.5;
 /** In standard errors, for up to this many comparisons. docs/mood.md has the rates that it gives. */
 const BAR = { height: 2.95, comparisons: 12 };
 
+/** In standard errors: what a link must keep when one other habit with a gap of its own is allowed for too. */
+const BAR_BESIDE_RIVAL = 2;
+
 function gapOf(trial: Trial): number {
 	const moodWhen = (wanted: boolean): number => {
 		const moods = trial.filter(({ holds }) => holds === wanted).map(({ mood }) => mood);
@@ -35,12 +38,23 @@ function isComparable(trial: Trial): boolean {
 	return Math.min(daysWith, trial.length - daysWith) >= DAYS_A_SIDE;
 }
 
+function strengthOf(trial: Trial, allowedFor: readonly Trial[]): number {
+	const others = allowedFor.filter((other) => other !== trial);
+	return Math.sign(gapOf(trial)) * effectOf(trial, others).errors;
+}
+
+/** The habits that may as well be behind its gap. One that marks the very same days is the same link, and no rival. */
+function rivalsOf(trial: Trial, others: readonly Trial[], clear: readonly Trial[]): Trial[] {
+	return others.filter((other) => {
+		const strength = strengthOf(trial, [...clear, other]);
+		return strength !== 0 && strength < BAR_BESIDE_RIVAL;
+	});
+}
+
 /** Strongest first. Each must still stand once the others are allowed for. */
 function clearAmong(candidates: readonly Trial[], comparisons: number): Trial[] {
-	const marginOf = (trial: Trial, clear: Trial[]): number => {
-		const others = clear.filter((other) => other !== trial);
-		return Math.sign(gapOf(trial)) * effectOf(trial, others).errors - barFor(trial.length - others.length, comparisons);
-	};
+	const marginOf = (trial: Trial, clear: Trial[]): number =>
+		strengthOf(trial, clear) - barFor(trial.length - clear.length, comparisons);
 	// Where every day has one of a few tags, two can be equally strong. The one with the wider gap is then taken.
 	let waiting = [...candidates].sort((a, b) => Math.abs(gapOf(b)) - Math.abs(gapOf(a)));
 	let clear: Trial[] = [];
@@ -51,6 +65,10 @@ function clearAmong(candidates: readonly Trial[], comparisons: number): Trial[] 
 		const strongest = waiting[margins.indexOf(best)];
 		if (!strongest || best < 0) return clear;
 		waiting = waiting.filter((trial) => trial !== strongest);
+		// Of two habits that go together, luck can put the idle one ahead, so neither is named.
+		const rivals = rivalsOf(strongest, waiting, clear);
+		waiting = waiting.filter((trial) => !rivals.includes(trial));
+		if (rivals.length > 0) continue;
 		const joined = [...clear, strongest];
 		clear = joined.filter((trial) => trial === strongest || marginOf(trial, joined) >= 0);
 	}

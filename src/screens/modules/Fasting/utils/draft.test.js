@@ -1,7 +1,7 @@
 import { momentOf } from "@/utils/readMoment";
 import { setZone } from "../../../../../tests/support/device";
 import { outcome } from "../../../../../tests/support/property";
-import { checkFastTimes, fieldAtFault, overlapping, usualPastFast } from "./draft";
+import { checkFastTimes, fieldAtFault, overlapping, pastFastTimes } from "./draft";
 import { endedAt, percentAt, plannedEnd } from "./timer";
 
 const at = (day, time) => `2027-01-0${day}T${time}.000+00:00`;
@@ -47,7 +47,9 @@ test.each([
 
 test("a past fast never starts out ending in the future", () => {
 	setZone("UTC");
-	const ends = [at(9, "11:59:00"), at(9, "12:00:00")].map((now) => usualPastFast(16, now).end);
+	const ends = [at(9, "11:59:00"), at(9, "12:00:00")].map(
+		(now) => pastFastTimes({ start: null, end: null }, 16, now).end,
+	);
 	expect(ends).toMatchObject([
 		{ date: "2027-01-08", time: "12:00" },
 		{ date: "2027-01-09", time: "12:00" },

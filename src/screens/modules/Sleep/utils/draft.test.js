@@ -24,22 +24,23 @@ test.each([
 	expect(night("2027-01-06", bedtime, wakeTime)).toEqual({ wakeTime: "sleepDuration" });
 });
 
-test("the future is refused, and the form never opens on it", () => {
+test("the future is refused, and only someone who is up a little early has woken just now", () => {
 	expect(night("2027-12-01", "03:00", "10:01")).toEqual({ wakeTime: "future" });
 	expect(night("2027-12-02", "23:00", "07:00")).toEqual({ date: "future" });
-	expect(newSleepDraft("a", "2027-12-01", "2027-12-01T05:40:00.000+00:00").wakeTime).toBe("05:40");
+	expect(newSleepDraft("a", "2027-12-01", "2027-12-01T05:40:00.000+00:00", []).wakeTime).toBe("05:40");
+	expect(newSleepDraft("a", "2027-12-01", "2027-12-01T00:30:00.000+00:00", []).wakeTime).toBe("07:00");
 });
 
-test("a new night takes the last one's times and quality, and ends no later than now unless it is the day's own", () => {
-	const last = { ...night("2027-11-30", "00:15", "10:45"), quality: 5 };
-	expect(newSleepDraft("b", "2027-12-01", NOW, last)).toEqual({
-		id: "b",
-		date: "2027-12-01",
-		bedtime: "00:15",
-		wakeTime: "10:00",
-		quality: 5,
-	});
-	expect(newSleepDraft("b", "2027-12-01", NOW, { ...last, date: "2027-12-01" }).wakeTime).toBe("10:45");
+test("a new night takes the medians of recent ones, or else the day's own", () => {
+	const recent = [
+		night("2027-11-30", "03:00", "11:00"),
+		night("2027-11-29", "23:50", "06:30"),
+		night("2027-11-28", "00:10", "07:15"),
+		night("2027-11-27", "22:30", "07:00"),
+		night("2027-11-26", "23:00", "07:30"),
+	];
+	expect(newSleepDraft("b", "2027-12-01", NOW, recent)).toMatchObject({ bedtime: "23:50", wakeTime: "07:15" });
+	expect(newSleepDraft("b", "2027-11-30", NOW, recent)).toMatchObject({ bedtime: "03:00", wakeTime: "11:00" });
 });
 
 test("a night corrected from another zone keeps its own", () => {

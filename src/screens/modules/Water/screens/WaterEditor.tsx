@@ -18,8 +18,9 @@ function WaterEditor({ date, saved, recent: [last] }: EntryProps<WaterEntry>) {
 	const unit = VOLUME[units];
 	// A quick button takes the suggested amount's place, and Save then has nothing to add unless one is typed.
 	const [quickCount, setQuickCount] = useState(0);
+	const [isTyped, setIsTyped] = useState(false);
 	const usedButton = quickCount > 0;
-	const start = saved ?? (usedButton ? undefined : last);
+	const start = saved ?? (usedButton && !isTyped ? undefined : last);
 	const form = useForm<WaterDraft, WaterEntry | null>({
 		openedOn: date,
 		initial: ({ now, id, day }) => ({
@@ -37,6 +38,11 @@ function WaterEditor({ date, saved, recent: [last] }: EntryProps<WaterEntry>) {
 		if (!(await isSaved)) setQuickCount((count) => count - 1);
 	}
 
+	function typeAmount(ml: string): void {
+		setIsTyped(true);
+		form.change({ ml });
+	}
+
 	const at = form.field("at");
 	const describe = ({ ml, at }: WaterEntry) => ({ title: showAmount(ml, unit), detail: showTime(timeOf(at)) });
 	return (
@@ -44,6 +50,7 @@ function WaterEditor({ date, saved, recent: [last] }: EntryProps<WaterEntry>) {
 			{!saved && <QuickWater form={form} onAdd={noteButton} />}
 			<AmountField
 				{...form.field("ml")}
+				onChange={typeAmount}
 				label={t("water.field", { unit: unit.symbol })}
 				hasDecimals={unit.decimals !== undefined}
 				isNew={!saved}
