@@ -1,7 +1,7 @@
-import { deviceZone } from "@/utils/zone";
 import { DamagedError, NewerFormatError, OrphanError } from "./failures";
 import { inTransaction, type Handle } from "./handle";
 import { MIGRATIONS } from "./migrations";
+import { EVENT_WALL_TIMES, readEventsInTheirZones } from "./migrations/eventWallTimes";
 
 /** `check` is a quick_check or an integrity_check. */
 export async function refuseDamage({ rows }: Handle, check: string): Promise<void> {
@@ -17,11 +17,12 @@ export async function refuseOrphans({ rows }: Handle): Promise<void> {
 
 /** SQLite's procedure for changing tables. With foreign keys on, rebuilding a parent would fail or delete its children. */
 export async function migrate(handle: Handle, version: number): Promise<void> {
-	const { exec, rows } = handle;
+	const { exec } = handle;
+	const steps = MIGRATIONS.slice(version);
 	await exec("PRAGMA foreign_keys = OFF");
 	await inTransaction(handle, async () => {
-		await exec(`${MIGRATIONS.slice(version).join("")} PRAGMA user_version = ${MIGRATIONS.length};`);
-		await rows("UPDATE events SET zone = ? WHERE zone = ''", [deviceZone()]);
+		await exec(`${steps.join("")} PRAGMA user_version = ${MIGRATIONS.length};`);
+		if (steps.includes(EVENT_WALL_TIMES)) await readEventsInTheirZones(handle);
 		await refuseOrphans(handle);
 	});
 }

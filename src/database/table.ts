@@ -1,3 +1,4 @@
+import { changedFields, hasAny } from "@/utils/changedFields";
 import type { Change } from "./changes";
 import { withReader } from "./connection";
 import type { SqlValue } from "./handle";
@@ -20,6 +21,8 @@ export type Table<Item> = {
 	 */
 	put: (item: Item, from?: Item) => Change;
 	remove: (id: string) => Change;
+	/** Turns the stored records `before` into those `after`, in two statements however many they are. */
+	replace: (before: readonly Item[], after: readonly Item[]) => Change[];
 	change: (sql: string, ...params: SqlValue[]) => Change;
 };
 
@@ -64,11 +67,29 @@ export function defineTable<Item extends { id: string }>(name: string, columns: 
 		return change(`${insert} ${updates.length > 0 ? `UPDATE SET ${updates}` : "NOTHING"}`, ...row);
 	}
 
+	function replace(before: readonly Item[], after: readonly Item[]): Change[] {
+		const stored = new Map(before.map((item) => [item.id, item]));
+		const changed = after.filter((item) => {
+			const from = stored.get(item.id);
+			return !from || (from !== item && hasAny(changedFields(item, from)));
+		});
+		for (const { id } of after) stored.delete(id);
+
+		const removing = `DELETE FROM ${name} WHERE id IN (SELECT value FROM json_each(?))`;
+		const putting = `INSERT INTO ${name} (${fields}) SELECT ${fields.map((_, index) => `value ->> ${index}`)} FROM json_each(?)
+			WHERE true ON CONFLICT (id) DO UPDATE SET ${fields.filter((field) => field !== "id").map((field) => `${field} = excluded.${field}`)}`;
+		return [
+			...(stored.size > 0 ? [change(removing, JSON.stringify([...stored.keys()]))] : []),
+			...(changed.length > 0 ? [change(putting, JSON.stringify(changed.map(toRow)))] : []),
+		];
+	}
+
 	return {
 		name,
 		change,
 		select,
 		put,
+		replace,
 		byId: defineQuery([{ name }], async (id: string) => (await select("WHERE id = ?", id))[0] ?? null),
 		remove: (id) => change(`DELETE FROM ${name} WHERE id = ?`, id),
 	};

@@ -1,5 +1,6 @@
 export { addEntryWithUndo } from "./addEntryWithUndo";
 export { ask } from "./ask";
+export { askScope } from "./askScope";
 export { askToConfirm } from "./askToConfirm";
 export { readClock, useClock, useToday, useZone } from "./clock";
 export { feelReached, feelTap } from "./haptics";
@@ -16,12 +17,22 @@ export {
 	showToast,
 	toastAbout,
 	useToasts,
+	type Toast,
 	type ToastAction,
 } from "./toasts";
 export { useForm, useUnsavedFormCount, type FieldProps, type Form, type FormActions } from "./useForm";
+export type { Opening } from "./useOpening";
 export { useOpenInPlace } from "./useOpenInPlace";
 export { usePages, type Pages } from "./usePages";
 export { usePickedDay } from "./usePickedDay";
 export { useLoaded, useQuery } from "./useQuery";
 export { useRouter } from "./useRouter";
-export { addWithUndo, attempt, offerUndo, removeIfConfirmed, removeWithUndo } from "./writes";
+export {
+	addWithUndo,
+	attempt,
+	offerUndo,
+	removeIfConfirmed,
+	removeWithUndo,
+	tellOfPassedAlert,
+	tellPlace,
+} from "./writes";

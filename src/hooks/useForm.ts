@@ -4,17 +4,18 @@ import { Keyboard } from "react-native";
 import { create } from "zustand";
 import { t } from "@/i18n";
 import type { Day, Timestamp } from "@/types/time";
+import { changedFields, hasAny } from "@/utils/changedFields";
 import type { Checked, Problem, Problems } from "@/utils/problems";
 import { stampNow } from "@/utils/timestamps";
 import { askToConfirm } from "./askToConfirm";
 import { useClock } from "./clock";
 import { ScreenGate } from "./redrawGate";
-import { dismissToast, showToast, toastAbout } from "./toasts";
+import { dismissToast, toastAbout } from "./toasts";
 import { useOpening, type Opening } from "./useOpening";
 import { useRefusal } from "./useRefusal";
 import { useRouter } from "./useRouter";
 import { useSoleEdits } from "./useSoleEdits";
-import { attempt } from "./writes";
+import { attempt, tellPlace } from "./writes";
 
 type FormOptions<Draft, Value> = {
 	/** The day of the screen behind, for a record that has a day. */
@@ -61,14 +62,6 @@ export type Form<Draft> = FormActions & {
 /** How many open forms hold unsaved changes. */
 export const useUnsavedFormCount = create<number>(() => 0);
 
-function differing<Draft extends object>(fields: Partial<Draft>, from: Draft): Partial<Draft> {
-	const isChanged = ([name, value]: [string, unknown]): boolean =>
-		JSON.stringify(value) !== JSON.stringify(from[name as keyof Draft]);
-	return Object.fromEntries(Object.entries(fields).filter(isChanged)) as Partial<Draft>;
-}
-
-const hasAny = (edits: object): boolean => Object.keys(edits).length > 0;
-
 /** The one way to submit a form: check, write once, and leave. A refusal or a failure keeps the contents. */
 export function useForm<Draft extends object, Value>(options: FormOptions<Draft, Value>): Form<Draft> {
 	const router = useRouter();
@@ -81,7 +74,7 @@ export function useForm<Draft extends object, Value>(options: FormOptions<Draft,
 
 	const initial = options.initial(opening);
 	const draft = { ...initial, ...edits };
-	const isChanged = hasAny(differing(edits, initial));
+	const isChanged = hasAny(changedFields(edits, initial));
 	const { refused, refuse, problemOf } = useRefusal(draft, () => options.check(draft, stampNow()));
 
 	useEffect(() => {
@@ -90,7 +83,9 @@ export function useForm<Draft extends object, Value>(options: FormOptions<Draft,
 		return () => useUnsavedFormCount.setState((count) => count - 1);
 	}, [isChanged, moveOn]);
 
-	const tellOfFirstEdits = useEffectEvent(() => isChanged && options.onUnsaved?.(differing(edits, initial), initial));
+	const tellOfFirstEdits = useEffectEvent(
+		() => isChanged && options.onUnsaved?.(changedFields(edits, initial), initial),
+	);
 	useEffect(() => void tellOfFirstEdits(), []);
 
 	// It names its own screen, since another may have opened over it.
@@ -121,7 +116,7 @@ export function useForm<Draft extends object, Value>(options: FormOptions<Draft,
 
 	function keep(next: Partial<Draft>): void {
 		if (stage.current !== "open") return;
-		const unsaved = differing(next, initial);
+		const unsaved = changedFields(next, initial);
 		setEdits(unsaved);
 		if (!hasAny(unsaved)) moveOn();
 		options.onUnsaved?.(hasAny(unsaved) ? unsaved : null, initial);
@@ -132,7 +127,6 @@ export function useForm<Draft extends object, Value>(options: FormOptions<Draft,
 	async function finishWith(write: () => Promise<void | boolean>): Promise<void> {
 		if (stage.current !== "open") return;
 		stage.current = "writing";
-		// The keyboard would hide the toast.
 		Keyboard.dismiss();
 		// An Undo from before this edit would take the edit with it.
 		const outdated = toastAbout(id);
@@ -152,7 +146,7 @@ export function useForm<Draft extends object, Value>(options: FormOptions<Draft,
 		}
 		const place = options.placeOf?.(checked.value, dayBehind);
 		if ((await options.save(checked.value)) === false) return false;
-		if (place) showToast({ about: "place", message: t("form.savedIn", { place }) });
+		if (place) tellPlace(place);
 		return true;
 	}
 

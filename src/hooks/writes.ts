@@ -16,7 +16,7 @@ export async function attempt(write: () => Promise<unknown>): Promise<boolean> {
 }
 
 /** Shows a toast with Undo before its other actions. */
-export function offerUndo(toast: Toast, undo: () => Promise<void>): void {
+export function offerUndo(toast: Toast, undo: () => Promise<unknown>): void {
 	// An Undo that fails is offered again, since it may be the only way back to a deleted record.
 	const run = async (): Promise<unknown> => (await attempt(undo)) || offerUndo(toast, undo);
 	showToast({ ...toast, actions: [{ label: t("common.undo"), testID: "undo", run }, ...(toast.actions ?? [])] });
@@ -47,4 +47,13 @@ export async function removeWithUndo<Item extends { id: string }>(
 export async function removeIfConfirmed(title: string, changes: Change | Change[]): Promise<void | false> {
 	const isConfirmed = await askToConfirm({ title, message: t("common.noWayBack"), action: t("common.delete") });
 	return isConfirmed && commit(changes);
+}
+
+/** Says which day, week or list a record went to. */
+export function tellPlace(place: string): void {
+	showToast({ about: "place", message: t("form.savedIn", { place }) });
+}
+
+export function tellOfPassedAlert(): void {
+	showToast({ about: "passedAlert", message: t("alertChoice.passed") });
 }

@@ -1,5 +1,6 @@
 export { nextFiring, wallTrigger } from "./nextFiring";
 export {
+	MOMENT_MS,
 	PENDING_LIMIT,
 	REMINDER_ACTIONS,
 	type NotificationRequest,
@@ -7,6 +8,7 @@ export {
 	type ReminderAction,
 	type ReminderSubject,
 	type Subject,
+	type Trigger,
 	type UserResponse,
 } from "./notifier";
 export { openSystemSettings } from "./openSystemSettings";

@@ -41,3 +41,6 @@ export type Notifier = {
 
 /** iOS silently drops pending notifications beyond this many. */
 export const PENDING_LIMIT = 64;
+
+/** Long enough for the system to deliver what is due, or to be handed what is about to be. */
+export const MOMENT_MS = 10_000;

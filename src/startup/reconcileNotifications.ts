@@ -9,19 +9,24 @@ import {
 	type ScheduleTrouble,
 } from "@/notifications";
 import { recordNotificationIds, ringSkippedReminders } from "@/screens/modules/Reminders";
+import type { Instant } from "@/types/time";
 import { withDeadline } from "@/utils/deadline";
 import { reportFault } from "@/utils/faults";
+import { ringSkippedAlerts } from "./alerts";
 import { planNotifications, type NotificationPlan } from "./planNotifications";
 
 /** A thorough round asks the system for its state and hands everything over anew. Any other makes only the changes. */
 type Round = { isThorough: boolean; signal: AbortSignal };
+
+const ringSkipped = (ids: string[], now: Instant) =>
+	Promise.all([ringSkippedReminders(ids, now), ringSkippedAlerts(ids, now)]);
 
 /** Each part goes ahead whatever becomes of the others. */
 async function readSystem(notifier: Notifier, signal: AbortSignal): Promise<void> {
 	const parts = [
 		withDeadline(notifier.getPermission()).then((permission) => useScheduleStatus.setState({ permission })),
 		withDeadline(notifier.labelActions((action) => t(`notifications.actions.${action}`))),
-		readPending(notifier).then((ids) => (signal.aborted ? undefined : ringSkippedReminders(ids, Date.now()))),
+		readPending(notifier).then((ids) => (signal.aborted ? undefined : ringSkipped(ids, Date.now()))),
 	];
 	const outcomes = await Promise.all(parts.map((part) => part.then(() => true, reportFault)));
 	if (!signal.aborted) useScheduleStatus.setState({ isUnread: !outcomes.every(Boolean) });

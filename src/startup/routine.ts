@@ -2,22 +2,22 @@ import { AppState } from "react-native";
 import { onCommit, useDamage } from "@/database";
 import { useClock } from "@/hooks";
 import { goalTable, startWeekGoals } from "@/screens/modules/Goals";
-import { closeMissedTasks, taskTable } from "@/screens/modules/Tasks";
+import { catchUpTasks, taskTable } from "@/screens/modules/Tasks";
 import { SETTINGS } from "@/settings";
 import { inBackground, reportFault } from "@/utils/faults";
 import { dayOf, stampNow } from "@/utils/timestamps";
 
 let isStarted = false;
 
-const catchUpTasks = (): Promise<void> => closeMissedTasks(stampNow());
 const catchUpGoals = (): Promise<void> => startWeekGoals(dayOf(stampNow()));
 const catchUp = (): Promise<unknown> => Promise.all([catchUpTasks(), catchUpGoals()]);
 
-function whileOpen(work: () => Promise<unknown>): void {
+/** Starts work that no one waits for, unless the database is not in use. */
+export function whileOpen(work: () => Promise<unknown>): void {
 	if (isStarted && !useDamage.getState().damage) inBackground(work());
 }
 
-/** Closes missed tasks and starts the week's goals. On a full disk the app still opens, and the next round tries again. */
+/** Brings repeating tasks up to date and starts the week's goals. On a full disk the app still opens, and the next round tries again. */
 export async function startRoutine(): Promise<void> {
 	await untilCaughtUp();
 	isStarted = true;

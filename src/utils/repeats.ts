@@ -15,6 +15,9 @@ export type Repeating = Exclude<Repeat, "none">;
 /** `weekdays` are ISO and in order. Without any, weeks keep the anchor's weekday. */
 export type RepeatRule = { every: number; unit: RepeatUnit; weekdays: number[] };
 
+/** Which occurrences of a repeat a change is for. */
+export type Scope = "one" | "later";
+
 const SPELLED_OUT: Partial<Record<Repeat, Repeating>> = {
 	daily: "1 day",
 	weekdays: "1 week 12345",
@@ -82,4 +85,12 @@ export function scheduledOnOrAfter(repeat: Repeat, anchor: Day, day: Day): Day |
 export function scheduledOnOrBefore(repeat: Repeat, anchor: Day, day: Day): Day | null {
 	const latest = nearest(repeat, anchor, day, -1);
 	return latest >= anchor && latest <= day ? latest : null;
+}
+
+/** The fewest days between two of its dates. For several months it can fall a little short. */
+export function shortestGap(repeat: Repeating): number {
+	const { every, unit, weekdays } = ruleOf(repeat);
+	const cycle = { day: every, week: 7 * every, month: Math.floor(30.4 * every) - 2, year: 365 * every }[unit];
+	const [first = 1] = weekdays;
+	return Math.min(cycle, ...weekdays.map((weekday, index) => (weekdays[index + 1] ?? first + cycle) - weekday));
 }

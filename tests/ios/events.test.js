@@ -15,7 +15,11 @@ const yoga = (more) =>
 const split = {
 	events: [
 		yoga({ skipped: '["2027-01-13"]' }),
-		event("Moved", stamp("2027-01-14", "09:00"), stamp("2027-01-14", "10:00"), { seriesId: "yoga" }),
+		event("Moved", stamp("2027-01-14", "09:00"), stamp("2027-01-14", "10:00"), {
+			seriesId: "yoga",
+			repeatId: "yoga",
+			standsFor: "2027-01-13",
+		}),
 	],
 };
 
@@ -46,7 +50,7 @@ test("an occurrence whose series is deleted under its form is still saved", asyn
 	await user.tap("event-row");
 	await settle(() => commit(eventTable.remove("yoga")));
 	await saveWith(user, { title: "Typed" });
-	await user.answer("scope-all");
+	await user.answer("scope-later");
 	await user.seesAll("event-row", ["Typed"]);
 });
 
@@ -56,7 +60,7 @@ test("a rule is not offered for one occurrence, and saving nothing asks nothing"
 	await tapAll(user, "event-row", "save");
 	expect([all("save").length, dump(sqlite.database)]).toEqual([0, before]);
 	await tapAll(user, "event-row", "open-repeat", "field-repeat-none", "save");
-	await user.isAsked("the others that you choose are deleted");
+	await user.isAsked("the later ones are deleted");
 	await expect(user.answer("scope-one")).rejects.toThrow();
 });
 

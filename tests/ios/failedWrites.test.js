@@ -44,6 +44,7 @@ test("on a full disk the note is kept, and saves on a new connection once there 
 	const note = "😀".repeat(2000);
 	await tapAll(user, "tab-health", "card-mood", "field-score-4");
 	const first = sqlite.database;
+	first.exec("VACUUM");
 	sqlite.onOpen = (database) => database.exec("PRAGMA max_page_count = 1");
 	sqlite.onOpen(first);
 	const before = dump(first);

@@ -14,7 +14,7 @@ const NO_ANSWER = /did not answer/;
 
 const never = () => new Promise(() => {});
 const refusal = () => Promise.reject(new Error("Refused"));
-const bodies = () => device.notifier.pending().map(({ body }) => body.replace("Medicine: ", ""));
+const bodies = () => device.notifier.pending().map(({ body }) => body.replace(/^\w+: /, ""));
 const withPill = () => launch({ records: { reminders: [reminder("Pill", "15:00", { id: "pill" })] } });
 
 /** Keeps the next call of a method from taking effect until the returned function is called. */
@@ -150,7 +150,7 @@ describe("iPhone's 64", () => {
 	test("a save that pushes another out says so, once", async () => {
 		const user = await launch({ records: { reminders: [...daily(62), last] } });
 		await addReminder(user, "Sooner");
-		await user.seesAll("toast", ["“Last” isn't scheduled for now"]);
+		await user.seesAll("toast", ["Saved: Reminders · Personal", "“Last” isn't scheduled for now"]);
 		await user.wait(6000);
 		await user.tap("reminder-row");
 		await saveWith(user, { title: "Renamed" });

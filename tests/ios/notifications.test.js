@@ -7,7 +7,7 @@ import { reminderTable } from "@/screens/modules/Reminders";
 import { taskTable } from "@/screens/modules/Tasks";
 import { dump } from "../support/databaseFile";
 import { device, setLocale } from "../support/device";
-import { all, launch, one, settle, textOf } from "../support/iosUser";
+import { all, launch, one, openQuestion, settle, textOf } from "../support/iosUser";
 import { tapAll } from "../support/journey";
 import { sqlite } from "../support/nodeSqlite";
 import { fc } from "../support/property";
@@ -243,7 +243,7 @@ describe("after any run of changes, the pending notifications are those that the
 	);
 
 	const write = (changes) => settle(() => commit(changes));
-	const UNSET = { notificationIds: [], setAt: null, isCheckIn: false };
+	const UNSET = { notificationIds: [], setAt: null, earlierTimes: {}, isCheckIn: false };
 	const STEPS = {
 		save: (_, { when, ...saved }) =>
 			write(reminderTable.put({ ...saved, ...when, ...UNSET, categoryId: CATEGORIES[0] })),
@@ -255,12 +255,15 @@ describe("after any run of changes, the pending notifications are those that the
 				taskTable.change("DELETE FROM tasks"),
 				inserting(taskTable, {
 					...task("Task", day, { dueTime: "16:05", repeat, alert }),
-					...(repeat === "daily" && { seriesId: "series", anchor: day }),
+					...(repeat === "daily" && { seriesId: "series", anchor: day, standsFor: day }),
 				}),
 			]),
 		saveEvent: (_, { day, ...more }) =>
 			write(inserting(eventTable, event("Event", stamp(day, "17:20"), stamp(day, "18:00"), more))),
-		tick: (user, id) => all(id).length > 0 && user.tap(id),
+		async tick(user, id) {
+			if (all(id).length > 0) await user.tap(id, all(id).length - 1);
+			if (openQuestion()) await user.answer("confirm");
+		},
 		respond(_, action) {
 			const delivery = device.notifier.delivered.findLast(({ subject }) => subject?.kind === "reminder");
 			return delivery && settle(() => device.notifier.respond(delivery, action));
@@ -291,11 +294,21 @@ describe("after any run of changes, the pending notifications are those that the
 		return alert === null ? [] : days.map((day) => ({ text: title, at: instant(day, time) - alert * MINUTE }));
 	}
 
-	function calledFor({ reminders, reminderSnoozes, fasts, tasks, events }) {
+	function calledFor({ reminders, reminderSnoozes, reminderTicks, fasts, tasks, events }) {
 		const enabled = reminders.filter((row) => row.enabled).map((row) => ({ ...row, text: `Medicine: ${row.title}` }));
-		const ofReminder = ({ text, time, date, weekdays }) => {
-			if (date) return [{ text, at: instant(date, time) }];
-			return weekdays === "[]" ? [{ text, time }] : JSON.parse(weekdays).map((weekday) => ({ text, time, weekday }));
+		const today = new Date(Date.now() - 3 * HOUR).toISOString().slice(0, 10);
+		const ofReminder = ({ id, text, time, date, weekdays }) => {
+			const isSilent =
+				instant(today, time) > Date.now() &&
+				reminderTicks.some((tick) => tick.reminderId === id && tick.date === today);
+			if (date) return isSilent && date === today ? [] : [{ text, at: instant(date, time) }];
+			const days = weekdays === "[]" ? [1, 2, 3, 4, 5, 6, 7] : JSON.parse(weekdays);
+			const others = days.filter((weekday) => !isSilent || weekday % 7 !== new Date(today).getUTCDay());
+			const dates =
+				others.length < days.length
+					? [7, 14, 21, 28].map((ahead) => ({ text, at: instant(dayFrom(today, ahead), time) }))
+					: [];
+			return others.length === 7 ? [{ text, time }] : [...others.map((weekday) => ({ text, time, weekday })), ...dates];
 		};
 		const first = [
 			...fasts.filter(({ end }) => !end).map(({ start }) => ({ text: "fast", at: Date.parse(start) + 16 * HOUR })),
@@ -305,7 +318,9 @@ describe("after any run of changes, the pending notifications are those that the
 		].filter(isAhead);
 		const ofReminders = enabled.flatMap(ofReminder).filter(isAhead);
 		const alerts = [
-			...tasks.filter(({ done, missed }) => !done && !missed).flatMap((row) => alertsOf(row, row.dueDate, "16:05")),
+			...tasks
+				.filter(({ done, missed, isFolded }) => !done && !missed && !isFolded)
+				.flatMap((row) => alertsOf(row, row.dueDate, "16:05")),
 			...events.flatMap((row) => alertsOf(row, row.start.slice(0, 10), "17:20")),
 		];
 		const room = 64 - Math.max(1, first.length) - ofReminders.length;

@@ -81,6 +81,33 @@ export const alerts = [
 		await user.answer("confirm");
 		await user.misses("task-row");
 		await user.respond("open");
-		await user.sees("toast", "has been deleted");
+		await user.seesAll("toast", ["Deleted: Check in", "has been deleted"]);
+	}),
+
+	journey("an alert whose moment has passed says so at Save", {}, async (user) => {
+		await tapAll(user, "add", "add-task", "open-alert", "field-alert-60");
+		await saveWith(user, { title: "Call", dueTime: "14:30" });
+		await user.seesAll("toast", ["Saved: Today", "alert won't ring"]);
+		await user.wait(6000);
+		await tapAll(user, "add", "add-event", "open-alert", "field-alert-1440");
+		await saveWith(user, { title: "Dentist" });
+		await user.seesAll("toast", ["Saved: Today", "alert won't ring"]);
+		await user.wait(6000);
+		await tapAll(user, "event-row", "open-alert", "field-alert-10", "save");
+		await user.sees("event-row");
+		await user.misses("toast");
+	}),
+
+	journey("an alert that a flight east jumps over rings late, once", {}, async (user) => {
+		await tapAll(user, "add", "add-task", "open-alert", "field-alert-0", "open-repeat", "field-repeat-daily");
+		await saveWith(user, { title: "Check in", dueTime: "18:00" });
+		await user.sees("task-row");
+		await user.wait(MINUTE);
+		await user.travel("Asia/Tokyo");
+		await user.sees("subtitle", "January 7");
+		await user.wait(MINUTE);
+		await user.returnAt("2027-01-07T03:00:00+09:00");
+		await user.wait(MINUTE);
+		await user.isNotified("Due Wed, Jan 6, 6:00 PM");
 	}),
 ];

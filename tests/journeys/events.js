@@ -1,26 +1,8 @@
+import { changeOn, deleteOn, seesDays } from "../support/calendarSteps";
 import { journey, saveWith, tapAll } from "../support/journey";
 import { event, stamp, TODAY } from "../support/rows";
 
 const yoga = event("Yoga", stamp("2027-01-01", "18:00"), stamp("2027-01-01", "19:00"), { repeat: "weekly" });
-
-/** Checks the rows of some days of the month in sight, given as `{ "01-08": ["Yoga"] }`. */
-async function seesDays(user, days) {
-	for (const [day, rows] of Object.entries(days)) {
-		await user.tap(`calendar-2027-${day}`);
-		await user.seesAll("event-row", rows);
-	}
-}
-
-async function changeOn(user, day, fields, scope) {
-	await tapAll(user, `calendar-2027-${day}`, "event-row");
-	await saveWith(user, fields);
-	await user.answer(`scope-${scope}`);
-}
-
-async function deleteOn(user, day, scope) {
-	await tapAll(user, `calendar-2027-${day}`, "event-row", "delete");
-	await user.answer(`scope-${scope}`);
-}
 
 export const events = [
 	journey("acceptance 3: an event that ends before it starts is refused", {}, async (user) => {
@@ -49,11 +31,13 @@ export const events = [
 			for (const day of ["01", "13"]) await user.misses(`dot-2027-01-${day}`);
 			await tapAll(user, "month-next", "calendar-2027-02-05");
 			await user.seesAll("event-row", ["Yoga6:00 PM – 7:00 PM · Weekly"]);
-			await tapAll(user, "event-row", "delete");
-			await user.answer("scope-all");
-			await user.tap("month-previous");
-			await user.sees("dot-2027-01-11");
-			await user.misses("dot-2027-01-08");
+			await user.tap("back-to-today");
+			await user.sees("month-title", "January");
+			await user.misses("back-to-today");
+			await deleteOn(user, "01-08", "later");
+			await user.seesAll(/^dot-/, ["", ""]);
+			await user.tap("undo");
+			await user.sees("dot-2027-01-29");
 		},
 	),
 
@@ -115,7 +99,7 @@ export const events = [
 	),
 
 	journey(
-		"a repeat keeps its wall time in the zone where it was made, also when it is edited from another",
+		"a repeat keeps its wall time in the zone where it was made, until it is given new times in another",
 		{ zone: "America/New_York" },
 		async (user) => {
 			await tapAll(user, "tab-plan", "plan-calendar", "new-in-plan", "open-repeat", "field-repeat-weekly");
@@ -127,37 +111,49 @@ export const events = [
 			await user.sees("event-row", "7:00 PM – 8:00 PM");
 			await user.tap("event-row");
 			await user.holds("field-start-date", "2027-07-07");
-			await saveWith(user, { "start-time": "19:30" });
-			await user.answer("scope-all");
+			await saveWith(user, { title: "Singing" });
+			await user.answer("scope-later");
+			await user.sees("event-row", "Singing");
 			await user.returnAt("2027-12-01T09:00:00-03:00");
-			await user.sees("event-row", "8:30 PM – 9:30 PM");
+			await user.sees("event-row", "8:00 PM – 9:00 PM");
+			await user.tap("event-row");
+			await saveWith(user, { "start-time": "19:30" });
+			await user.answer("scope-later");
+			await user.sees("event-row", "7:30 PM");
+			await user.returnAt("2028-07-05T09:00:00-03:00");
+			await user.sees("month-title", "July");
+			await user.sees("event-row", "7:30 PM – 8:30 PM");
 		},
 	),
 
-	journey("a change is for one occurrence, the later ones or all", { records: { events: [yoga] } }, async (user) => {
-		await tapAll(user, "tab-plan", "plan-calendar");
-		await changeOn(user, "01-08", { "start-date": "2027-01-09" }, "one");
-		await user.sees("toast", "Saved: Sat, Jan 9");
-		await changeOn(user, "01-22", { "start-date": "2027-01-21", "start-time": "07:00" }, "later");
-		await changeOn(user, "01-15", { title: "Pilates" }, "all");
-		await seesDays(user, {
-			"01-01": ["Pilates6:00 PM"],
-			"01-08": [],
-			"01-09": ["Pilates6:00 PM"],
-			"01-22": [],
-			"01-28": ["Pilates7:00 AM – 8:00 AM"],
-		});
+	journey(
+		"a change is for one occurrence or the later ones, which it replaces",
+		{ records: { events: [yoga] } },
+		async (user) => {
+			await tapAll(user, "tab-plan", "plan-calendar");
+			await changeOn(user, "01-08", { "start-date": "2027-01-09" }, "one");
+			await user.sees("toast", "Saved: Sat, Jan 9");
+			await changeOn(user, "01-22", { "start-date": "2027-01-21", "start-time": "07:00" }, "later");
+			await changeOn(user, "01-01", { title: "Pilates" }, "later");
+			await seesDays(user, {
+				"01-01": ["Pilates6:00 PM"],
+				"01-08": [],
+				"01-09": ["Pilates6:00 PM"],
+				"01-21": [],
+				"01-22": ["Pilates6:00 PM"],
+			});
 
-		await user.tap("event-row");
-		await saveWith(user, { title: "Kept in the form" });
-		await user.answer("cancel");
-		await user.holds("field-title", "Kept in the form");
-		await tapAll(user, "back", "yes");
-		await deleteOn(user, "01-01", "one");
-		await deleteOn(user, "01-15", "later");
-		await user.seesAll(/^dot-/, [""]);
-		await user.sees("dot-2027-01-09");
-	}),
+			await user.tap("event-row");
+			await saveWith(user, { title: "Kept in the form" });
+			await user.answer("cancel");
+			await user.holds("field-title", "Kept in the form");
+			await tapAll(user, "back", "yes");
+			await deleteOn(user, "01-01", "one");
+			await deleteOn(user, "01-15", "later");
+			await user.seesAll(/^dot-/, [""]);
+			await user.sees("dot-2027-01-09");
+		},
+	),
 
 	journey("weekdays skip the weekend, a month's end is kept, and a last day ends a repeat", {}, async (user) => {
 		await tapAll(user, "tab-plan", "plan-calendar", "new-in-plan", "open-repeat", "field-repeat-weekdays");

@@ -52,4 +52,41 @@ export const goals = [
 			await user.misses("goal-row");
 		},
 	),
+
+	journey(
+		"a goal that is deleted stays away, though the week's start was changed and changed back",
+		{
+			now: "2027-01-10T10:00:00-03:00",
+			records: { weeklyGoals: [weekly("Run", "2027-01-04", 3, 2), weekly("Read", "2027-01-04", 3, 2)] },
+		},
+		async (user) => {
+			await tapAll(user, "open-settings", "field-weekStart-sun", "save", "goal-row-plus");
+			await tapAll(user, "open-settings", "field-weekStart-mon", "save");
+			await tapAll(user, "goal-row", "delete", "yes", "goal-row", "delete", "yes");
+			await user.returnAt("2027-01-11T10:00:00-03:00");
+			await user.seesAll("goal-row", ["Run1/3"]);
+			await user.returnAt("2027-01-18T10:00:00-03:00");
+			await user.misses("goal-row");
+		},
+	),
+
+	journey(
+		"a goal that is moved to last week, or typed again under next week, is in each week once",
+		{ records: { weeklyGoals: [weekly("Run", "2026-12-28", 3, 2, { unit: "times" })] } },
+		async (user) => {
+			await tapAll(user, "tab-plan", "plan-goals", "goal-row", "goal-plus", "week-previous", "save");
+			await user.seesAll("goal-row", ["0/3"]);
+			await user.tap("week-previous");
+			await user.seesAll("goal-row", ["3/3"]);
+			await tapAll(user, "week-next", "week-next", "new-in-plan");
+			await saveWith(user, { title: "run", target: "5" });
+			await user.seesAll("goal-row", ["0/5"]);
+			await user.tap("tab-today");
+			for (const day of [11, 18]) {
+				await user.returnAt(`2027-01-${day}T10:00:00-03:00`);
+				await user.sees("subtitle", `January ${day}`);
+				await user.seesAll("goal-row", ["0/5"]);
+			}
+		},
+	),
 ];

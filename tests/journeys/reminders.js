@@ -39,10 +39,10 @@ export const reminders = [
 		await saveWith(user, { time: "14:05" });
 		await user.sees("reminder-row");
 		await user.wait(6 * MINUTE);
-		await user.isNotified("Medicine: Oven");
+		await user.isNotified("Personal: Oven");
 		await user.seesAll("reminder-row", ["2:05 PM · Today · Past"]);
 		await user.returnAt("2027-01-07T09:00:00-03:00");
-		await user.seesAll("reminder-row", ["Yesterday · Medicine · Past"]);
+		await user.seesAll("reminder-row", ["Yesterday · Personal · Past"]);
 		await user.misses("reminder-warning");
 	}),
 
@@ -90,12 +90,7 @@ export const reminders = [
 				],
 			},
 		},
-		(user) =>
-			user.seesAll("next-reminder", [
-				"Evening9:00 PM",
-				"MorningTomorrow, 8:00 AM",
-				"SaturdaySat, Jan 9, 9:00 AM · Work",
-			]),
+		(user) => user.seesAll("next-reminder", ["Evening9:00 PM", "SaturdaySat, Jan 9, 9:00 AM · Work", "February"]),
 	),
 
 	journey(
@@ -128,11 +123,11 @@ export const reminders = [
 			},
 		},
 		async (user) => {
-			await user.seesAll("due-reminder", ["Pill8:00 AM · Medicine"]);
+			await user.seesAll("due-reminder", ["Pill8:00 AM · Medicine", "Walk2:05 PM"]);
 			await user.tapTwice("due-reminder-checkbox");
 			await user.wait(5 * MINUTE);
 			await user.seesAll("due-reminder", ["PillDone 2:00 PM", "Walk2:05 PM"]);
-			await user.seesAll("next-reminder", ["PillTomorrow", "WalkTomorrow"]);
+			await user.misses("next-reminder");
 			await user.tap("due-reminder-checkbox");
 			await user.sees("due-reminder", "8:00 AM");
 			await user.tap("undo");
@@ -143,24 +138,23 @@ export const reminders = [
 			await user.sees("tick-count", "Done 2 times");
 			await user.back();
 			await user.returnAt("2027-01-07T00:00:00-03:00");
-			await user.misses("due-reminder");
-			await user.returnAt("2027-01-07T08:00:00-03:00");
-			await user.seesAll("due-reminder", ["Pill8:00 AM"]);
+			await user.seesAll("next-reminder", ["Pill8:00 AM", "Walk2:05 PM"]);
 		},
 	),
 
 	journey(
-		"one made for an earlier hour has not come due, and one that lands off Today says where it is",
+		"one made for an earlier hour has not come due, a new one says where it is, and all of today's can be reached",
 		{ records: { reminders: ["20:00", "21:00", "22:00"].map((time) => reminder("Evening", time)) } },
 		async (user) => {
 			await tapAll(user, "add", "add-reminder");
 			await saveWith(user, { title: "Soon", time: "15:00" });
 			await user.sees("next-reminder", "Soon");
-			await user.misses("toast");
 			await tapAll(user, "add", "add-reminder");
 			await saveWith(user, { title: "Morning", time: "08:00" });
-			await user.sees("toast", "Saved: Reminders");
-			await user.misses("due-reminder");
+			await user.sees("toast", "Saved: Reminders · Personal");
+			await user.seesAll("due-reminder", ["Soon", "8:00 PM", "9:00 PM"]);
+			await user.tap("more-reminders");
+			await user.seesAll("due-reminder", ["Soon", "8:00 PM", "9:00 PM", "10:00 PM"]);
 		},
 	),
 

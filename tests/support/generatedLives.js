@@ -1,7 +1,7 @@
 // Small made-up databases whose ids, days and names come from so few choices that any two collide in every way.
 import { MIGRATIONS } from "@/database/migrations";
 import { fc } from "./property";
-import { CATEGORIES, dayFrom, SIXTEEN_EIGHT, stamp, TODAY } from "./rows";
+import { CATEGORIES, dayFrom, SIXTEEN_EIGHT, stamp, TODAY, wallsOf } from "./rows";
 import { bytesOf, openScratch } from "./scratchDatabases";
 
 const { constantFrom: oneOf, integer, record } = fc;
@@ -83,8 +83,13 @@ export const ROWS = {
 			missed: seriesId && !doneAt ? missed : 0,
 			repeat: seriesId ? "daily" : "none",
 			anchor: seriesId && dueDate,
+			standsFor: seriesId && dueDate,
+			isFolded: 0,
+			owedBefore: "[]",
 		}),
 	),
+	taskSkips: record({ id, seriesId: oneOf(uuid(0)), date: day }),
+	taskMoves: record({ id, taskId: id, seriesId: oneOf(null, uuid(0)), date: day, wasDone: flag }),
 	weeklyGoals: shaped(
 		{
 			id,
@@ -112,8 +117,10 @@ export const ROWS = {
 			anchor: maybe(day),
 			skipped: fc.uniqueArray(day, { maxLength: 1 }).map(JSON.stringify),
 			seriesId: oneOf(null, uuid(0)),
+			repeatId: oneOf(null, uuid(0)),
+			standsFor: maybe(day),
 		},
-		({ start }) => ({ end: hoursAfter(start, 1) }),
+		({ start }) => ({ end: hoursAfter(start, 1), ...wallsOf(start, hoursAfter(start, 1)) }),
 	),
 	fastProtocols: record({ id, name, fastHours: oneOf(13.5), builtIn: oneOf(0), hidden: flag }),
 	fasts: shaped(
@@ -139,9 +146,10 @@ export const ROWS = {
 		enabled: flag,
 		notificationIds: oneOf("[]", '["of the old phone"]'),
 		setAt: maybe(moment),
+		earlierTimes: oneOf("{}", `{"${TODAY}":"07:00"}`),
 		isCheckIn: flag,
 	}),
-	reminderTicks: record({ id, reminderId: id, date: day, at: moment }),
+	reminderTicks: record({ id, reminderId: id, date: day, at: moment, moodId: maybe(id) }),
 	reminderSnoozes: record({ id, date: day, until: oneOf(1_799_254_800_000) }),
 };
 

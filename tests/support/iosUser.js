@@ -80,8 +80,12 @@ const isPicker = (node) => node.type === "RNDateTimePicker";
 const wallOf = (instant) =>
 	new Date(instant).toLocaleString("sv-SE", { timeZone: device.zone }).slice(0, 16).split(" ");
 
+/** A tap on the middle of a row with a checkbox lands on its body. */
 async function press(node) {
-	await fireEvent.press(node);
+	const [body = node] = /reminder/.test(node.props.testID)
+		? node.queryAll(({ props }) => /-open$/.test(props.testID))
+		: [];
+	await fireEvent.press(body);
 	await settle();
 }
 
@@ -186,9 +190,10 @@ const user = {
 		device.zone = zone;
 		await foreground();
 	},
-	async restart() {
+	async restart(whileClosed) {
 		await become("background");
 		await screen.unmount();
+		whileClosed?.();
 		await open();
 	},
 	foreground,
@@ -221,6 +226,7 @@ export async function launch(options) {
 	Object.assign(sqlite, {
 		file: path.join(scratch, `${++launchCount}.db`),
 		beforeStatement: undefined,
+		onOpen: undefined,
 		callMs: 3,
 		delayMs: 0,
 	});

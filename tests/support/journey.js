@@ -3,10 +3,10 @@ export function journey(name, options, run) {
 	return { name, options, run };
 }
 
-/** Taps test ids in turn. "back" is the header's control, and "yes", "no" and a scope answer a question. */
+/** Taps test ids in turn. "back" is the header's control, and "yes", "no", a scope and a settling answer a question. */
 export async function tapAll(user, ...ids) {
 	const others = { back: () => user.back(), yes: () => user.answer("confirm"), no: () => user.answer("cancel") };
-	for (const id of ids) await (others[id]?.() ?? (id.startsWith("scope-") ? user.answer(id) : user.tap(id)));
+	for (const id of ids) await (others[id]?.() ?? (/^(scope|settle)-/.test(id) ? user.answer(id) : user.tap(id)));
 }
 
 /** Fills in fields by name and saves. */

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { task } from "./rows";
 
 export const repeating = (title, dueDate, repeat, more = {}) =>
-	task(title, dueDate, { repeat, seriesId: randomUUID(), anchor: dueDate, ...more });
+	task(title, dueDate, { repeat, seriesId: randomUUID(), anchor: dueDate, standsFor: dueDate, ...more });
 
 export const weekly = (title, weekStart, target, progress, more = {}) => ({
 	title,

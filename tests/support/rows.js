@@ -24,10 +24,18 @@ export function task(title, dueDate, more = {}) {
 	return { title, dueDate, priority: "medium", done: more.doneAt ? 1 : 0, createdAt, updatedAt: createdAt, ...more };
 }
 
+export const wallsOf = (start, end) => ({
+	firstDay: start.slice(0, 10),
+	startTime: start.slice(11, 16),
+	endTime: end.slice(11, 16),
+	nights: (Date.parse(end.slice(0, 10)) - Date.parse(start.slice(0, 10))) / 86_400_000,
+});
+
 export const event = (title, start, end, more = {}) => ({
 	title,
 	start,
 	end,
+	...wallsOf(start, end),
 	allDay: 0,
 	repeat: "none",
 	zone: "America/Sao_Paulo",

@@ -1,6 +1,9 @@
+import { DOSE_HISTORY } from "./doseHistory";
+import { EVENT_WALL_TIMES } from "./eventWallTimes";
 import { FIRST_RELEASE } from "./firstRelease";
 import { KEPT_HISTORY } from "./keptHistory";
 import { MOOD_TAGS } from "./moodTags";
+import { OWED_TASKS } from "./owedTasks";
 import { REMINDER_TICKS } from "./reminderTicks";
 import { REPEATING_EVENTS } from "./repeatingEvents";
 import { REPEATING_TASKS } from "./repeatingTasks";
@@ -18,4 +21,7 @@ export const MIGRATIONS: readonly string[] = [
 	REPEATING_EVENTS,
 	REMINDER_TICKS,
 	TRUE_FIGURES,
+	OWED_TASKS,
+	EVENT_WALL_TIMES,
+	DOSE_HISTORY,
 ];

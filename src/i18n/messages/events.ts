@@ -18,8 +18,8 @@ export const events = bilingual(
 		deleteTitle: "Delete this event?",
 		deleteWhich: "Delete a repeating event",
 		saveWhich: "Change a repeating event",
-		endsRepeat: "This one stays, and the others that you choose are deleted.",
-		scopes: { one: "Only this one", later: "This and later ones", all: "All of them" },
+		endsRepeat: "This one stays, and the later ones are deleted.",
+		deleted: "Deleted: %{title}",
 	},
 	{
 		title: "Eventos",
@@ -38,7 +38,7 @@ export const events = bilingual(
 		deleteTitle: "Apagar este evento?",
 		deleteWhich: "Apagar evento que se repete",
 		saveWhich: "Alterar evento que se repete",
-		endsRepeat: "Este fica, e os outros que você escolher são apagados.",
-		scopes: { one: "Só este", later: "Este e os próximos", all: "Todos" },
+		endsRepeat: "Este fica, e os próximos são apagados.",
+		deleted: "Apagado: %{title}",
 	},
 );

@@ -24,6 +24,7 @@ export const repeats = bilingual(
 			year: { one: "Every year", other: "Every %{count} years" },
 		},
 		onDays: "%{interval} on %{days}",
+		scopes: { one: "Only this one", later: "This and later ones" },
 	},
 	{
 		none: "Nunca",
@@ -48,6 +49,7 @@ export const repeats = bilingual(
 			year: { one: "Todo ano", other: "A cada %{count} anos" },
 		},
 		onDays: "%{interval}: %{days}",
+		scopes: { one: "Só desta vez", later: "Desta vez em diante" },
 	},
 );
 
@@ -60,7 +62,7 @@ export const alertChoice = bilingual(
 		60: "1 hour before",
 		1440: "1 day before",
 		untimed: "Without a time, it counts from %{time}.",
-		passed: "Saved, but the time for its alert has already passed.",
+		passed: "Its alert won't ring: that time has already passed.",
 	},
 	{
 		title: "Alerta",
@@ -70,6 +72,6 @@ export const alertChoice = bilingual(
 		60: "1 hora antes",
 		1440: "1 dia antes",
 		untimed: "Sem horário, vale como %{time}.",
-		passed: "Salvo, mas a hora do alerta já passou.",
+		passed: "O alerta não vai tocar: esse horário já passou.",
 	},
 );

@@ -4,7 +4,14 @@ import { usePickedDay, useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
 import { MonthCalendar } from "@/screens/modules/Events";
 import { WeekGoals } from "@/screens/modules/Goals";
-import { FilteredTasks, QuickTask, startingDay, TaskFilters, type TaskFilter } from "@/screens/modules/Tasks";
+import {
+	CalendarTasks,
+	FilteredTasks,
+	QuickTask,
+	startingDay,
+	TaskFilters,
+	type TaskFilter,
+} from "@/screens/modules/Tasks";
 
 const VIEWS = ["tasks", "calendar", "goals"] as const;
 
@@ -17,7 +24,7 @@ export default function PlanTab() {
 	const [goalDay, pickGoalDay] = usePickedDay();
 
 	// A new record starts where the user is looking.
-	const newTask = { dueDate: startingDay(filter, today), list: filter };
+	const newTask = { dueDate: startingDay(filter, today) };
 	const add = {
 		tasks: { label: t("tasks.add"), onPress: () => router.navigate("TaskEditor", newTask) },
 		calendar: { label: t("events.add"), onPress: () => router.navigate("EventEditor", { date: calendarDay }) },
@@ -39,7 +46,13 @@ export default function PlanTab() {
 			controls={controls}
 		>
 			{view === "tasks" && <FilteredTasks key={filter} filter={filter} />}
-			{view === "calendar" && <MonthCalendar day={calendarDay} onChange={pickCalendarDay} />}
+			{view === "calendar" && (
+				<MonthCalendar
+					day={calendarDay}
+					onChange={pickCalendarDay}
+					drawBelow={(day) => <CalendarTasks key={day} day={day} />}
+				/>
+			)}
 			{view === "goals" && <WeekGoals day={goalDay} onChange={pickGoalDay} />}
 		</TabFrame>
 	);

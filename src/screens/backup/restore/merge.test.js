@@ -165,7 +165,8 @@ test("a draft does not offer an old edit over the phone's entry", async () => {
 });
 
 test("a repeat that went on and was stopped on the phone is not opened again in its past", async () => {
-	const occurrence = (day, more) => task("Bins", day, { repeat: "daily", seriesId: "bins", anchor: day, ...more });
+	const occurrence = (day, more) =>
+		task("Bins", day, { repeat: "daily", seriesId: "bins", anchor: day, standsFor: day, ...more });
 	const { result } = await restoreRows(
 		{ tasks: [occurrence("2027-01-02")] },
 		{ tasks: [occurrence("2027-01-04", { doneAt: stamp("2027-01-04", "09:00") })] },

@@ -1,4 +1,4 @@
-import { commit, defineQuery, defineTable, type Query } from "@/database";
+import { defineQuery, defineTable, type Query } from "@/database";
 import type { Day } from "@/types/time";
 import { monthFirstDay, shiftDay, shiftMonth } from "@/utils/days";
 import type { CalendarEvent } from "./types";
@@ -14,10 +14,16 @@ export const eventTable = defineTable<CalendarEvent>("events", {
 	notes: "plain",
 	zone: "plain",
 	alert: "plain",
+	firstDay: "plain",
+	startTime: "plain",
+	endTime: "plain",
+	nights: "plain",
 	lastDay: "plain",
 	anchor: "plain",
 	skipped: "json",
 	seriesId: "plain",
+	repeatId: "plain",
+	standsFor: "plain",
 });
 
 /** The format's `isLasting` is true of an event that repeats or runs longer than this. */
@@ -45,7 +51,7 @@ export function alertingEvents(today: Day): Promise<CalendarEvent[]> {
 	return eventTable.select("WHERE alert IS NOT NULL AND reach >= ?", shiftDay(today, -ZONE_DAYS));
 }
 
-function partsOf(seriesId: string): Promise<CalendarEvent[]> {
+export function partsOf(seriesId: string): Promise<CalendarEvent[]> {
 	return eventTable.select("WHERE id = ?1 OR seriesId = ?1", seriesId);
 }
 
@@ -56,19 +62,3 @@ export const eventInSeries = defineQuery([eventTable], async (id: string): Promi
 	const event = await eventTable.byId(id).load();
 	return event && { event, parts: await partsOf(event.seriesId ?? id) };
 });
-
-/** Replaces a series' parts, as they are stored at that moment, with what `revise` makes of them. */
-export function reviseSeries(known: CalendarEvent, revise: (stored: EventInSeries) => CalendarEvent[]): Promise<void> {
-	return commit(async () => {
-		const stored = await partsOf(known.seriesId ?? known.id);
-		const storedAs = ({ id }: CalendarEvent): CalendarEvent | undefined => stored.find((part) => part.id === id);
-		// A form that outlived its record saves what it last was, so nothing typed is lost.
-		const event = storedAs(known) ?? known;
-		const revised = revise({ event, parts: stored.includes(event) ? stored : [...stored, event] });
-		const dropped = stored.filter(({ id }) => !revised.some((part) => part.id === id));
-		return [
-			...dropped.map(({ id }) => eventTable.remove(id)),
-			...revised.filter((part) => !stored.includes(part)).map((part) => eventTable.put(part, storedAs(part))),
-		];
-	});
-}

@@ -1,27 +1,38 @@
 import { commit, newId } from "@/database";
-import { removeIfConfirmed } from "@/hooks";
-import { t } from "@/i18n";
-import type { Day } from "@/types/time";
-import { askDeleteScope, askSaveScope } from "./askScope";
-import { eventTable, reviseSeries } from "./database";
-import type { CalendarEvent } from "./types";
-import { afterDeleting, afterSaving, changedFields, type Edit } from "./utils/series";
+import type { Zone } from "@/types/time";
+import type { Scope } from "@/utils/repeats";
+import { eventTable, partsOf } from "./database";
+import type { CalendarEvent, EventFields } from "./types";
+import { afterSaving, type Edit } from "./utils/saving";
+import { afterDeleting, newEvent, seriesIdOf, type Target } from "./utils/series";
 
-/** Saves an edit of the occurrence on `day`. Resolves to false if the user calls it off. */
-export async function saveOccurrence(event: CalendarEvent, day: Day, edit: Edit): Promise<void | false> {
-	if (event.repeat === "none") {
-		// Given a repeat, an occurrence that was changed alone becomes a series of its own.
-		const seriesId = edit.edited.repeat === "none" ? event.seriesId : null;
-		return commit(eventTable.put({ ...event, ...edit.edited, zone: edit.zone, seriesId }, event));
-	}
-	if (Object.keys(changedFields(edit)).length === 0) return;
-	const scope = await askSaveScope(edit.shown, edit.edited);
-	return scope !== undefined && reviseSeries(event, (stored) => afterSaving({ ...stored, day }, edit, scope, newId));
+/** The occurrence in its series as that is stored now. A form that outlived its record has what it last was. */
+async function reread({ event: known, day, zone }: Target): Promise<{ target: Target; stored: CalendarEvent[] }> {
+	const stored = await partsOf(seriesIdOf(known));
+	const event = stored.find(({ id }) => id === known.id) ?? known;
+	return { stored, target: { event, day, zone, parts: stored.includes(event) ? stored : [...stored, event] } };
 }
 
-/** Resolves to false if the user calls it off. */
-export async function deleteOccurrence(event: CalendarEvent, day: Day): Promise<void | false> {
-	if (event.repeat === "none") return removeIfConfirmed(t("events.deleteTitle"), eventTable.remove(event.id));
-	const scope = await askDeleteScope();
-	return scope !== undefined && reviseSeries(event, (stored) => afterDeleting({ ...stored, day }, scope));
+export async function addEvent(fields: EventFields, zone: Zone): Promise<CalendarEvent> {
+	const event = newEvent(newId(), fields, zone);
+	await commit(eventTable.put(event));
+	return event;
+}
+
+/** Gives the record that holds what was saved. */
+export function saveOccurrence(shown: Target, edit: Edit, scope: Scope): Promise<CalendarEvent> {
+	return commit(async () => {
+		const { target, stored } = await reread(shown);
+		const { parts, event } = afterSaving(target, edit, scope, newId);
+		return { changes: eventTable.replace(stored, parts), result: event };
+	});
+}
+
+/** Gives the write that puts the whole series back as it was. */
+export function removeOccurrence(shown: Target, scope: Scope): Promise<() => Promise<void>> {
+	return commit(async () => {
+		const { target, stored } = await reread(shown);
+		const left = afterDeleting(target, scope);
+		return { changes: eventTable.replace(stored, left), result: () => commit(eventTable.replace(left, stored)) };
+	});
 }

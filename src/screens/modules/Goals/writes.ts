@@ -1,39 +1,67 @@
-import { commit } from "@/database";
+import { commit, type Change } from "@/database";
+import { removeIfConfirmed } from "@/hooks";
+import { t } from "@/i18n";
 import { SETTINGS } from "@/settings";
 import type { Day } from "@/types/time";
-import { weekMonday } from "@/utils/days";
-import { occurrenceId } from "@/utils/occurrenceId";
-import { goalTable } from "./database";
+import { changedFields } from "@/utils/changedFields";
+import { isoWeekday, weekMonday } from "@/utils/days";
+import { goalsOfWeek, goalTable, weeksToCarry } from "./database";
 import type { WeeklyGoal } from "./types";
+import { carriedTo, goesOn, isSameGoal } from "./utils/weeks";
 
-const TO_CARRY = "everyWeek AND NOT carried AND weekStart < ?1";
-
-/** Starts today's week with each repeating goal at 0. Weeks that passed unseen get none. */
+/** Starts today's week with each repeating goal. */
 export function startWeekGoals(today: Day): Promise<void> {
 	return commit(async () => {
-		// No week start makes the week later than Sunday does, so on most days the setting need not be read.
-		const waiting = await goalTable.select(`INDEXED BY goalsToCarry WHERE ${TO_CARRY}`, weekMonday(today, "sun"));
-		if (waiting.length === 0) return [];
-		const monday = weekMonday(today, (await SETTINGS.load()).weekStart);
-		const ended = waiting.filter(({ weekStart }) => weekStart < monday);
-		if (ended.length === 0) return [];
-		// A restore can bring a week that was the latest in its backup, and is not here.
-		const starts = ended.map(({ id, seriesId }) =>
-			goalTable.change(
-				`INSERT INTO weeklyGoals (id, weekStart, progress, title, target, unit, everyWeek, seriesId)
-				SELECT ?1, ?2, 0, title, target, unit, everyWeek, seriesId FROM weeklyGoals AS ended WHERE id = ?3
-				AND NOT EXISTS (SELECT 1 FROM weeklyGoals WHERE seriesId = ended.seriesId AND weekStart > ended.weekStart)
-				ON CONFLICT DO NOTHING`,
-				occurrenceId(seriesId ?? id, monday),
-				monday,
-				id,
-			),
+		// Only a Sunday's week depends on the setting, so on other days it need not be read.
+		const monday = weekMonday(today, isoWeekday(today) === 7 ? (await SETTINGS.load()).weekStart : "mon");
+		const stored = await weeksToCarry(monday);
+		if (stored.length === 0) return [];
+		const present = await goalsOfWeek(monday).load();
+		const weeksOf = (seriesId: string | null): WeeklyGoal[] => stored.filter((goal) => goal.seriesId === seriesId);
+		const seriesIds = [...new Set(stored.map(({ seriesId }) => seriesId))];
+		return goalTable.replace(
+			stored,
+			seriesIds.flatMap((seriesId) => carriedTo(monday, weeksOf(seriesId), present)),
 		);
-		return [
-			...starts,
-			goalTable.change(`UPDATE weeklyGoals INDEXED BY goalsToCarry SET carried = 1 WHERE ${TO_CARRY}`, monday),
-		];
 	});
+}
+
+/** A later week, which a wrong clock may have left, must not bring the goal back. */
+function ending({ seriesId, weekStart }: WeeklyGoal): Change {
+	return goalTable.change(
+		"UPDATE weeklyGoals SET everyWeek = 0 WHERE seriesId = ? AND weekStart > ?",
+		seriesId,
+		weekStart,
+	);
+}
+
+/** A goal that is moved to a week that has it already adds its count there. Moved back, it goes on where it was, at 0. */
+function joining(goal: WeeklyGoal, saved: WeeklyGoal, twin: WeeklyGoal): Change[] {
+	const { seriesId, everyWeek, ...edits } = changedFields(goal, saved);
+	const joined = { ...twin, ...edits, progress: twin.progress + goal.progress };
+	if (!goesOn(goal))
+		return [goalTable.put(joined, twin), goalTable.remove(goal.id), ...(goesOn(saved) ? [ending(saved)] : [])];
+	if (goal.weekStart < saved.weekStart) return [goalTable.put(joined, twin), goalTable.put({ ...saved, progress: 0 })];
+	const repeating = { ...joined, everyWeek: true, seriesId: goal.seriesId };
+	return [ending(saved), goalTable.put(repeating), goalTable.remove(goal.id)];
+}
+
+export function saveGoal(goal: WeeklyGoal, saved: WeeklyGoal | undefined): Promise<void> {
+	return commit(async () => {
+		const isMoved = saved !== undefined && saved.weekStart !== goal.weekStart;
+		const twin = isMoved && (await goalsOfWeek(goal.weekStart).load()).find((other) => isSameGoal(other, saved));
+		if (twin) return joining(goal, saved, twin);
+		const isEnded = saved && goesOn(saved) && (isMoved || !goal.everyWeek);
+		return [goalTable.put(goal, saved), ...(isEnded ? [ending(saved)] : [])];
+	});
+}
+
+/** Resolves to false if the user calls it off. */
+export function removeGoal(goal: WeeklyGoal): Promise<void | false> {
+	const removing = goalTable.remove(goal.id);
+	return goesOn(goal)
+		? removeIfConfirmed(t("goals.deleteRepeatTitle"), [removing, ending(goal)])
+		: removeIfConfirmed(t("goals.deleteTitle"), removing);
 }
 
 /** Gives the goal with its new count, unless it is gone. */

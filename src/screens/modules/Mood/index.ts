@@ -7,7 +7,8 @@ export { default as MoodEntries, MoodNotes, MoodRows, useListedMoodDay } from ".
 export { default as MoodFace } from "./components/MoodFace";
 export { default as MoodRow } from "./components/MoodRow";
 export { default as QuickMood } from "./components/QuickMood";
-export { allMoods, DAILY_MOODS, momentsBetween, scoresBetween } from "./database";
+export { allMoods, DAILY_MOODS, momentsBetween, moodTable, scoresBetween } from "./database";
+export { onNewMood } from "./newMoods";
 export { default as MoodEditor } from "./screens/MoodEditor";
 export { default as MoodTagEditor } from "./screens/MoodTagEditor";
 export { default as MoodTags } from "./screens/MoodTags";

@@ -1,7 +1,9 @@
 import { commit } from "@/database";
-import { offerUndo } from "@/hooks";
+import { addEntryWithUndo, offerUndo, type Toast } from "@/hooks";
 import { t } from "@/i18n";
+import type { Day } from "@/types/time";
 import { draftTable, moodTable, tagTable } from "./database";
+import { announceNewMood } from "./newMoods";
 import type { KeptDraft, MoodEntry, MoodTag } from "./types";
 import { isStarter } from "./utils/tags";
 
@@ -9,8 +11,19 @@ export function keepMoodDraft(id: string, draft: KeptDraft | null): Promise<void
 	return commit(draft ? draftTable.put({ id, draft }) : draftTable.remove(id));
 }
 
-export function saveMood(entry: MoodEntry, from?: MoodEntry): Promise<void> {
-	return commit([moodTable.put(entry, from), draftTable.remove(entry.id)]);
+export async function saveMood(
+	entry: MoodEntry,
+	from: MoodEntry | undefined,
+	askedAbout: Day | undefined,
+): Promise<void> {
+	await commit([moodTable.put(entry, from), draftTable.remove(entry.id)]);
+	if (!from) announceNewMood({ ...entry, askedAbout });
+}
+
+/** From a single tap. */
+export async function addMood(entry: MoodEntry, toast: Toast): Promise<void> {
+	await addEntryWithUndo(moodTable, entry, toast);
+	announceNewMood(entry);
 }
 
 /** Undo also brings back what was typed over the entry and not saved, as its draft. */

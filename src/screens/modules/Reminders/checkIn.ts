@@ -1,37 +1,46 @@
-import { commit, newId } from "@/database";
+import { newId } from "@/database";
 import { speak } from "@/hooks";
 import { showTime, t } from "@/i18n";
-import type { Time } from "@/types/time";
-import { stampNow } from "@/utils/timestamps";
-import { categoryNamed, HEALTH_CATEGORY_ID } from "./categories";
-import { allCategories, categoryTable, checkInReminder, reminderTable } from "./database";
+import type { Day, Time, Timestamp } from "@/types/time";
+import { dayOf, instantOf, stampNow } from "@/utils/timestamps";
+import { checkInReminder, currentTicks } from "./database";
+import { currentDoses, dueAt } from "./utils/due";
+import { addTick, removeTick, saveCheckIn } from "./writes";
 
 export const CHECK_IN_TIME: Time = "20:00";
 
-/** Makes the mood check-in, unless there is one. It goes under Health, which is made anew if it was removed. */
 export async function addCheckIn(): Promise<void> {
-	await commit(async () => {
-		if (await checkInReminder().load()) return [];
-		const categories = await allCategories().load();
-		const category =
-			categories.find((known) => known.id === HEALTH_CATEGORY_ID) ??
-			categoryNamed(categories, t("reminders.categories.health"));
-		return [
-			categoryTable.put(category),
-			reminderTable.put({
-				id: newId(),
-				title: t("checkIn.question"),
-				time: CHECK_IN_TIME,
-				date: null,
-				repeat: "daily",
-				weekdays: [],
-				categoryId: category.id,
-				enabled: true,
-				notificationIds: [],
-				setAt: stampNow(),
-				isCheckIn: true,
-			}),
-		];
+	await saveCheckIn({
+		id: newId(),
+		title: t("checkIn.question"),
+		time: CHECK_IN_TIME,
+		date: null,
+		repeat: "daily",
+		weekdays: [],
+		enabled: true,
+		notificationIds: [],
+		setAt: stampNow(),
+		earlierTimes: {},
+		isCheckIn: true,
 	});
 	speak(t("checkIn.added", { time: showTime(CHECK_IN_TIME) }));
+}
+
+/** A mood as the check-in sees it. `askedAbout` is the day of the check-in that it was logged from. */
+type LoggedMood = { id: string; at: Timestamp; askedAbout?: Day };
+
+/** Ticks the check-in that a new mood answers: the one that it was logged from, or one that was due by then. */
+export async function answerCheckIn({ id: moodId, at, askedAbout }: LoggedMood): Promise<void> {
+	const checkIn = await checkInReminder().load();
+	if (!checkIn) return;
+	const now = stampNow();
+	const date = askedAbout ?? currentDoses([checkIn], [], now).find((dose) => dueAt(dose) <= instantOf(at))?.date;
+	if (date) await addTick({ id: newId(), reminderId: checkIn.id, date, at: now, moodId });
+}
+
+/** Takes back a current tick whose mood has been undone or deleted. */
+export async function forgetLostAnswers(isLogged: (moodId: string) => Promise<boolean>): Promise<void> {
+	for (const { id, moodId } of await currentTicks(dayOf(stampNow())).load()) {
+		if (moodId !== null && !(await isLogged(moodId))) await removeTick(id);
+	}
 }

@@ -1,6 +1,6 @@
-import { commit, defineQuery, defineTable, type Change } from "@/database";
-import type { NotificationRequest } from "@/notifications";
+import { defineQuery, defineTable } from "@/database";
 import type { Day, Instant } from "@/types/time";
+import { shiftDay } from "@/utils/days";
 import type { Reminder, ReminderCategory, ReminderTick, Snooze } from "./types";
 
 export const categoryTable = defineTable<ReminderCategory>("reminderCategories", {
@@ -21,6 +21,7 @@ export const reminderTable = defineTable<Reminder>("reminders", {
 	enabled: "flag",
 	notificationIds: "json",
 	setAt: "plain",
+	earlierTimes: "json",
 	isCheckIn: "flag",
 });
 
@@ -29,21 +30,22 @@ export const tickTable = defineTable<ReminderTick>("reminderTicks", {
 	reminderId: "plain",
 	date: "plain",
 	at: "plain",
+	moodId: "plain",
 });
 
 export const snoozeTable = defineTable<Snooze>("reminderSnoozes", { id: "plain", date: "plain", until: "plain" });
 
 /** The tables that reminders' notifications are made from. */
-export const REMINDER_TABLES = [reminderTable, categoryTable, snoozeTable];
+export const REMINDER_TABLES = [reminderTable, categoryTable, snoozeTable, tickTable];
 
 export const allCategories = defineQuery([categoryTable], () => categoryTable.select("ORDER BY rowid"));
 
-/** Those that repeat, or whose one day has not gone by. */
-export const currentReminders = defineQuery([reminderTable], (today: Day) =>
+/** Those that repeat, or whose one day is not before `first`. */
+export const currentReminders = defineQuery([reminderTable], (first: Day) =>
 	reminderTable.select(
 		`WHERE rowid IN (SELECT rowid FROM reminders WHERE date IS NULL UNION ALL SELECT rowid FROM reminders WHERE date >= ?)
 		ORDER BY date, time, rowid`,
-		today,
+		first,
 	),
 );
 
@@ -64,7 +66,10 @@ export const checkInReminder = defineQuery([reminderTable], async () => {
 	return reminder ?? null;
 });
 
-export const ticksOn = defineQuery([tickTable], (day: Day) => tickTable.select("WHERE date = ?", day));
+/** Today's and yesterday's. */
+export const currentTicks = defineQuery([tickTable], (today: Day) =>
+	tickTable.select("WHERE date BETWEEN ? AND ?", shiftDay(today, -1), today),
+);
 
 export const ticksBetween = defineQuery([tickTable], (reminderId: string, first: Day, last: Day) =>
 	tickTable.select("WHERE reminderId = ? AND date BETWEEN ? AND ?", reminderId, first, last),
@@ -74,42 +79,6 @@ export const snoozesAfter = defineQuery([snoozeTable], (instant: Instant) =>
 	snoozeTable.select("WHERE until > ? ORDER BY until", instant),
 );
 
-/** A tick ends that day's snooze. A day that has a tick keeps it, with its time. */
-export function ticking({ id, reminderId, date, at }: ReminderTick): Change[] {
-	return [
-		tickTable.change(
-			"INSERT INTO reminderTicks (id, reminderId, date, at) VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING",
-			id,
-			reminderId,
-			date,
-			at,
-		),
-		snoozeTable.change("DELETE FROM reminderSnoozes WHERE id = ? AND date = ?", reminderId, date),
-	];
-}
-
-/** Puts a tick back in place of any later one for its day, unless its reminder has been deleted. */
-export function restoringTick({ id, reminderId, date, at }: ReminderTick): Change {
-	const sql = "REPLACE INTO reminderTicks (id, reminderId, date, at) SELECT ?, id, ?, ? FROM reminders WHERE id = ?";
-	return tickTable.change(sql, id, date, at, reminderId);
-}
-
 export function scheduledReminders(): Promise<Reminder[]> {
 	return reminderTable.select("INDEXED BY scheduledReminders WHERE notificationIds <> '[]'");
-}
-
-/** Records which of these pending notifications each reminder has. */
-export async function recordNotificationIds(pending: NotificationRequest[]): Promise<void> {
-	const after = new Map<string, string[]>();
-	for (const { id, subject } of pending) {
-		if (subject?.kind === "reminder") after.set(subject.id, [...(after.get(subject.id) ?? []), id]);
-	}
-	const before = new Map((await scheduledReminders()).map(({ id, notificationIds }) => [id, notificationIds]));
-	const changes = [...new Set([...before.keys(), ...after.keys()])].flatMap((id) => {
-		const ids = JSON.stringify(after.get(id) ?? []);
-		const change = reminderTable.change("UPDATE reminders SET notificationIds = ? WHERE id = ?", ids, id);
-		return ids === JSON.stringify(before.get(id)) ? [] : change;
-	});
-	// Told of this change, the scheduling would start again.
-	await commit(changes, { quiet: true });
 }

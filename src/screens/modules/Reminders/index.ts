@@ -1,12 +1,14 @@
-export { actOnReminder } from "./actOnReminder";
+export { actOnReminder } from "./actions";
 export { categoryLabel } from "./categories";
+export { answerCheckIn, forgetLostAnswers } from "./checkIn";
 export { default as CheckInOffer } from "./components/CheckInOffer";
 export { default as TodayReminders } from "./components/TodayReminders";
-export { recordNotificationIds, REMINDER_TABLES, reminderTable } from "./database";
+export { REMINDER_TABLES, reminderTable } from "./database";
 export { reminderDestination } from "./destination";
-export { planReminderNotifications, planSnoozes, ringSkippedReminders } from "./notifications";
+export { planReminderNotifications, planSnoozes } from "./notifications";
 export { default as Categories } from "./screens/Categories";
 export { default as CategoryEditor } from "./screens/CategoryEditor";
 export { default as ReminderEditor } from "./screens/ReminderEditor";
 export { default as RemindersTab } from "./screens/RemindersTab";
 export { useHasReminders } from "./useHasReminders";
+export { recordNotificationIds, ringSkippedReminders } from "./writes";

@@ -1,23 +1,13 @@
-import { commit } from "@/database";
 import { t } from "@/i18n";
-import type { NotificationRequest, RequestGroup } from "@/notifications";
+import type { NotificationRequest, RequestGroup, Trigger } from "@/notifications";
 import type { Day, Instant } from "@/types/time";
 import { dayOf, stampAt } from "@/utils/timestamps";
 import { deviceZone } from "@/utils/zone";
 import { labelOfCategory } from "./categories";
-import {
-	allCategories,
-	currentReminders,
-	reminderTable,
-	scheduledReminders,
-	snoozesAfter,
-	snoozeTable,
-} from "./database";
+import { allCategories, currentReminders, currentTicks, reminderTable, snoozesAfter } from "./database";
 import type { Reminder, ReminderCategory } from "./types";
-import { fitWithin, nextDue, triggersOf, upcomingOf } from "./utils/firings";
-
-/** Long enough for the system to deliver what is due, or to be handed what is about to be. */
-const MOMENT_MS = 10_000;
+import { dueAt, fallsOn } from "./utils/due";
+import { fitWithin, triggersAfter, triggersOf, upcomingOf } from "./utils/firings";
 
 type Contents = Omit<NotificationRequest, "id" | "trigger">;
 
@@ -33,27 +23,50 @@ function contentsOf(
 	};
 }
 
-/** What the reminders call for within a number of notifications, and those that did not fit. */
-export async function planReminderNotifications(
-	now: Instant,
-	slots: number,
-): Promise<{ groups: RequestGroup[]; overLimit: Reminder[] }> {
-	const [reminders, categories] = await Promise.all([
-		currentReminders(dayOf(stampAt(now))).load(),
-		allCategories().load(),
-	]);
-	const soonestFirst = upcomingOf(reminders, now).map(({ reminder }) => reminder);
-	const { fitting, left } = fitWithin(soonestFirst, slots);
-
-	const groupOf = (reminder: Reminder): RequestGroup => ({
-		owner: reminder.id,
-		requests: triggersOf(reminder).map((trigger) => ({
-			id: `reminder:${reminder.id}:${trigger.type === "weekly" ? trigger.weekday : trigger.type}`,
-			trigger,
-			...contentsOf(reminder, reminder.date, categories),
-		})),
+function groupOf(reminder: Reminder, triggers: Trigger[], categories: ReminderCategory[]): RequestGroup {
+	const requests = triggers.map((trigger) => {
+		const day = reminder.date ?? (trigger.type === "once" ? trigger.day : null);
+		const name = trigger.type === "weekly" ? trigger.weekday : day === reminder.date ? trigger.type : day;
+		return { id: `reminder:${reminder.id}:${name}`, trigger, ...contentsOf(reminder, day, categories) };
 	});
-	return { groups: fitting.map(groupOf), overLimit: left };
+	return { owner: reminder.id, requests };
+}
+
+export type ReminderPlan = {
+	/** Those that were ticked early are silenced for today, as far as `spare` more places allow. Any other still rings. */
+	groupsWith: (spare: number) => RequestGroup[];
+	overLimit: Reminder[];
+};
+
+/** What the reminders call for within a number of notifications, and those that did not fit. */
+export async function planReminderNotifications(now: Instant, slots: number): Promise<ReminderPlan> {
+	const today = dayOf(stampAt(now));
+	const [reminders, categories, ticks] = await Promise.all([
+		currentReminders(today).load(),
+		allCategories().load(),
+		currentTicks(today).load(),
+	]);
+	const isTickedEarly = (reminder: Reminder): boolean =>
+		ticks.some(({ reminderId, date }) => reminderId === reminder.id && date === today) &&
+		fallsOn(reminder, today) &&
+		dueAt({ date: today, time: reminder.time }) > now;
+	const ringing = reminders.filter((reminder) => reminder.date === null || !isTickedEarly(reminder));
+	const { fitting, left } = fitWithin(
+		upcomingOf(ringing, now).map(({ reminder }) => reminder),
+		slots,
+	);
+
+	function groupsWith(spare: number): RequestGroup[] {
+		let free = spare;
+		return fitting.map((reminder) => {
+			const usual = triggersOf(reminder);
+			const wanted = isTickedEarly(reminder) ? triggersAfter(today, reminder) : usual;
+			const triggers = wanted.length - usual.length <= free ? wanted : usual;
+			free -= triggers.length - usual.length;
+			return groupOf(reminder, triggers, categories);
+		});
+	}
+	return { groupsWith, overLimit: left };
 }
 
 export async function planSnoozes(now: Instant): Promise<RequestGroup[]> {
@@ -65,16 +78,4 @@ export async function planSnoozes(now: Instant): Promise<RequestGroup[]> {
 		groups.push({ owner: id, requests: [{ id: `snooze:${id}`, trigger: { type: "date", at: until }, ...contents }] });
 	}
 	return groups;
-}
-
-/** A "once" that is still pending after its time was jumped over, as by a flight east. It rings late, as a snooze. */
-export function ringSkippedReminders(pendingIds: string[], now: Instant): Promise<void> {
-	return commit(async () =>
-		(await scheduledReminders()).flatMap((reminder) => {
-			const { id, date } = reminder;
-			const isWaiting = reminder.notificationIds.some((own) => own.startsWith("reminder:") && pendingIds.includes(own));
-			const isSkipped = date !== null && isWaiting && nextDue(reminder, now - MOMENT_MS) === null;
-			return isSkipped ? snoozeTable.put({ id, date, until: now + MOMENT_MS }) : [];
-		}),
-	);
 }

@@ -17,22 +17,26 @@ export type Reminder = {
 	categoryId: string;
 	enabled: boolean;
 	notificationIds: string[];
-	/** When it was made, moved or switched on: it never came due before that. Null if that is not known. */
+	/** When it got its present schedule. Null if that is not known. */
 	setAt: Timestamp | null;
+	/** When earlier schedules had it due, on the days of its history up to that of `setAt`. */
+	earlierTimes: Partial<Record<Day, Time>>;
 	/** Its notification opens the mood form. */
 	isCheckIn: boolean;
 };
 
-/** `date` is the day that it came due on, which `at` can be later than. */
-export type ReminderTick = { id: string; reminderId: string; date: Day; at: Timestamp };
+/** `date` is the day that it came due on, which `at` can be later than. A check-in is ticked by a mood. */
+export type ReminderTick = { id: string; reminderId: string; date: Day; at: Timestamp; moodId: string | null };
+
+/** A reminder on one of its days. */
+export type Dose = { reminder: Reminder; date: Day; time: Time; tick: ReminderTick | undefined };
 
 /** `id` is the reminder's, and `date` the day that it came due on. */
 export type Snooze = { id: string; date: Day; until: Instant };
 
 declare module "@/types/routes" {
 	interface Routes {
-		/** With `isListed`, the screen behind shows the reminder however it is changed. */
-		ReminderEditor: { id?: string; isListed?: boolean };
+		ReminderEditor: { id?: string };
 		Categories: undefined;
 		CategoryEditor: { id: string };
 	}

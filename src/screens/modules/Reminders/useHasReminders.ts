@@ -1,9 +1,14 @@
-import { useQuery } from "@/hooks";
+import { useClock, useQuery } from "@/hooks";
 import type { Day } from "@/types/time";
-import { currentReminders } from "./database";
-import { fallsOn } from "./utils/due";
+import { shiftDay } from "@/utils/days";
+import { currentReminders, currentTicks } from "./database";
+import { currentDoses, fallsOn } from "./utils/due";
 
-/** Whether an enabled reminder falls on today, fired or not; undefined until that is known. */
+/** Whether a reminder falls on today, fired or not, or stands there from yesterday; undefined until that is known. */
 export function useHasReminders(today: Day): boolean | undefined {
-	return useQuery(currentReminders(today))?.some((reminder) => fallsOn(reminder, today));
+	const { now, zone } = useClock();
+	const reminders = useQuery(currentReminders(shiftDay(today, -1)));
+	const ticks = useQuery(currentTicks(today));
+	if (!reminders || !ticks) return undefined;
+	return reminders.some((reminder) => fallsOn(reminder, today)) || currentDoses(reminders, ticks, now, zone).length > 0;
 }

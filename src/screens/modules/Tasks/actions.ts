@@ -1,49 +1,67 @@
-import { Keyboard } from "react-native";
-import { commit } from "@/database";
-import { ask, attempt, feelTap, offerUndo } from "@/hooks";
-import { showNearDay, t } from "@/i18n";
+import { ask, askScope, attempt, feelTap, offerUndo, tellOfPassedAlert, tellPlace } from "@/hooks";
+import { showDay, showNearDay, t } from "@/i18n";
 import type { Day } from "@/types/time";
+import { changedFields, hasAny } from "@/utils/changedFields";
 import { dayOf, stampNow } from "@/utils/timestamps";
-import { moving, openOccurrence, overdueMoves, type Move } from "./database";
-import type { Task } from "./types";
-import { hasLapsed, isOccurrence } from "./utils/series";
-import { dropTask, markTask, restoreTask, restoreTick } from "./writes";
+import { hasAlertPassed } from "./alerts";
+import { taskTable } from "./database";
+import { listedOccurrence } from "./seriesReads";
+import type { Occurrence, Task, TaskList } from "./types";
+import { isDayList } from "./utils/lists";
+import type { Settling } from "./utils/revisions";
+import { isOccurrence, isOpen } from "./utils/series";
+import { placeOfTask, showLateness } from "./wording";
+import { moveToToday, removeTask, saveTask, stopRepeat, tickTask, untickTask } from "./writes";
 
-function tellWithUndo(about: string, message: string, undo: () => Promise<void>): void {
-	// The quick-add bar's keyboard would hide the toast.
-	Keyboard.dismiss();
-	offerUndo({ about, message }, undo);
+/** Null if the user calls it off. With one owed there is nothing to ask. */
+async function askWhichIsDone(task: Task, today: Day): Promise<Settling | undefined | null> {
+	const [oldest] = task.owedBefore;
+	if (!oldest) return undefined;
+	const answer = await ask({
+		title: task.title,
+		message: showLateness(task, today),
+		answers: [
+			{ id: "settle-oldest", label: t("tasks.onlyOldest", { day: showDay(oldest, "short", today) }) },
+			{ id: "settle-latest", label: t("tasks.upToDate") },
+		],
+	});
+	return answer && (answer === "settle-oldest" ? "oldest" : "latest");
 }
 
-export function toggleTask({ id, done }: Task): Promise<boolean> {
+async function wordsAfterToggle(task: Task, today: Day): Promise<string> {
+	const { id, title } = task;
+	if (task.done) {
+		const stored = isOccurrence(task) && (await taskTable.byId(id).load());
+		return stored && stored.missed
+			? t("tasks.markedMissed", { title, place: placeOfTask(stored, today) })
+			: t("tasks.unticked", { title });
+	}
+	const next = isOccurrence(task) && (await listedOccurrence(task.seriesId).load());
+	if (!next) return t("tasks.ticked", { title });
+	return t("tasks.tickedUntil", { title, day: showNearDay(next.owedBefore[0] ?? next.dueDate, today) });
+}
+
+/** A toast offers Undo unless the row stays, and a second tap takes it all back. Under a day, a row is that day's alone. */
+export function toggleTask(task: Task, list: TaskList): Promise<boolean> {
 	return attempt(async () => {
-		await markTask(id, !done, stampNow());
+		const today = dayOf(stampNow());
+		const settling = isDayList(list) ? undefined : await askWhichIsDone(task, today);
+		if (settling === null) return false;
+		const undo = await (task.done ? untickTask(task) : tickTask(task, settling));
 		feelTap();
+		const staysOnToday = list === undefined && !settling && !(task.done && isOccurrence(task) && task.dueDate < today);
+		if (!isDayList(list) && !staysOnToday)
+			offerUndo({ about: task.id, message: await wordsAfterToggle(task, today) }, undo);
 	});
 }
 
-async function wordsForToggle(task: Task, today: Day): Promise<string> {
-	const { title } = task;
-	if (task.done)
-		return t(isOccurrence(task) && hasLapsed(task, today) ? "tasks.markedMissed" : "tasks.unticked", { title });
-	const next = isOccurrence(task) && (await openOccurrence(task.seriesId).load());
-	return next ? t("tasks.tickedUntil", { title, day: showNearDay(next.dueDate, today) }) : t("tasks.ticked", { title });
-}
-
-/** For a list that the task leaves once it is ticked or unticked. */
-export async function toggleWithUndo(task: Task): Promise<void> {
-	if (!(await toggleTask(task))) return;
-	tellWithUndo(task.id, await wordsForToggle(task, dayOf(stampNow())), () =>
-		task.done ? restoreTick(task, stampNow()) : markTask(task.id, false, stampNow()),
-	);
-}
-
-function askWhatToDelete({ title }: Task): Promise<"scope-one" | "scope-all" | null> {
+function askWhatToDelete({ title, dueDate, owedBefore }: Occurrence): Promise<"scope-one" | "scope-all" | null> {
+	const skip = owedBefore.length > 0 ? t("tasks.skipDay", { day: showDay(dueDate, "short") }) : t("tasks.skip");
 	return ask({
-		title: t("tasks.deleteRepeatTitle", { title }),
+		title: t("tasks.repeatTitle", { title }),
 		message: t("tasks.deleteRepeatMessage"),
 		answers: [
-			{ id: "scope-one", label: t("tasks.skip") },
+			{ id: "scope-one", label: skip },
 			{ id: "scope-all", label: t("tasks.stop"), isDestructive: true },
 		],
 	});
@@ -51,31 +69,32 @@ function askWhatToDelete({ title }: Task): Promise<"scope-one" | "scope-all" | n
 
 /** Deletes at once, unless it must ask about a repeat. Resolves to false if the user calls it off. */
 export async function deleteWithUndo(task: Task): Promise<void | false> {
-	const scope = isOccurrence(task) && !task.done ? await askWhatToDelete(task) : "scope-all";
-	if (scope === null) return false;
-	const isSkip = scope === "scope-one";
-	const deleted = await dropTask(task, isSkip, stampNow());
-	if (!deleted) return;
-	const message = t(isSkip ? "tasks.skipped" : "tasks.deleted", { title: deleted.title });
-	tellWithUndo(deleted.id, message, () => restoreTask(deleted, stampNow()));
+	const { id, title } = task;
+	const answer = isOccurrence(task) && isOpen(task) ? await askWhatToDelete(task) : undefined;
+	if (answer === null) return false;
+	const undo = await (isOccurrence(task) && answer === "scope-all" ? stopRepeat(task) : removeTask(task));
+	offerUndo({ about: id, message: t(answer === "scope-one" ? "tasks.skipped" : "tasks.deleted", { title }) }, undo);
 }
 
-function moveWithUndo(about: string, movesTo: (today: Day) => Move[] | Promise<Move[]>): Promise<boolean> {
+/** Without a task, it moves all that are overdue. */
+export function moveWithUndo(task?: Task): Promise<boolean> {
 	return attempt(async () => {
-		const now = stampNow();
-		const moves = await commit(async () => {
-			const result = await movesTo(dayOf(now));
-			return { result, changes: moving(result, now) };
-		});
-		const back = moves.map(({ id, from, to }) => ({ id, from: to, to: from }));
-		tellWithUndo(about, t("tasks.moved", { count: moves.length }), () => commit(moving(back, stampNow())));
+		const { count, undo } = await moveToToday(task && [task]);
+		offerUndo({ about: task?.id ?? "overdue", message: t("tasks.moved", { count }) }, undo);
 	});
 }
 
-export function moveToToday(id: string, from: Day): Promise<boolean> {
-	return moveWithUndo(id, (to) => [{ id, from, to }]);
-}
+/** Saves a form, and says where the task went unless it has kept its place. Resolves to false if the user calls it off. */
+export async function saveAndTell(edited: Task, from: Task, isNew: boolean): Promise<void | false> {
+	const { title, notes, alert, ...placing } = changedFields(edited, from);
+	const isMovingRepeat = isOccurrence(from) && isOpen(from) && "dueDate" in placing && !placing.repeat;
+	const question = { title: t("tasks.repeatTitle", { title: from.title }), message: t("tasks.moveWhich") };
+	const scope = isMovingRepeat ? await askScope(question) : "later";
+	if (!scope) return false;
 
-export function moveAllToToday(): Promise<boolean> {
-	return moveWithUndo("overdue", overdueMoves);
+	const saved = await saveTask(edited, from, scope);
+	const now = stampNow();
+	if (isNew || hasAny(placing)) tellPlace(placeOfTask(saved, dayOf(now)));
+	if ((isNew || alert !== undefined || "dueDate" in placing || "dueTime" in placing) && hasAlertPassed(saved, now))
+		tellOfPassedAlert();
 }

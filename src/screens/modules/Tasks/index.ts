@@ -1,4 +1,5 @@
 export { taskAlerts } from "./alerts";
+export { default as CalendarTasks } from "./components/CalendarTasks";
 export { default as DayTasks } from "./components/DayTasks";
 export { default as FilteredTasks } from "./components/FilteredTasks";
 export { default as QuickTask } from "./components/QuickTask";
@@ -9,4 +10,4 @@ export { default as TaskEditor } from "./screens/TaskEditor";
 export type { TaskFilter } from "./types";
 export { useHasTasks } from "./useHasTasks";
 export { startingDay } from "./utils/lists";
-export { closeMissedTasks } from "./writes";
+export { catchUpTasks } from "./writes";

@@ -1,6 +1,6 @@
 import type { Day, Time, Timestamp } from "@/types/time";
 import type { Alert } from "@/utils/alerts";
-import type { Repeat } from "@/utils/repeats";
+import type { Repeat, Repeating } from "@/utils/repeats";
 
 export const PRIORITIES = ["high", "medium", "low"] as const;
 
@@ -23,21 +23,42 @@ export type Task = {
 	seriesId: string | null;
 	/** The day that the repeat's dates are counted from. */
 	anchor: Day | null;
-	/** Closed unfinished, because the repeat's next date arrived. */
+	/** The repeat's date that it stands for. It differs from `dueDate` once this one alone has been moved. */
+	standsFor: Day | null;
+	/** Closed unfinished: it lapsed, or the user let it go. */
 	missed: boolean;
 	followsMiss: boolean;
+	/** Open, but in no list except its day's: another occurrence's row speaks for the repeat. */
+	isFolded: boolean;
+	/** The dates of the earlier ones that are still owed and folded into this one's row, oldest first. */
+	owedBefore: Day[];
 };
 
 /** One task of a repeat. */
-export type Occurrence = Task & { repeat: Exclude<Repeat, "none">; seriesId: string; anchor: Day; dueDate: Day };
+export type Occurrence = Task & { repeat: Repeating; seriesId: string } & Record<
+		"anchor" | "standsFor" | "dueDate",
+		Day
+	>;
+
+/** A repeat without its history: its open occurrences, and all else from the earliest of those, or yesterday, on. */
+export type Series = { occurrences: Occurrence[]; skipped: Day[] };
+
+/** A date that its repeat leaves out. */
+export type TaskSkip = { id: string; seriesId: string; date: Day };
+
+/** A past day that a task was moved away from. It counts there as it stood. */
+export type TaskMove = { id: string; taskId: string; seriesId: string | null; date: Day; wasDone: boolean };
 
 export const TASK_FILTERS = ["today", "upcoming", "undated", "done"] as const;
 
 export type TaskFilter = (typeof TASK_FILTERS)[number];
 
+/** Where a task's row stands: in one of Plan's filters, or under a day in Calendar. Undefined is Today. */
+export type TaskList = TaskFilter | Day | undefined;
+
 declare module "@/types/routes" {
 	interface Routes {
-		/** `dueDate` is where a new task starts, and `list` is the one in Plan that the form was opened from. */
-		TaskEditor: { id?: string; dueDate?: Day; list?: TaskFilter };
+		/** `dueDate` is where a new task starts. */
+		TaskEditor: { id?: string; dueDate?: Day };
 	}
 }

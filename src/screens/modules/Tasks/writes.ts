@@ -1,126 +1,140 @@
 import { commit, newId, type Change } from "@/database";
-import type { Day, Timestamp } from "@/types/time";
-import { dayOf } from "@/utils/timestamps";
-import {
-	closingAsMissed,
-	inserting,
-	updatingFollowsMiss,
-	openOccurrence,
-	overdueOccurrences,
-	storedIds,
-	takenDays,
-	taskTable,
-} from "./database";
+import type { Day } from "@/types/time";
+import { changedFields } from "@/utils/changedFields";
+import type { Scope } from "@/utils/repeats";
+import { dayOf, stampNow } from "@/utils/timestamps";
+import { catchingUp, keepingPastDays, revising, type Subject } from "./changes";
+import { overdueTasks, storedAmong, taskTable } from "./database";
+import { listedOccurrence, seriesOf } from "./seriesReads";
 import type { Occurrence, Task } from "./types";
-import {
-	earliestNext,
-	hasLapsed,
-	inPlaceOf,
-	isOccurrence,
-	isOpen,
-	ONE_OFF,
-	OPEN,
-	rescheduled,
-	successorOf,
-} from "./utils/series";
+import { editing, reopened, stopping, ticking, type Revision, type Settling } from "./utils/revisions";
+import { isOccurrence, isOpen, isOverdue, templateOf, ticked, unrecordedOn } from "./utils/series";
 
-const storedTask = (id: string): Promise<Task | null> => taskTable.byId(id).load();
+/** Takes a write back, as far as later ones have left it standing. */
+export type Undo = () => Promise<unknown>;
 
-/** Makes the next occurrence of each. */
-async function continuing(closed: Occurrence[], now: Timestamp): Promise<Change> {
-	const today = dayOf(now);
-	const takenFor = await takenDays(closed, (task) => earliestNext(task, today));
-	const next = closed.map((task) => successorOf(task, today, takenFor(task), now));
-	// An occurrence that was moved to another day still holds its first day's id.
-	const used = await storedIds(next);
-	return inserting(next.map((task) => (used.includes(task.id) ? { ...task, id: newId() } : task)));
+const todayNow = (): Day => dayOf(stampNow());
+
+async function subjectOf(shown: Task, today: Day, since?: Day): Promise<Subject> {
+	const stored = await taskTable.byId(shown.id).load();
+	const task = stored ?? shown;
+	return { task, isStored: stored !== null, series: await seriesOf(task, today, since) };
 }
 
-/** Brings an occurrence back while another is open. Of the two, only the earlier that is still in time stays open. */
-function reopeningBesideOpen(task: Occurrence, open: Occurrence, today: Day): Change[] {
-	if (hasLapsed(task, today)) return [taskTable.put({ ...task, missed: true }), updatingFollowsMiss(task.seriesId)];
-	if (open.dueDate < task.dueDate) return [taskTable.remove(task.id)];
-	return [taskTable.remove(open.id), taskTable.put(inPlaceOf(open, task))];
-}
-
-async function ticking(task: Task, now: Timestamp, doneAt = now): Promise<Change[]> {
-	const ticked = taskTable.put({ ...task, done: true, doneAt, missed: false, updatedAt: now });
-	if (!isOccurrence(task)) return [ticked];
-	return [ticked, task.missed ? updatingFollowsMiss(task.seriesId) : await continuing([task], now)];
-}
-
-async function unticking(ticked: Task, now: Timestamp): Promise<Change[]> {
-	const task: Task = { ...ticked, ...OPEN, updatedAt: now };
-	if (!isOccurrence(task)) return [taskTable.put(task)];
-	const open = await openOccurrence(task.seriesId).load();
-	if (open) return reopeningBesideOpen({ ...task, updatedAt: ticked.updatedAt }, open, dayOf(now));
-	// A repeat that was stopped stays stopped.
-	return [taskTable.put({ ...task, ...(hasLapsed(task, dayOf(now)) ? { missed: true } : ONE_OFF) })];
-}
-
-export function markTask(id: string, done: boolean, now: Timestamp): Promise<void> {
-	return commit(async () => {
-		const task = await storedTask(id);
-		if (!task || task.done === done) return [];
-		return done ? ticking(task, now) : unticking(task, now);
+/** Commits what `decide` makes of a task as it is stored by then. Gives the tasks that it touched, as they were. */
+function revise(shown: Task, decide: (subject: Subject, today: Day) => Revision | false, since?: Day): Promise<Task[]> {
+	return commit<Task[]>(async () => {
+		const today = todayNow();
+		const subject = await subjectOf(shown, today, since);
+		const revision = decide(subject, today);
+		if (!revision) return { changes: [], result: [] };
+		const known = [subject.task, ...subject.series.occurrences];
+		const touched = [...(revision.drop ?? []), ...(revision.put ?? [])];
+		const result = touched.flatMap(({ id }) => known.find((task) => task.id === id) ?? []);
+		return { changes: await revising(subject, revision, today), result };
 	});
 }
 
-/** Undoes an untick: the task is done as of when it first was. */
-export function restoreTick(ticked: Task, now: Timestamp): Promise<void> {
-	return commit(async () => {
-		const task = await storedTask(ticked.id);
-		if (!task) return taskTable.put(ticked);
-		return task.done ? [] : ticking(task, now, ticked.doneAt ?? now);
-	});
+export async function tickTask(shown: Task, settling?: Settling): Promise<Undo> {
+	const [done, ...letGo] = await revise(
+		shown,
+		({ task, isStored, series }) => isStored && !task.done && ticking(task, settling, series, stampNow()),
+	);
+	function takingBack({ task, isStored, series }: Subject, today: Day): Revision | false {
+		const stillLetGo = series.occurrences.filter(({ id, missed }) => missed && letGo.some((owed) => owed.id === id));
+		return (
+			isStored && { put: [...(task.done ? [task] : []), ...stillLetGo].map((each) => reopened(each, series, today)) }
+		);
+	}
+	return async () => done && revise(done, takingBack, letGo[0]?.dueDate ?? undefined);
 }
 
-/** Saves only what differs between the form's task and the one that it started `from`. */
-export function saveTask(edited: Task, from: Task, now: Timestamp): Promise<void> {
-	const changed = Object.entries(edited).filter(([field, value]) => value !== from[field as keyof Task]);
-	const { done, ...edits } = Object.fromEntries(changed) as Partial<Task>;
-	return commit(async () => {
-		const stored = await storedTask(from.id);
+/** Ticks a repeat's date that has no record yet. */
+export async function tickUnrecorded(shown: Occurrence): Promise<void> {
+	const id = newId();
+	await revise({ ...shown, id }, ({ series }, today) => ({
+		put: unrecordedOn(shown.dueDate, series, today).map((task) => ({ ...ticked(task, stampNow()), id })),
+	}));
+}
+
+/** Undo makes it done as of when it first was. */
+export async function untickTask(shown: Task): Promise<Undo> {
+	const [was] = await revise(
+		shown,
+		({ task, isStored, series }, today) =>
+			isStored && task.done && { put: [{ ...reopened(task, series, today), updatedAt: stampNow() }] },
+	);
+	return async () => {
+		if (!was?.doneAt) return;
+		const { doneAt, seriesId, repeat, anchor, standsFor } = was;
+		await revise(was, ({ task }) => {
+			const rejoins = isOccurrence(was) && !isOccurrence(task) && task.dueDate === was.dueDate;
+			return { put: [ticked(rejoins ? { ...task, seriesId, repeat, anchor, standsFor } : task, doneAt)] };
+		});
+	};
+}
+
+/** Saves only what differs between the form's task and the one that it started `from`. Gives it as it is then stored. */
+export async function saveTask(edited: Task, from: Task, scope: Scope = "later"): Promise<Task> {
+	const id = await commit(async () => {
+		const now = stampNow();
+		const today = dayOf(now);
+		const edits = changedFields(edited, from);
+		const own = await subjectOf(from, today, edits.dueDate ?? undefined);
 		// The repeat may have moved on while the form stood open, and the edits go with it.
-		const hasMovedOn = isOccurrence(from) && (!stored || (stored.missed && !done));
-		const before = (hasMovedOn ? await openOccurrence(from.seriesId).load() : null) ?? stored ?? from;
-		const task = rescheduled(before, { ...before, ...edits, updatedAt: now }, newId());
-		if (isOccurrence(task) && !isOccurrence(before) && task.done) {
-			// A finished task that is given a repeat is its first occurrence.
-			return done === false ? taskTable.put({ ...task, ...OPEN }) : ticking(task, now, task.doneAt ?? now);
+		const hasMovedOn =
+			isOccurrence(from) && isOpen(from) && (!own.isStored || (own.task.missed && !edits.done && scope === "later"));
+		const listed = hasMovedOn && (await listedOccurrence(from.seriesId).load());
+		const subject = listed ? { ...own, task: listed, isStored: true } : own;
+		const revision = editing(subject.task, { edits, scope, newSeriesId: newId(), now }, subject.series);
+		return { result: subject.task.id, changes: await revising(subject, revision, today) };
+	});
+	return (edited.repeat !== "none" && (await taskTable.byId(id).load())) || edited;
+}
+
+/** An occurrence's date is skipped, and its repeat goes on. */
+export async function removeTask(shown: Task): Promise<Undo> {
+	const [was] = await revise(shown, ({ task, isStored }) => isStored && { drop: [task], skip: task.standsFor });
+	function restoring(subject: Subject, today: Day): Revision | false {
+		const { task, isStored, series } = subject;
+		return !isStored && { put: [isOpen(task) ? reopened(task, series, today) : task], unskip: task.standsFor };
+	}
+	return async () => was && revise(was, restoring);
+}
+
+export async function stopRepeat(shown: Occurrence): Promise<Undo> {
+	const were = await revise(shown, ({ task, series }, today) => stopping(task, series, today));
+	function restoring({ series }: Subject): Revision | false {
+		const isAsLeft = ({ id }: Task): boolean => !series.occurrences.some((task) => task.id === id && !task.missed);
+		return !templateOf(series) && { put: were.filter(isAsLeft) };
+	}
+	return () => revise(shown, restoring, were.map(({ dueDate }) => dueDate).sort()[0] ?? undefined);
+}
+
+/** Moves these tasks, or else every one that is overdue. A repeat keeps its dates. */
+export function moveToToday(chosen?: Task[]): Promise<{ count: number; undo: Undo }> {
+	return commit(async () => {
+		const updatedAt = stampNow();
+		const today = dayOf(updatedAt);
+		const overdue = (await (chosen ? storedAmong(chosen) : overdueTasks(today))).filter((task) =>
+			isOverdue(task, today),
+		);
+		const dates = new Map(overdue.map(({ id, dueDate }) => [id, dueDate]));
+
+		async function movingBack(): Promise<Change[]> {
+			const unchanged = (await storedAmong(overdue)).filter((task) => isOpen(task) && task.dueDate === today);
+			return taskTable.replace(
+				[],
+				unchanged.map((task) => ({ ...task, dueDate: dates.get(task.id) ?? today })),
+			);
 		}
-		if (done === undefined || done === task.done) return taskTable.put(task);
-		return done ? ticking(task, now) : unticking(task, now);
+
+		const moved = overdue.map((task) => ({ ...task, dueDate: today, updatedAt }));
+		return {
+			changes: [...taskTable.replace([], moved), ...keepingPastDays(overdue, today)],
+			result: { count: moved.length, undo: () => commit(movingBack) },
+		};
 	});
 }
 
-/** Gives the task as it was stored. An open occurrence is skipped, or else its repeat stops. */
-export function dropTask(shown: Task, isSkip: boolean, now: Timestamp): Promise<Task | null> {
-	return commit<Task | null>(async () => {
-		// Midnight may have passed while the question stood, and it is still the repeat that must stop.
-		const isStop = !isSkip && isOccurrence(shown) && !shown.done;
-		const task = await (isStop ? openOccurrence(shown.seriesId).load() : storedTask(shown.id));
-		if (!task) return { result: null, changes: [] };
-		const goesOn = !isStop && isOccurrence(task) && isOpen(task);
-		return { result: task, changes: [taskTable.remove(task.id), ...(goesOn ? [await continuing([task], now)] : [])] };
-	});
-}
-
-export function restoreTask(task: Task, now: Timestamp): Promise<void> {
-	return commit(async () => {
-		if (await storedTask(task.id)) return [];
-		if (!isOccurrence(task) || !isOpen(task)) return taskTable.put(task);
-		const open = await openOccurrence(task.seriesId).load();
-		return open ? reopeningBesideOpen(task, open, dayOf(now)) : taskTable.put(task);
-	});
-}
-
-/** Closes each unfinished occurrence whose next date has arrived, and makes the one that is due. */
-export function closeMissedTasks(now: Timestamp): Promise<void> {
-	return commit(async () => {
-		const lapsed = (await overdueOccurrences(dayOf(now))).filter((task) => hasLapsed(task, dayOf(now)));
-		if (lapsed.length === 0) return [];
-		const missed = lapsed.map((task) => ({ ...task, missed: true }));
-		return [closingAsMissed(missed), await continuing(missed, now)];
-	});
-}
+export const catchUpTasks = (): Promise<void> => commit(() => catchingUp(todayNow()));

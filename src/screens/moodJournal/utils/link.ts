@@ -14,10 +14,10 @@ export const DAYS_A_SIDE = 5;
 const SMALLEST_GAP = 0.5;
 
 /** In standard errors, for up to this many comparisons. docs/mood.md has the rates that it gives. */
-const BAR = { height: 2.95, comparisons: 12 };
+const BAR = { height: 2.85, comparisons: 12 };
 
 /** In standard errors: what a link must keep when one other habit with a gap of its own is allowed for too. */
-const BAR_BESIDE_RIVAL = 2;
+const BAR_BESIDE_RIVAL = 2.25;
 
 function gapOf(trial: Trial): number {
 	const moodWhen = (wanted: boolean): number => {

@@ -26,7 +26,7 @@ export default function EventRow({ occurrence, listedOn, standing }: Props) {
 	const repeat = event.repeat === "none" ? "" : ` · ${showRepeat(event.repeat)}`;
 	return (
 		<Touchable
-			onPress={() => router.navigate("EventEditor", { id: event.id, date: day, listedOn })}
+			onPress={() => router.navigate("EventEditor", { id: event.id, date: day })}
 			accessibilityHint={isOver ? t("events.over") : undefined}
 			style={[sheet.row, cue !== undefined && sheet.cued]}
 			testID="event-row"

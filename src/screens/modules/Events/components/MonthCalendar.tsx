@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from "react";
-import { Dot, EmptyNotice, MonthGrid, Page, Section, Stepper } from "@/components";
+import { ActionButton, Dot, Emoji, ListRow, MonthGrid, Page, Section, Stepper } from "@/components";
 import { useLoaded, useToday, useZone } from "@/hooks";
 import { showDayHeading, t } from "@/i18n";
 import { useLook } from "@/theme";
@@ -45,11 +45,29 @@ export default function MonthCalendar({ day: wanted, onChange, drawBelow }: Prop
 						: undefined
 				}
 			/>
-			<Section title={showDayHeading(day, "full", today)}>
+			<Section
+				title={showDayHeading(day, "full", today)}
+				aside={
+					day !== today && (
+						<ActionButton
+							look="bare"
+							icon="today-outline"
+							label={t("common.today")}
+							onPress={() => onChange(today)}
+							testID="back-to-today"
+						/>
+					)
+				}
+			>
 				{occurrences.length > 0 ? (
 					<DayEvents key={day} day={day} occurrences={occurrences} />
 				) : (
-					<EmptyNotice emoji="🗓️" title={t("events.empty")} hint={t("events.emptyHint")} />
+					<ListRow
+						leading={<Emoji symbol="🗓️" />}
+						title={t("events.empty")}
+						detail={t("events.emptyHint")}
+						testID="empty"
+					/>
 				)}
 			</Section>
 			{drawBelow?.(day)}

@@ -4,6 +4,7 @@ import { dayOf, stampOn } from "@/utils/timestamps";
 import { fc, holdsFor } from "../../../../../tests/support/property";
 import { daysWithEvents, occurrencesOn } from "./occurrences";
 import { ringingsAfter } from "./ringings";
+import { timingOf } from "./schedule";
 import { newEvent } from "./series";
 
 const LISBON = "Europe/Lisbon";
@@ -12,7 +13,7 @@ function event(start, end, repeat, more = {}) {
 	const { zone = LISBON } = more;
 	const [from, to] = [start, end].map((wall) => stampOn(...wall.split("T"), zone));
 	const fields = { title: "", start: from, end: to, allDay: false, repeat, lastDay: null, alert: null, notes: null };
-	return { ...newEvent("a", fields, zone), ...more };
+	return { ...newEvent("a", { ...fields, ...timingOf(fields) }, zone), ...more };
 }
 
 const timesOn = (one, day, zone = LISBON) =>

@@ -1,19 +1,18 @@
 import type { Day, Timestamp, Zone } from "@/types/time";
 import { daysBetween, shiftDay } from "@/utils/days";
 import { dayOf, instantOf, stampAt, timeOf } from "@/utils/timestamps";
-import type { CalendarEvent, Occurrence } from "../types";
-import { nextDay, scheduleOf, spanOn, type Schedule, type Span } from "./schedule";
+import type { CalendarEvent, Occurrence, Span } from "../types";
+import { nextDay, spanOn } from "./schedule";
 
 /** How far a date in one zone can be from the same instant's date in another. */
 export const ZONE_DAYS = 2;
 
 /** A timed occurrence is read in the phone's zone; an all-day one keeps its dates. */
-export function occurrenceOf(schedule: Schedule, day: Day, zone: Zone): Occurrence {
-	const { event } = schedule;
+export function occurrenceOf(event: CalendarEvent, day: Day, zone: Zone): Occurrence {
 	if (event.allDay || (event.zone === zone && event.repeat !== "none")) {
-		return { event, day, ...spanOn(schedule, day, zone) };
+		return { event, day, ...spanOn(event, day, zone) };
 	}
-	const { start, end } = event.repeat === "none" ? event : spanOn(schedule, day, event.zone);
+	const { start, end } = event.repeat === "none" ? event : spanOn(event, day, event.zone);
 	const here = (stamp: Timestamp): Timestamp => stampAt(instantOf(stamp), zone);
 	return { event, day, start: here(start), end: here(end) };
 }
@@ -28,16 +27,12 @@ const touches = (span: Span, day: Day): boolean => dayOf(span.start) <= day && d
 export const keepsDates = ({ allDay, zone }: CalendarEvent, phoneZone: Zone): boolean => allDay || zone === phoneZone;
 
 /** The days of the occurrences that may touch a range. */
-function daysNear(schedule: Schedule, first: Day, last: Day, zone: Zone): Day[] {
-	const slack = keepsDates(schedule.event, zone) ? 0 : ZONE_DAYS;
-	const lead = schedule.nights + slack;
+function daysNear(event: CalendarEvent, first: Day, last: Day, zone: Zone): Day[] {
+	const slack = keepsDates(event, zone) ? 0 : ZONE_DAYS;
+	const lead = event.nights + slack;
 	const [from, to] = [lead === 0 ? first : shiftDay(first, -lead), slack === 0 ? last : shiftDay(last, slack)];
 	const days: Day[] = [];
-	for (
-		let day = nextDay(schedule, from);
-		day && day <= to;
-		day = day < to ? nextDay(schedule, shiftDay(day, 1)) : null
-	) {
+	for (let day = nextDay(event, from); day && day <= to; day = day < to ? nextDay(event, shiftDay(day, 1)) : null) {
 		days.push(day);
 	}
 	return days;
@@ -47,8 +42,7 @@ function daysNear(schedule: Schedule, first: Day, last: Day, zone: Zone): Day[] 
 export function occurrencesOn(events: readonly CalendarEvent[], day: Day, zone: Zone): Occurrence[] {
 	const rank = ({ event, start }: Occurrence): number => (event.allDay ? Number.MIN_SAFE_INTEGER : instantOf(start));
 	return events
-		.map(scheduleOf)
-		.flatMap((schedule) => daysNear(schedule, day, day, zone).map((near) => occurrenceOf(schedule, near, zone)))
+		.flatMap((event) => daysNear(event, day, day, zone).map((near) => occurrenceOf(event, near, zone)))
 		.filter((occurrence) => touches(occurrence, day))
 		.map((occurrence) => ({ occurrence, rank: rank(occurrence) }))
 		.sort((a, b) => a.rank - b.rank)
@@ -60,10 +54,9 @@ export function daysWithEvents(events: readonly CalendarEvent[], first: Day, las
 	const dayCount = daysBetween(first, last) + 1;
 	for (const event of events) {
 		if (marked.size === dayCount) break;
-		const schedule = scheduleOf(event);
-		const isWithinDay = schedule.nights === 0 && keepsDates(event, zone);
-		for (const near of daysNear(schedule, first, last, zone)) {
-			const span = isWithinDay ? undefined : occurrenceOf(schedule, near, zone);
+		const isWithinDay = event.nights === 0 && keepsDates(event, zone);
+		for (const near of daysNear(event, first, last, zone)) {
+			const span = isWithinDay ? undefined : occurrenceOf(event, near, zone);
 			const [from, to] = span ? [dayOf(span.start), lastDayTouched(span)] : [near, near];
 			for (let day = from < first ? first : from; day <= to && day <= last; day = shiftDay(day, 1)) marked.add(day);
 		}

@@ -5,7 +5,7 @@ import { soonestFirst } from "@/utils/soonestFirst";
 import { dayOf, instantOf, MINUTE, stampAt, timeOf } from "@/utils/timestamps";
 import type { CalendarEvent, Occurrence } from "../types";
 import { keepsDates, occurrenceOf, ZONE_DAYS } from "./occurrences";
-import { nextDay, scheduleOf, type Schedule } from "./schedule";
+import { nextDay } from "./schedule";
 
 type Ringing = { occurrence: Occurrence; at: Instant };
 
@@ -16,9 +16,9 @@ export function ringsAt({ event: { alert, allDay }, start }: Occurrence, zone: Z
 	return alertInstant(alert, dayOf(start), allDay ? null : timeOf(start), zone);
 }
 
-function nextRinging(schedule: Schedule, from: Day, now: Instant, zone: Zone): Ringing[] {
-	for (let day = nextDay(schedule, from); day; day = nextDay(schedule, shiftDay(day, 1))) {
-		const occurrence = occurrenceOf(schedule, day, zone);
+function nextRinging(event: CalendarEvent, from: Day, now: Instant, zone: Zone): Ringing[] {
+	for (let day = nextDay(event, from); day; day = nextDay(event, shiftDay(day, 1))) {
+		const occurrence = occurrenceOf(event, day, zone);
 		const at = ringsAt(occurrence, zone);
 		if (at === null) break;
 		if (at > now) return [{ occurrence, at }];
@@ -31,8 +31,8 @@ export function ringingsAfter(events: readonly CalendarEvent[], now: Instant, li
 	const today = dayOf(stampAt(now, zone));
 	const from = (event: CalendarEvent): Day => (keepsDates(event, zone) ? today : shiftDay(today, -ZONE_DAYS));
 	return soonestFirst(
-		events.flatMap((event) => nextRinging(scheduleOf(event), from(event), now, zone)),
-		({ occurrence: { event, day } }) => nextRinging(scheduleOf(event), shiftDay(day, 1), now, zone),
+		events.flatMap((event) => nextRinging(event, from(event), now, zone)),
+		({ occurrence: { event, day } }) => nextRinging(event, shiftDay(day, 1), now, zone),
 		limit,
 	);
 }

@@ -10,8 +10,8 @@ import {
 	withRecord,
 	type EditorProps,
 } from "@/components";
-import { commit, newId } from "@/database";
-import { feelReached, removeIfConfirmed, useForm, useToday } from "@/hooks";
+import { newId } from "@/database";
+import { feelReached, useForm, useToday } from "@/hooks";
 import { t } from "@/i18n";
 import { useSettings } from "@/settings";
 import type { Routes } from "@/types/routes";
@@ -25,19 +25,20 @@ import type { WeeklyGoal } from "../types";
 import { checkGoal, readTarget, type GoalDraft } from "../utils/draft";
 import { isReached } from "../utils/progress";
 import { showWeek } from "../wording";
+import { removeGoal, saveGoal } from "../writes";
 
 function GoalEditor({ date, saved: goal }: EditorProps<Routes["GoalEditor"], WeeklyGoal>) {
 	const settings = useSettings();
 	const today = useToday();
-	const openedFrom = weekMonday(date, settings.weekStart);
 	const form = useForm<GoalDraft, WeeklyGoal>({
-		initial: ({ id }) =>
+		openedOn: date,
+		initial: ({ id, day }) =>
 			goal
 				? { ...goal, target: String(goal.target), unit: goal.unit ?? "" }
 				: {
 						id,
 						title: "",
-						weekStart: openedFrom,
+						weekStart: weekMonday(day, settings.weekStart),
 						target: "",
 						progress: 0,
 						unit: "",
@@ -47,18 +48,18 @@ function GoalEditor({ date, saved: goal }: EditorProps<Routes["GoalEditor"], Wee
 					},
 		check: (draft) => checkGoal(draft, goal, newId()),
 		async save(checked) {
-			await commit(goalTable.put(checked, goal));
+			await saveGoal(checked, goal);
 			if (isReached(checked) && !(goal && isReached(goal))) feelReached();
 		},
-		placeOf: ({ weekStart }) => (weekStart === openedFrom ? undefined : showWeek(weekStart, settings.weekStart, today)),
+		placeOf: ({ weekStart }) =>
+			weekStart === goal?.weekStart ? undefined : showWeek(weekStart, settings.weekStart, today),
 	});
 	const { progress, weekStart, unit } = form.draft;
 	const target = readTarget(form.draft.target);
 	const count = (step: number): void => form.change({ progress: Math.max(progress + step, 0) });
-	const question = t(goal?.everyWeek && !goal.carried ? "goals.deleteRepeatTitle" : "goals.deleteTitle");
 
 	return (
-		<EditorFrame form={form} onDelete={goal && (() => removeIfConfirmed(question, goalTable.remove(goal.id)))}>
+		<EditorFrame form={form} onDelete={goal && (() => removeGoal(goal))}>
 			<TextField {...form.field("title")} label={t("form.title")} limit={TITLE_LIMIT} autoFocus={!goal} />
 			<TextField {...form.field("target")} label={t("goals.target")} inputMode="numeric" />
 			<TextField {...form.field("unit")} label={t("goals.unit")} limit={NAME_LIMIT} autoCapitalize="none" optional />

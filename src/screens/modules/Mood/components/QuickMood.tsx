@@ -1,14 +1,14 @@
 import { StyleSheet } from "react-native";
 import { AppText, Card } from "@/components";
 import { newId } from "@/database";
-import { addEntryWithUndo, attempt, feelTap, useRouter, useToday } from "@/hooks";
+import { attempt, feelTap, useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
 import { SPACE } from "@/theme";
 import { dayOf, stampNow } from "@/utils/timestamps";
-import { moodTable } from "../database";
 import type { MoodScore } from "../types";
 import { useMoodAverage } from "../useMoodAverage";
 import { moodWord } from "../wording";
+import { addMood } from "../writes";
 import AverageLine from "./AverageLine";
 import DraftLinks from "./DraftLinks";
 import MoodScale from "./MoodScale";
@@ -37,7 +37,7 @@ export default function QuickMood() {
 			run: () => router.push("MoodEditor", { date: entry.date, id: entry.id, startsInNote: true }),
 			testID: "add-note",
 		};
-		await addEntryWithUndo(moodTable, entry, {
+		await addMood(entry, {
 			message: t("mood.saved", { word: moodWord(score) }),
 			actions: [addNote],
 		});

@@ -49,7 +49,7 @@ function MoodForm({
 			saved ? moodDraftOf(saved) : blankDraft(id, askedAbout ?? day, now, askedAbout !== undefined),
 		restored: resumed && editsOf(resumed),
 		check: (draft, now) => checkMood(draft, now, !saved),
-		save: (mood) => keeper.replaceBy(() => saveMood(mood, saved)),
+		save: (mood) => keeper.replaceBy(() => saveMood(mood, saved, askedAbout)),
 		placeOf: placeOfEntry,
 		onUnsaved: (edits, untouched) => keeper.keep(edits && { ...untouched, ...edits, touched: Object.keys(edits) }),
 	});

@@ -34,7 +34,7 @@ export default function CheckInOffer() {
 				<Icon name={enabled ? "notifications" : "notifications-off-outline"} tone={enabled ? "accent" : "muted"} />
 			}
 			trailing={<Icon name="chevron-forward" size={18} tone="muted" />}
-			onPress={() => router.navigate("ReminderEditor", { id, isListed: true })}
+			onPress={() => router.navigate("ReminderEditor", { id })}
 			testID="check-in"
 		>
 			{enabled && <ScheduleWarning id={id} />}

@@ -1,48 +1,41 @@
-import { View } from "react-native";
-import { AppText, Card, Icon, Section } from "@/components";
-import { useQuery, useToday } from "@/hooks";
-import { showDay, showTime, showWeekdayBriefly, t } from "@/i18n";
-import { AreaTheme, SPACE, themedSheet } from "@/theme";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText, Card, Icon, Section, Stack } from "@/components";
+import { useClock, useQuery } from "@/hooks";
+import { showWeekdayBriefly, t } from "@/i18n";
+import { AreaTheme, SPACE } from "@/theme";
 import type { Day } from "@/types/time";
-import { daysFrom, isoWeekday, shiftDay } from "@/utils/days";
-import { timeOf } from "@/utils/timestamps";
+import { isoWeekday } from "@/utils/days";
+import { dayOf, stampOn } from "@/utils/timestamps";
+import { toggleDose } from "../actions";
 import { ticksBetween } from "../database";
-import type { Reminder, ReminderTick } from "../types";
-import { showTick } from "../wording";
+import type { Dose, Reminder } from "../types";
+import { HISTORY_DAYS, historyDays, timeDueOn } from "../utils/due";
+import TickCorrection from "./TickCorrection";
+import TickDay, { DAY_MARKS } from "./TickDay";
 
-const DAY_COUNT = 14;
-const MARK = 30;
-
-function TickDay({ day, tick }: { day: Day; tick: ReminderTick | undefined }) {
-	const sheet = useSheet();
-	const label = `${showDay(day, "full")}, ${tick ? showTick(tick) : t("reminders.noTick")}`;
-	return (
-		<View accessible role="img" aria-label={label} style={sheet.cell} testID={tick ? "tick-day" : "blank-day"}>
-			<View style={[sheet.mark, tick && sheet.ticked]}>
-				{tick ? (
-					<Icon name="checkmark" size={20} tone="onFill" />
-				) : (
-					<AppText kind="tileLabel" tone="muted">
-						{Number(day.slice(8))}
-					</AppText>
-				)}
-			</View>
-			{tick && (
-				<AppText kind="axisLabel" tone="accent" centered>
-					{showTime(timeOf(tick.at)).replace(/\s/g, "\n")}
-				</AppText>
-			)}
-		</View>
-	);
-}
-
-/** Two weeks that end today. A "once" has it only with a tick to show. */
+/** Two weeks that end today. A tap ticks a day, and picks it for correcting. A "once" has it from the day after. */
 export default function TickHistory({ reminder }: { reminder: Reminder }) {
-	const sheet = useSheet();
-	const today = useToday();
-	const first = shiftDay(today, 1 - DAY_COUNT);
-	const ticks = useQuery(ticksBetween(reminder.id, first, today));
-	if (!ticks || (reminder.repeat === "once" && ticks.length === 0)) return null;
+	const { now, zone } = useClock();
+	const today = dayOf(now);
+	const [pickedDay, setPickedDay] = useState<Day>();
+	const days = historyDays(today);
+	const ticks = useQuery(ticksBetween(reminder.id, days[0] ?? today, today));
+	if (!ticks || (reminder.date !== null && ticks.length === 0 && !days.slice(0, -1).includes(reminder.date)))
+		return null;
+
+	const entries = days.map((date) => {
+		const time = timeDueOn(reminder, date, now, zone);
+		const dose = { reminder, date, time: time ?? reminder.time, tick: ticks.find((tick) => tick.date === date) };
+		return { dose, isDue: time !== undefined };
+	});
+	const picked = entries.find(({ dose }) => dose.date === pickedDay)?.dose;
+
+	function pick(dose: Dose): unknown {
+		const { date, time, tick } = dose;
+		setPickedDay(tick && date === pickedDay ? undefined : date);
+		return tick ?? toggleDose(dose, date < today ? stampOn(date, time, zone) : undefined);
+	}
 
 	const count = (
 		<AppText kind="secondary" tone="muted" testID="tick-count">
@@ -50,41 +43,48 @@ export default function TickHistory({ reminder }: { reminder: Reminder }) {
 		</AppText>
 	);
 	return (
-		<Section title={t("reminders.lastDays", { days: DAY_COUNT })} aside={count}>
-			<Card style={sheet.card} testID="tick-history">
-				<View aria-hidden style={sheet.week}>
-					{daysFrom(first, 7).map((day) => (
-						<AppText key={day} kind="axisLabel" tone="muted" centered style={sheet.weekday}>
-							{showWeekdayBriefly(isoWeekday(day))}
-						</AppText>
-					))}
-				</View>
-				<AreaTheme area="reached">
-					{[first, shiftDay(first, 7)].map((start) => (
+		<Section title={t("reminders.lastDays", { days: HISTORY_DAYS })} aside={count}>
+			<AreaTheme area="reached">
+				<Card style={sheet.card} testID="tick-history">
+					<View aria-hidden style={sheet.week}>
+						{days.slice(0, 7).map((day) => (
+							<AppText key={day} kind="axisLabel" tone="muted" centered style={sheet.weekday}>
+								{showWeekdayBriefly(isoWeekday(day))}
+							</AppText>
+						))}
+					</View>
+					{[0, 7].map((start) => (
 						<View key={start} style={sheet.week}>
-							{daysFrom(start, 7).map((day) => (
-								<TickDay key={day} day={day} tick={ticks.find(({ date }) => date === day)} />
+							{entries.slice(start, start + 7).map(({ dose, isDue }) => (
+								<TickDay
+									key={dose.date}
+									dose={dose}
+									isDue={isDue}
+									isPicked={dose === picked && dose.tick !== undefined}
+									onPress={() => pick(dose)}
+								/>
 							))}
 						</View>
 					))}
-				</AreaTheme>
-			</Card>
+					<Stack row wrap centered gap="snug" aria-hidden>
+						{(["ticked", "unticked", "notDue"] as const).map((state) => (
+							<Stack key={state} row gap="hair">
+								<Icon {...DAY_MARKS[state]} size={14} />
+								<AppText kind="axisLabel" tone="muted">
+									{t(`reminders.states.${state}`)}
+								</AppText>
+							</Stack>
+						))}
+					</Stack>
+				</Card>
+			</AreaTheme>
+			{picked?.tick && <TickCorrection key={picked.tick.id} dose={picked} tick={picked.tick} />}
 		</Section>
 	);
 }
 
-const useSheet = themedSheet((colors) => ({
+const sheet = StyleSheet.create({
 	card: { paddingHorizontal: SPACE.tight },
 	week: { flexDirection: "row" },
 	weekday: { flex: 1, textTransform: "uppercase" },
-	cell: { flex: 1, alignItems: "center", gap: 2 },
-	mark: {
-		width: MARK,
-		height: MARK,
-		borderRadius: MARK / 2,
-		alignItems: "center",
-		justifyContent: "center",
-		backgroundColor: colors.ground,
-	},
-	ticked: { backgroundColor: colors.fill },
-}));
+});

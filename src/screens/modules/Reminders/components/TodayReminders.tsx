@@ -1,63 +1,63 @@
-import { Section } from "@/components";
+import { useState } from "react";
+import { View } from "react-native";
+import { Section, ShowMore } from "@/components";
 import { useClock, useQuery } from "@/hooks";
 import { showMoment, showTime, t } from "@/i18n";
-import { dayOf, instantOf, stampAt, stampOn, timeOf } from "@/utils/timestamps";
+import type { Day } from "@/types/time";
+import { shiftDay } from "@/utils/days";
+import { dayOf, instantOf, stampAt, stampOn } from "@/utils/timestamps";
 import { labelOfCategory } from "../categories";
-import { allCategories, currentReminders, snoozesAfter, ticksOn } from "../database";
-import type { Reminder } from "../types";
-import { onToday } from "../utils/due";
-import type { Upcoming } from "../utils/firings";
+import { allCategories, currentReminders, currentTicks, snoozesAfter } from "../database";
+import type { Dose, Reminder } from "../types";
+import { NEXT_SHOWN, onToday } from "../utils/onToday";
 import { showSnooze } from "../wording";
-import DueReminderRow from "./DueReminderRow";
+import DoseRow from "./DoseRow";
 import ReminderRow from "./ReminderRow";
 
-/** Those that have come due today, each with its checkbox, and then the next three. */
+/** Those that have come due, and then the next three. Each of today's has its checkbox. */
 export default function TodayReminders() {
 	const { now, zone } = useClock();
 	const today = dayOf(now);
-	const reminders = useQuery(currentReminders(today));
+	const [unfoldedOn, setUnfoldedOn] = useState<Day>();
+	const reminders = useQuery(currentReminders(shiftDay(today, -1)));
 	const categories = useQuery(allCategories());
-	const ticks = useQuery(ticksOn(today));
+	const ticks = useQuery(currentTicks(today));
 	const snoozes = useQuery(snoozesAfter(instantOf(stampOn(today, "00:00", zone))));
 	if (!reminders || !categories || !ticks) return null;
 
-	const { due, next } = onToday(reminders, ticks, now, zone);
+	const { due, laterToday, otherDays } = onToday(reminders, ticks, now, zone);
+	const next = unfoldedOn === today ? laterToday : laterToday.slice(0, NEXT_SHOWN);
 	const withCategory = (when: string, { categoryId }: Reminder): string =>
 		`${when} · ${labelOfCategory(categories, categoryId)}`;
 
-	function drawDue(reminder: Reminder) {
+	function drawDose(dose: Dose) {
+		const { reminder, date, time } = dose;
 		const snooze = snoozes?.find(
-			({ id, date, until }) => id === reminder.id && date === today && until > instantOf(now),
+			(each) => each.id === reminder.id && each.date === date && each.until > instantOf(now),
 		);
-		return (
-			<DueReminderRow
-				key={reminder.id}
-				reminder={reminder}
-				date={today}
-				detail={withCategory(snooze ? showSnooze(snooze.until, zone) : showTime(reminder.time), reminder)}
-				tick={ticks?.find(({ reminderId }) => reminderId === reminder.id)}
-			/>
-		);
-	}
-
-	function drawNext({ reminder, due: at }: Upcoming, index: number) {
-		const stamp = stampAt(at, zone);
-		const isToday = dayOf(stamp) === today;
-		return (
-			<ReminderRow
-				key={reminder.id}
-				reminder={reminder}
-				detail={withCategory(isToday ? showTime(timeOf(stamp)) : showMoment(stamp, today), reminder)}
-				state={index === 0 ? "next" : "live"}
-				testID="next-reminder"
-			/>
-		);
+		const detail = withCategory(snooze ? showSnooze(snooze.until, zone) : showTime(time), reminder);
+		return <DoseRow key={reminder.id + date} dose={dose} detail={detail} />;
 	}
 
 	return (
 		<>
-			<Section title={t("reminders.due")}>{due.map(drawDue)}</Section>
-			<Section title={t("reminders.next")}>{next.map(drawNext)}</Section>
+			<Section title={t("reminders.due")}>{due.map(drawDose)}</Section>
+			<Section title={t("reminders.next")}>
+				{next.map((dose) => (
+					<View key={dose.reminder.id} testID="next-reminder">
+						{drawDose(dose)}
+					</View>
+				))}
+				{next.length < laterToday.length && <ShowMore onPress={() => setUnfoldedOn(today)} testID="more-reminders" />}
+				{otherDays.map(({ reminder, due: at }) => (
+					<ReminderRow
+						key={reminder.id}
+						reminder={reminder}
+						detail={withCategory(showMoment(stampAt(at, zone), today), reminder)}
+						testID="next-reminder"
+					/>
+				))}
+			</Section>
 		</>
 	);
 }

@@ -1,6 +1,5 @@
 import { AppText, EditorFrame, TextField, withRecord, type EditorProps } from "@/components";
-import { commit } from "@/database";
-import { removeIfConfirmed, useForm, useQuery } from "@/hooks";
+import { useForm, useQuery } from "@/hooks";
 import { t } from "@/i18n";
 import type { Routes } from "@/types/routes";
 import { andThen, checkAll, refuse, type Checked } from "@/utils/problems";
@@ -8,6 +7,7 @@ import { NAME_LIMIT, readText } from "@/utils/readText";
 import { categoryLabel, findCategory } from "../categories";
 import { allCategories, categoryTable, usedCategoryIds } from "../database";
 import type { ReminderCategory } from "../types";
+import { removeCategory, saveCategory } from "../writes";
 
 async function checkName(category: ReminderCategory, typed: string): Promise<Checked<ReminderCategory>> {
 	const others = (await allCategories().load()).filter(({ id }) => id !== category.id);
@@ -22,11 +22,10 @@ function CategoryForm({ saved }: { saved: ReminderCategory }) {
 	const form = useForm({
 		initial: () => ({ name: categoryLabel(saved) }),
 		check: ({ name }) => checkName(saved, name),
-		save: (category) => commit(categoryTable.put(category, saved)),
+		save: (category) => saveCategory(category, saved),
 	});
-	const remove = () => removeIfConfirmed(t("categories.deleteTitle"), categoryTable.remove(saved.id));
 	return (
-		<EditorFrame form={form} onDelete={isUsed === false ? remove : undefined}>
+		<EditorFrame form={form} onDelete={isUsed === false ? () => removeCategory(saved.id) : undefined}>
 			<TextField {...form.field("name")} label={t("reminders.categoryName")} limit={NAME_LIMIT} />
 			{isUsed && (
 				<AppText kind="secondary" tone="muted" testID="category-in-use">

@@ -8,31 +8,31 @@ import {
 	withRecord,
 	type EditorProps,
 } from "@/components";
-import { removeIfConfirmed, useForm, useQuery, useToday } from "@/hooks";
+import { useForm, useQuery } from "@/hooks";
 import { t } from "@/i18n";
 import type { Routes } from "@/types/routes";
 import { NAME_LIMIT, TITLE_LIMIT } from "@/utils/readText";
-import { stampNow } from "@/utils/timestamps";
-import { categoryLabel } from "../categories";
+import { categoryLabel, labelOfCategory, startingCategory } from "../categories";
+import CurrentDoses from "../components/CurrentDoses";
 import TickHistory from "../components/TickHistory";
-import { allCategories, currentReminders, reminderTable, ticksOn } from "../database";
+import { allCategories, reminderTable } from "../database";
 import { REMINDER_REPEATS, type Reminder } from "../types";
 import { checkReminder, NEW_CATEGORY, newReminderDraft, reminderDraftOf } from "../utils/draft";
-import { isOnToday } from "../utils/due";
-import { saveReminder } from "../writes";
+import { removeReminder, saveReminder } from "../writes";
 
-function ReminderEditor({ saved, isListed }: EditorProps<Routes["ReminderEditor"], Reminder>) {
-	const today = useToday();
+function ReminderEditor({ saved }: EditorProps<Routes["ReminderEditor"], Reminder>) {
 	const categories = useQuery(allCategories());
-	const current = useQuery(currentReminders(today)) ?? [];
-	const ticks = useQuery(ticksOn(today)) ?? [];
 	const form = useForm({
 		initial: ({ now, id }) =>
-			saved ? reminderDraftOf(saved, now) : newReminderDraft(id, categories?.[0]?.id ?? NEW_CATEGORY, now),
+			saved
+				? reminderDraftOf(saved, now)
+				: newReminderDraft(id, startingCategory(categories ?? [])?.id ?? NEW_CATEGORY, now),
 		check: (draft, now) => checkReminder(draft, now, saved),
 		save: (checked) => saveReminder(checked, saved),
-		placeOf: ({ reminder }) =>
-			isListed || isOnToday(reminder, current, ticks, stampNow()) ? undefined : t("reminders.title"),
+		placeOf({ reminder: { categoryId, setAt }, categoryName }) {
+			if (categoryId === saved?.categoryId && setAt === saved.setAt) return undefined;
+			return `${t("reminders.title")} · ${categoryName ?? labelOfCategory(categories ?? [], categoryId)}`;
+		},
 	});
 	if (!categories) return null;
 
@@ -44,10 +44,8 @@ function ReminderEditor({ saved, isListed }: EditorProps<Routes["ReminderEditor"
 	];
 
 	return (
-		<EditorFrame
-			form={form}
-			onDelete={saved && (() => removeIfConfirmed(t("reminders.deleteTitle"), reminderTable.remove(saved.id)))}
-		>
+		<EditorFrame form={form} onDelete={saved && (() => removeReminder(saved.id))}>
+			{saved && <CurrentDoses reminder={saved} />}
 			<TextField {...form.field("title")} label={t("form.title")} limit={TITLE_LIMIT} autoFocus={!saved} />
 			<PickerField {...form.field("time")} mode="time" label={t("form.time")} />
 			<ChoiceField {...form.field("repeat")} label={t("form.repeat")} choices={repeats} />

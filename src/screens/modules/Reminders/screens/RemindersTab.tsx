@@ -3,9 +3,11 @@ import { useClock, usePages, useQuery, useRouter } from "@/hooks";
 import { showTime, t } from "@/i18n";
 import { dayOf, instantOf } from "@/utils/timestamps";
 import { categoryLabel } from "../categories";
+import DoseRow from "../components/DoseRow";
 import ReminderRow from "../components/ReminderRow";
-import { allCategories, currentReminders, pastRemindersPage } from "../database";
+import { allCategories, currentReminders, currentTicks, pastRemindersPage } from "../database";
 import type { Reminder } from "../types";
+import { doseOn } from "../utils/due";
 import { nextDue } from "../utils/firings";
 import { showRingDays } from "../wording";
 
@@ -14,10 +16,11 @@ const PAST_A_PAGE = 20;
 
 export default function RemindersTab() {
 	const router = useRouter();
-	const { now } = useClock();
+	const { now, zone } = useClock();
 	const today = dayOf(now);
 	const categories = useQuery(allCategories());
 	const current = useQuery(currentReminders(today));
+	const ticks = useQuery(currentTicks(today));
 	const past = usePages((limit, offset) => pastRemindersPage(today, limit, offset), PAST_A_PAGE, PAST_AT_FIRST);
 
 	// Earlier days' reminders pile up with the years, so they follow the categories as a group that loads in pages.
@@ -35,17 +38,13 @@ export default function RemindersTab() {
 	function drawReminder(reminder: Reminder) {
 		const isPast = reminder.date !== null && nextDue(reminder, instantOf(now)) === null;
 		const category = isEarlier(reminder) && categoryOf(reminder);
+		const [dose] = doseOn(reminder, today, ticks ?? [], now, zone);
 		const state = isPast ? t("reminders.past") : !reminder.enabled && t("reminders.off");
-		const detail = [showTime(reminder.time), showRingDays(reminder, today), category && categoryLabel(category), state];
-		return (
-			<ReminderRow
-				reminder={reminder}
-				detail={detail.filter(Boolean).join(" · ")}
-				state={state ? "silent" : "live"}
-				isListed
-				testID="reminder-row"
-			/>
-		);
+		const detail = [showTime(reminder.time), showRingDays(reminder, today), category && categoryLabel(category), state]
+			.filter(Boolean)
+			.join(" · ");
+		if (dose) return <DoseRow isListed dose={dose} detail={detail} />;
+		return <ReminderRow reminder={reminder} detail={detail} isSilent={state !== false} testID="reminder-row" />;
 	}
 
 	const actions = (
@@ -60,7 +59,7 @@ export default function RemindersTab() {
 				look="filled"
 				icon="add"
 				label={t("reminders.add")}
-				onPress={() => router.navigate("ReminderEditor", { isListed: true })}
+				onPress={() => router.navigate("ReminderEditor", {})}
 				testID="new-reminder"
 			/>
 		</>
@@ -68,7 +67,7 @@ export default function RemindersTab() {
 	return (
 		<TabFrame title={t("reminders.title")} actions={actions}>
 			<PagedList
-				items={grouped && past.items && [...grouped, ...past.items]}
+				items={ticks && grouped && past.items && [...grouped, ...past.items]}
 				loadMore={past.loadMore}
 				asksForMore
 				header={<PermissionBanner />}

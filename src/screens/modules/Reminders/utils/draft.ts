@@ -4,7 +4,7 @@ import { readDay, readTime } from "@/utils/readMoment";
 import { NAME_LIMIT, readText, TITLE_LIMIT } from "@/utils/readText";
 import { dayOf, HOUR, instantOf, stampAt, timeOf } from "@/utils/timestamps";
 import type { Reminder } from "../types";
-import { setAtAfterEdit } from "./due";
+import { withHistory } from "./due";
 import { nextDue } from "./firings";
 
 /** Stands for the category's id while a new one is being named. */
@@ -12,7 +12,7 @@ export const NEW_CATEGORY = "new";
 
 const WORKING_DAYS = [1, 2, 3, 4, 5];
 
-export type ReminderDraft = Omit<Reminder, "date" | "time" | "notificationIds" | "setAt"> &
+export type ReminderDraft = Omit<Reminder, "date" | "time" | "notificationIds" | "setAt" | "earlierTimes"> &
 	Record<"date" | "time" | "categoryName", string>;
 
 /** `categoryName` is set when the reminder is for a category that the user named. */
@@ -44,12 +44,13 @@ export function checkReminder(draft: ReminderDraft, now: Timestamp, saved?: Remi
 		categoryName: draft.categoryId === NEW_CATEGORY ? readText(draft.categoryName, NAME_LIMIT) : null,
 		notificationIds: saved?.notificationIds ?? [],
 		setAt: now,
+		earlierTimes: {},
 	});
 	return andThen(fields, ({ categoryName, ...reminder }) => {
 		// One that has fired can still be renamed; only setting it in the past is refused.
 		const isAsSaved =
 			saved?.date === reminder.date && saved.time === reminder.time && (saved.enabled || !reminder.enabled);
 		if (!isAsSaved && nextDue(reminder, instantOf(now)) === null) return refuse("time", "past");
-		return { value: { reminder: { ...reminder, setAt: setAtAfterEdit(saved, reminder, now) }, categoryName } };
+		return { value: { reminder: saved ? withHistory(reminder, saved, now) : reminder, categoryName } };
 	});
 }

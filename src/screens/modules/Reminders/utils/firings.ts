@@ -1,6 +1,7 @@
 import { nextFiring, wallTrigger } from "@/notifications/nextFiring";
 import type { Trigger } from "@/notifications/notifier";
-import type { Instant, Zone } from "@/types/time";
+import type { Day, Instant, Zone } from "@/types/time";
+import { isoWeekday, shiftDay } from "@/utils/days";
 import { instantOf, stampOn } from "@/utils/timestamps";
 import type { Reminder } from "../types";
 
@@ -40,4 +41,19 @@ export function fitWithin(reminders: readonly Reminder[], slots: number): { fitt
 		if (needed <= free) free -= needed;
 	}
 	return { fitting, left };
+}
+
+/** As many as the app is likely to stay closed for. Its usual triggers return at the first opening after its time. */
+const WEEKS_SPELLED_OUT = 4;
+
+/** A repeating trigger cannot leave out a day, so today's weekday is spelled out as dates. */
+export function triggersAfter(today: Day, { repeat, time, weekdays }: Reminder): Trigger[] {
+	const others = (repeat === "daily" ? [1, 2, 3, 4, 5, 6, 7] : weekdays).filter((day) => day !== isoWeekday(today));
+	return [
+		...others.map((weekday) => ({ type: "weekly", weekday, time }) as const),
+		...Array.from(
+			{ length: WEEKS_SPELLED_OUT },
+			(_, week) => ({ type: "once", day: shiftDay(today, 7 * (week + 1)), time }) as const,
+		),
+	];
 }

@@ -1,6 +1,6 @@
 import { ActionButton } from "@/components";
 import { t } from "@/i18n";
-import { moveAllToToday } from "../actions";
+import { moveWithUndo } from "../actions";
 
 export default function MoveAllButton() {
 	return (
@@ -8,7 +8,7 @@ export default function MoveAllButton() {
 			look="bare"
 			label={t("tasks.moveToToday")}
 			accessibilityHint={t("tasks.moveAllHint")}
-			onPress={moveAllToToday}
+			onPress={() => moveWithUndo()}
 			testID="move-all-to-today"
 		/>
 	);

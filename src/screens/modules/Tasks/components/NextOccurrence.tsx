@@ -1,14 +1,13 @@
 import { Icon, ListRow } from "@/components";
 import { useOpenInPlace, useQuery, useToday } from "@/hooks";
 import { showNearDay, t } from "@/i18n";
-import { openOccurrence } from "../database";
-import type { TaskFilter } from "../types";
+import { listedOccurrence } from "../seriesReads";
 
-/** Leads from a finished occurrence to the open one, where the repeat is changed. */
-export default function NextOccurrence({ seriesId, list }: { seriesId: string; list?: TaskFilter }) {
+/** Leads from a closed occurrence to the open one, where the repeat is changed. */
+export default function NextOccurrence({ seriesId }: { seriesId: string }) {
 	const openInPlace = useOpenInPlace("TaskEditor");
 	const today = useToday();
-	const next = useQuery(openOccurrence(seriesId));
+	const next = useQuery(listedOccurrence(seriesId));
 	if (!next) return null;
 	return (
 		<ListRow
@@ -16,7 +15,7 @@ export default function NextOccurrence({ seriesId, list }: { seriesId: string; l
 			detail={t("tasks.nextHint")}
 			leading={<Icon name="repeat" />}
 			trailing={<Icon name="chevron-forward" size={18} tone="muted" />}
-			onPress={() => openInPlace({ id: next.id, list })}
+			onPress={() => openInPlace({ id: next.id })}
 			testID="task-next"
 		/>
 	);

@@ -1,27 +1,22 @@
 import { useRef, useState } from "react";
 import { Keyboard, type TextInputInstance } from "react-native";
 import { AppText, IconButton, InputBar, Stack } from "@/components";
-import { commit, newId } from "@/database";
-import { attempt, showToast, speak } from "@/hooks";
+import { newId } from "@/database";
+import { attempt, speak } from "@/hooks";
 import { t } from "@/i18n";
 import { Problem } from "@/utils/problems";
 import { isBlank } from "@/utils/readNumber";
 import { NOTE_LIMIT, readText, TITLE_LIMIT } from "@/utils/readText";
 import { dayOf, stampNow } from "@/utils/timestamps";
-import { taskTable } from "../database";
+import { saveAndTell } from "../actions";
 import type { TaskFilter } from "../types";
 import { blankTask } from "../utils/draft";
 import { startingDay } from "../utils/lists";
-import { placeOfTask } from "../wording";
 
-async function addTask(title: string, list: TaskFilter): Promise<void> {
+function addTask(title: string, list: TaskFilter): Promise<void | false> {
 	const now = stampNow();
-	const task = { ...blankTask(newId(), startingDay(list, dayOf(now)) ?? null, now), title };
-	await commit(taskTable.put(task));
-	const place = placeOfTask(task, dayOf(now), list);
-	if (place === undefined) return speak(t("tasks.added", { title }));
-	Keyboard.dismiss();
-	showToast({ about: "place", message: t("form.savedIn", { place }) });
+	const blank = blankTask(newId(), startingDay(list, dayOf(now)) ?? null, now);
+	return saveAndTell({ ...blank, title }, blank, true);
 }
 
 /** It stands above the list, where no keyboard or toast reaches. Without a `list` it hides, and keeps its text. */
@@ -52,7 +47,6 @@ export default function QuickTask({ list }: { list: TaskFilter | undefined }) {
 		change("");
 		input.current?.focus();
 		if (await attempt(() => addTask(title, list))) return;
-		Keyboard.dismiss();
 		change([latest.current, title].filter(Boolean).join("; "));
 	};
 

@@ -1,30 +1,33 @@
 import { memo } from "react";
 import { View } from "react-native";
 import { AlertMark, AppText, CheckRow, Dot, Icon, Touchable } from "@/components";
-import { useRouter, useToday } from "@/hooks";
+import { attempt, feelTap, useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
 import { SPACE, themedSheet, useLook } from "@/theme";
-import { moveToToday, toggleTask, toggleWithUndo } from "../actions";
-import type { Task, TaskFilter } from "../types";
-import { isOpen, isOverdue } from "../utils/series";
+import { moveWithUndo, toggleTask } from "../actions";
+import type { Task, TaskList } from "../types";
+import { isDayList } from "../utils/lists";
+import { isOccurrence, isOpen, isOverdue } from "../utils/series";
 import { showDetails, showLateness } from "../wording";
+import { tickUnrecorded } from "../writes";
 import AlertWarning from "./AlertWarning";
 
 type Props = {
 	task: Task;
-	/** The list in Plan that it stands in. Without one, it is on Today. */
-	list?: TaskFilter;
+	list?: TaskList;
+	/** Set for a repeat's date that has no record yet: the occurrence to open in its place. */
+	openInstead?: string;
 	/** Gives VoiceOver the action that a swipe is for others. */
 	onDelete?: (task: Task) => unknown;
 };
 
-function TaskRow({ task, list, onDelete }: Props) {
+function TaskRow({ task, list, openInstead, onDelete }: Props) {
 	const sheet = useSheet();
 	const { colors } = useLook();
 	const router = useRouter();
 	const today = useToday();
 	const { id, title, done } = task;
-	const isLate = isOverdue(task, today);
+	const lateness = isDayList(list) ? undefined : showLateness(task, today);
 	const hasAlert = task.alert !== null && isOpen(task);
 	const details = showDetails(task, today, list);
 
@@ -32,12 +35,14 @@ function TaskRow({ task, list, onDelete }: Props) {
 		<CheckRow
 			title={title}
 			isChecked={done}
-			onToggle={() => (list ? toggleWithUndo(task) : toggleTask(task))}
+			onToggle={() =>
+				openInstead && isOccurrence(task) ? attempt(() => tickUnrecorded(task).then(feelTap)) : toggleTask(task, list)
+			}
 			testID="task-row"
 			checkboxTestID="task-checkbox"
 		>
 			<Touchable
-				onPress={() => router.navigate("TaskEditor", { id, list })}
+				onPress={() => router.navigate("TaskEditor", { id: openInstead ?? id })}
 				accessibilityActions={onDelete && [{ name: "delete", label: t("common.delete") }]}
 				onAccessibilityAction={() => onDelete?.(task)}
 				style={sheet.body}
@@ -47,14 +52,14 @@ function TaskRow({ task, list, onDelete }: Props) {
 					<AppText tone={done ? "muted" : "text"} style={done && sheet.struck}>
 						{title}
 					</AppText>
-					{(isLate || details !== "") && (
+					{(lateness !== undefined || details !== "") && (
 						<AppText kind="metaLine" tone="muted">
-							{isLate && (
+							{lateness !== undefined && (
 								<AppText kind="metaLine" tone="danger">
-									{showLateness(task.dueDate, today)}
+									{lateness}
 								</AppText>
 							)}
-							{isLate && details ? ` · ${details}` : details}
+							{lateness && details ? ` · ${details}` : details}
 						</AppText>
 					)}
 					{hasAlert && <AlertWarning task={task} />}
@@ -62,10 +67,10 @@ function TaskRow({ task, list, onDelete }: Props) {
 				{hasAlert && <AlertMark testID="task-alert" />}
 				<Dot color={colors.priority[task.priority]} testID="task-priority" />
 			</Touchable>
-			{isLate && (
+			{isOverdue(task, today) && !task.isFolded && (
 				<Touchable
 					aria-label={`${t("tasks.moveToToday")}: ${title}`}
-					onPress={() => moveToToday(id, task.dueDate)}
+					onPress={() => moveWithUndo(task)}
 					style={sheet.move}
 					testID="move-to-today"
 				>

@@ -10,34 +10,33 @@ import {
 	withRecord,
 	type EditorProps,
 } from "@/components";
-import { newId } from "@/database";
-import { removeIfConfirmed, useForm, useToday } from "@/hooks";
+import { askToConfirm, useForm, useToday, type Form, type Opening } from "@/hooks";
 import { t } from "@/i18n";
 import { useLook } from "@/theme";
 import type { Routes } from "@/types/routes";
 import type { RepeatDraft } from "@/utils/readRepeat";
 import { NOTE_LIMIT, TITLE_LIMIT } from "@/utils/readText";
-import { stampNow } from "@/utils/timestamps";
-import { deleteWithUndo } from "../actions";
+import { deleteWithUndo, saveAndTell } from "../actions";
 import NextOccurrence from "../components/NextOccurrence";
 import { taskTable } from "../database";
 import { PRIORITIES, type Task } from "../types";
-import { blankTask, checkTask, taskDraftOf } from "../utils/draft";
-import { isOccurrence } from "../utils/series";
-import { placeOfTask } from "../wording";
-import { saveTask } from "../writes";
+import { blankTask, checkTask, taskDraftOf, type TaskDraft } from "../utils/draft";
+import { isOccurrence, isOpen } from "../utils/series";
 
-function TaskEditor({ dueDate, list, saved }: EditorProps<Routes["TaskEditor"], Task>) {
+function TaskEditor({ dueDate, saved }: EditorProps<Routes["TaskEditor"], Task>) {
 	const { colors } = useLook();
 	const today = useToday();
-	const [blank] = useState(() => blankTask(newId(), dueDate ?? null, stampNow()));
-	const task = saved ?? blank;
-	const form = useForm({
-		initial: () => taskDraftOf(task),
+	// One that lapses under its form is still edited as the repeat that goes on.
+	const [wasOpen] = useState(saved && isOpen(saved));
+	const shown = saved && wasOpen ? { ...saved, missed: false } : saved;
+	const startOf = ({ id, day, now }: Opening): Task => shown ?? blankTask(id, dueDate ? day : null, now);
+	const form: Form<TaskDraft> = useForm({
+		openedOn: dueDate,
+		initial: (opening) => taskDraftOf(startOf(opening)),
 		check: (draft) => checkTask(draft, task),
-		save: (checked: Task) => saveTask(checked, task, stampNow()),
-		placeOf: (checked) => placeOfTask(checked, today, list),
+		save: (checked: Task) => saveAndTell(checked, task, !saved),
 	});
+	const task = startOf(form.opening);
 	const { draft } = form;
 
 	// A finished task that is given a new date is meant to be done again.
@@ -45,10 +44,10 @@ function TaskEditor({ dueDate, list, saved }: EditorProps<Routes["TaskEditor"], 
 		form.change({ dueDate: day, ...(task.done && { done: day === (task.dueDate ?? "") }) });
 	const changeRepeat = (repeat: RepeatDraft): void =>
 		form.change({ repeat, dueDate: draft.dueDate || (repeat.choice === "none" ? "" : today) });
-	const remove = (): Promise<void | false> =>
-		isOccurrence(task) && !task.done
-			? deleteWithUndo(task)
-			: removeIfConfirmed(t("tasks.deleteTitle"), taskTable.remove(task.id));
+	async function remove(): Promise<void | false> {
+		const question = { title: t("tasks.deleteTitle"), message: task.title, action: t("common.delete") };
+		return ((isOccurrence(task) && isOpen(task)) || (await askToConfirm(question))) && deleteWithUndo(task);
+	}
 
 	const priorities = PRIORITIES.map((value) => ({
 		value,
@@ -62,8 +61,8 @@ function TaskEditor({ dueDate, list, saved }: EditorProps<Routes["TaskEditor"], 
 			<ChoiceField {...form.field("priority")} label={t("tasks.priority")} choices={priorities} />
 			<PickerField {...form.field("dueDate")} onChange={changeDate} mode="date" label={t("tasks.dueDate")} optional />
 			<PickerField {...form.field("dueTime")} mode="time" label={t("form.time")} optional />
-			{isOccurrence(task) && task.done ? (
-				<NextOccurrence seriesId={task.seriesId} list={list} />
+			{isOccurrence(task) && !isOpen(task) ? (
+				<NextOccurrence seriesId={task.seriesId} />
 			) : (
 				<RepeatField {...form.field("repeat")} onChange={changeRepeat} />
 			)}

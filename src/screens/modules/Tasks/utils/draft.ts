@@ -3,9 +3,8 @@ import { checkAll, Problem, type Checked } from "@/utils/problems";
 import { readDay, readTime } from "@/utils/readMoment";
 import { readRepeat, repeatDraftOf, type RepeatDraft } from "@/utils/readRepeat";
 import { NOTE_LIMIT, readOptionalText, readText, TITLE_LIMIT } from "@/utils/readText";
-import { scheduledOnOrAfter, type Repeat } from "@/utils/repeats";
 import type { Task } from "../types";
-import { isOccurrence, ONE_OFF, OPEN } from "./series";
+import { isOccurrence, isOpen, ONE_OFF, OPEN } from "./series";
 
 export type TaskDraft = Pick<Task, "id" | "priority" | "done" | "alert"> & { repeat: RepeatDraft } & Record<
 		"title" | "notes" | "dueDate" | "dueTime",
@@ -22,26 +21,22 @@ export function taskDraftOf({ id, title, notes, dueDate, dueTime, priority, done
 	return { id, priority, done, repeat: repeatDraftOf(repeat), alert, ...texts };
 }
 
-/** A repeat needs a date, and one on weekdays that is set for a weekend starts on the Monday. */
-function readDueDate(dueDate: string, repeat: Repeat, from: Task): Day | null | Problem {
-	const isAsSaved = dueDate === from.dueDate && repeat === from.repeat;
-	if (repeat === "none" || isAsSaved || (from.done && isOccurrence(from)))
-		return dueDate === "" ? null : readDay(dueDate);
-	const day = dueDate === "" ? new Problem("required") : readDay(dueDate);
-	return day instanceof Problem ? day : scheduledOnOrAfter(repeat, day, day);
+/** A repeat needs a date. A closed occurrence that loses its own leaves the repeat. */
+function readDueDate({ dueDate, repeat }: TaskDraft, from: Task): Day | null | Problem {
+	if (dueDate !== "") return readDay(dueDate);
+	return repeat.choice === "none" || (isOccurrence(from) && !isOpen(from)) ? null : new Problem("required");
 }
 
 export function checkTask(draft: TaskDraft, from: Task): Checked<Task> {
 	const { dueDate, dueTime } = draft;
 	const time = dueDate === "" ? new Problem("timeNeedsDate") : readTime(dueTime);
-	const repeat = readRepeat(draft.repeat);
 	return checkAll({
 		...from,
 		...draft,
 		title: readText(draft.title, TITLE_LIMIT),
 		notes: readOptionalText(draft.notes, NOTE_LIMIT),
-		repeat,
-		dueDate: readDueDate(dueDate, repeat instanceof Problem ? "none" : repeat, from),
+		repeat: readRepeat(draft.repeat),
+		dueDate: readDueDate(draft, from),
 		dueTime: dueTime === "" ? null : time,
 		alert: dueDate === "" ? null : draft.alert,
 	});

@@ -1,6 +1,6 @@
 import type { Day } from "@/types/time";
-import { shiftDay } from "@/utils/days";
-import type { Task, TaskFilter } from "../types";
+import { isDay, shiftDay } from "@/utils/days";
+import type { Task, TaskFilter, TaskList } from "../types";
 
 /** The list in Plan that holds a task. */
 export function listOf({ done, dueDate }: Task, today: Day): TaskFilter {
@@ -13,3 +13,5 @@ export function listOf({ done, dueDate }: Task, today: Day): TaskFilter {
 export function startingDay(list: TaskFilter, today: Day): Day | undefined {
 	return { today, upcoming: shiftDay(today, 1), undated: undefined, done: today }[list];
 }
+
+export const isDayList = (list: TaskList): list is Day => list !== undefined && isDay(list);

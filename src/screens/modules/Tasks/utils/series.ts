@@ -1,57 +1,86 @@
 import type { Day, Timestamp } from "@/types/time";
-import { shiftDay } from "@/utils/days";
+import { daysBetween, shiftDay } from "@/utils/days";
 import { occurrenceId } from "@/utils/occurrenceId";
-import { scheduledOnOrAfter, scheduledOnOrBefore } from "@/utils/repeats";
-import { instantOf } from "@/utils/timestamps";
-import type { Occurrence, Task } from "../types";
+import { scheduledOnOrAfter, shortestGap } from "@/utils/repeats";
+import type { Occurrence, Series, Task } from "../types";
 
-export const OPEN = { done: false, doneAt: null, missed: false } as const;
+const UNFOLDED: Pick<Task, "isFolded" | "owedBefore"> = { isFolded: false, owedBefore: [] };
 
-export const ONE_OFF = { repeat: "none", seriesId: null, anchor: null, missed: false, followsMiss: false } as const;
+export const OPEN = { done: false, doneAt: null, missed: false, ...UNFOLDED } as const;
+
+export const MISSED = { ...OPEN, missed: true } as const;
+
+export const ONE_OFF = {
+	repeat: "none",
+	seriesId: null,
+	anchor: null,
+	standsFor: null,
+	missed: false,
+	followsMiss: false,
+	...UNFOLDED,
+} as const;
 
 export const isOccurrence = (task: Task): task is Occurrence => task.seriesId !== null;
 
 export const isOpen = (task: Task): boolean => !task.done && !task.missed;
 
+export const isMoved = (task: Occurrence): boolean => task.dueDate !== task.standsFor;
+
 export const isOverdue = (task: Task, today: Day): task is Task & { dueDate: Day } =>
 	isOpen(task) && task.dueDate !== null && task.dueDate < today;
 
-/** The repeat's first date after a day, passing over those that `taken` already has an occurrence on. */
-export function dateAfter(task: Occurrence, day: Day, taken: readonly Day[] = []): Day {
-	const next = scheduledOnOrAfter(task.repeat, task.anchor, shiftDay(day, 1));
-	return taken.includes(next) ? dateAfter(task, next, taken) : next;
-}
+/** Open only because its repeat said so, and not yet due: it can be taken away and made again. */
+export const isForeseen = (task: Occurrence, today: Day): boolean =>
+	isOpen(task) && !isMoved(task) && task.dueDate > today;
 
-/** Whether the repeat's next date has arrived. */
+export const ticked = <Kind extends Task>(task: Kind, doneAt: Timestamp): Kind => ({
+	...task,
+	...OPEN,
+	done: true,
+	doneAt,
+	updatedAt: doneAt,
+});
+
+/** A repeat that never comes twice within a week keeps what is unfinished. */
+export const staysOwed = ({ repeat }: Occurrence): boolean => shortestGap(repeat) >= 7;
+
 export function hasLapsed(task: Occurrence, today: Day): boolean {
-	return dateAfter(task, task.dueDate) <= today;
+	const { repeat, anchor, dueDate, standsFor } = task;
+	const lastChance = dueDate > standsFor ? dueDate : standsFor;
+	return lastChance < today && !staysOwed(task) && scheduledOnOrAfter(repeat, anchor, shiftDay(lastChance, 1)) <= today;
 }
 
-/** The earliest day that the next occurrence can fall on. Dates that passed unseen get none. */
-export function earliestNext(task: Occurrence, today: Day): Day {
-	const next = dateAfter(task, task.dueDate);
-	const latest = scheduledOnOrBefore(task.repeat, task.anchor, today);
-	return latest !== null && latest > next ? latest : next;
+export const inDueOrder = (tasks: readonly Occurrence[]): Occurrence[] =>
+	[...tasks].sort((a, b) => (a.dueDate + a.standsFor + a.id < b.dueDate + b.standsFor + b.id ? -1 : 1));
+
+/** What a repeat's later occurrences are copied from. A repeat without one has been stopped. */
+export function templateOf({ occurrences }: Series): Occurrence | undefined {
+	const open = inDueOrder(occurrences.filter(isOpen));
+	return open.filter((task) => !isMoved(task)).at(-1) ?? open.at(-1);
+}
+
+/** The dates that get no new occurrence. */
+export function takenDates({ occurrences, skipped }: Series): Set<Day> {
+	return new Set([...skipped, ...occurrences.map(({ standsFor }) => standsFor)]);
+}
+
+export function freeDateAfter({ repeat, anchor }: Occurrence, day: Day, taken: ReadonlySet<Day>): Day {
+	let date = day;
+	do date = scheduledOnOrAfter(repeat, anchor, shiftDay(date, 1));
+	while (taken.has(date));
+	return date;
 }
 
 /** It keeps `createdAt`, so that a routine stands in the same order each day. */
-export function successorOf(task: Occurrence, today: Day, taken: readonly Day[], now: Timestamp): Occurrence {
-	const dueDate = dateAfter(task, shiftDay(earliestNext(task, today), -1), taken);
-	const id = occurrenceId(task.seriesId, dueDate);
-	return { ...task, ...OPEN, id, dueDate, followsMiss: task.missed, updatedAt: now };
+export function occurrenceOn(date: Day, template: Occurrence): Occurrence {
+	const id = occurrenceId(template.seriesId, date);
+	return { ...template, ...OPEN, id, dueDate: date, standsFor: date, followsMiss: false };
 }
 
-/** An earlier occurrence in the open one's place, with the details of whichever was edited last. */
-export function inPlaceOf(open: Occurrence, task: Occurrence): Occurrence {
-	const { id, dueDate, followsMiss } = task;
-	const latest = instantOf(task.updatedAt) > instantOf(open.updatedAt) ? task : open;
-	return { ...latest, id, dueDate, followsMiss, repeat: open.repeat, anchor: open.anchor };
-}
-
-/** An edited task with its place in a repeat. A new date or repeat counts from that date; `newSeriesId` starts one. */
-export function rescheduled(before: Task, after: Task, newSeriesId: string): Task {
-	if (after.dueDate === before.dueDate && after.repeat === before.repeat) return after;
-	const isHistory = isOccurrence(before) && !isOpen(before);
-	if (after.repeat === "none" || isHistory) return { ...after, ...ONE_OFF };
-	return { ...after, seriesId: before.seriesId ?? newSeriesId, anchor: after.dueDate };
+/** The occurrence that a repeat has on a day without a record of it: one that is to come, or yesterday's if it passed unseen. */
+export function unrecordedOn(day: Day, series: Series, today: Day): Occurrence[] {
+	const template = templateOf(series);
+	if (!template || daysBetween(day, today) > 1) return [];
+	if (scheduledOnOrAfter(template.repeat, template.anchor, day) !== day || takenDates(series).has(day)) return [];
+	return day < today && staysOwed(template) ? [] : [{ ...occurrenceOn(day, template), missed: day < today }];
 }

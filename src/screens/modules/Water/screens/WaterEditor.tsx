@@ -18,14 +18,16 @@ function WaterEditor({ date, saved, recent: [last] }: EntryProps<WaterEntry>) {
 	const unit = VOLUME[units];
 	// A quick button takes the suggested amount's place, and Save then has nothing to add unless one is typed.
 	const [quickCount, setQuickCount] = useState(0);
-	const [isTyped, setIsTyped] = useState(false);
+	// Once an amount is typed the suggestion stands still, since the two may be the same.
+	const [typedOver, setTypedOver] = useState<string>();
 	const usedButton = quickCount > 0;
-	const start = saved ?? (usedButton && !isTyped ? undefined : last);
+	const start = saved ?? (usedButton ? undefined : last);
+	const suggested = typedOver ?? (start ? showFigure(start.ml, unit) : "");
 	const form = useForm<WaterDraft, WaterEntry | null>({
 		openedOn: date,
 		initial: ({ now, id, day }) => ({
 			id: saved?.id ?? id,
-			ml: start ? showFigure(start.ml, unit) : "",
+			ml: suggested,
 			at: saved ? entryMomentOf(saved) : momentOf(openingStamp(day, now)),
 		}),
 		check: (draft, now) => (usedButton && isBlank(draft.ml) ? { value: null } : checkWater(draft, now, units, saved)),
@@ -39,7 +41,7 @@ function WaterEditor({ date, saved, recent: [last] }: EntryProps<WaterEntry>) {
 	}
 
 	function typeAmount(ml: string): void {
-		setIsTyped(true);
+		setTypedOver(suggested);
 		form.change({ ml });
 	}
 
