@@ -38,7 +38,7 @@ function write(changes: readonly Change[]): Promise<void> {
 }
 
 /** What a planner gives when its caller needs to know what it found or decided. */
-export type Planned<Result> = { changes: Changes; result: Result };
+type Planned<Result> = { changes: Changes; result: Result };
 
 type Options = { quiet?: boolean };
 

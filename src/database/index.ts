@@ -1,5 +1,5 @@
 export { randomUUID as newId } from "expo-crypto";
-export { announce, betweenWrites, commit, onCommit, type Change, type Planned } from "./changes";
+export { announce, betweenWrites, commit, onCommit, type Change } from "./changes";
 export { eraseDatabase, openDatabase, useDamage } from "./connection";
 export { dailyLogQuery, perDay, type DayByDay, type DailySource } from "./dailyLog";
 export { dayPageQuery, lastEntryQuery, type Dated, type DayPageQuery } from "./dayEntries";

@@ -1,6 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 import { test } from "../support/browserUser";
+import { tapAll } from "../support/journey";
 import { tour, fullTourRecords } from "../support/tour";
 
 /** Text that runs off the screen or out of its box, or breaks inside a word. A row that scrolls sideways may pass the edge. */
@@ -59,3 +60,17 @@ for (const { name, colorScheme, locale, width, textScale, audits } of LOOKS) {
 		);
 	});
 }
+
+test("on the narrowest iPhone, a month's last column is on the screen", async ({ launch, page }) => {
+	await page.setViewportSize({ width: 320, height: 568 });
+	const user = await launch({ records: fullTourRecords() });
+	await tapAll(user, "tab-health", "open-mood-history");
+	await expect
+		.poll(() =>
+			page
+				.getByTestId("mood-day-2027-01-03")
+				.boundingBox()
+				.then(({ x, width }) => x + width),
+		)
+		.toBeLessThanOrEqual(320 - 16);
+});

@@ -24,12 +24,13 @@ async function setUpRoutine(user) {
 }
 
 /** A Wednesday, with the fast that starts on it. */
-async function liveADay(user, day, next, score) {
+async function liveADay(user, day, next, score, ...answers) {
 	await user.returnAt(at(day, "19:00"));
 	await user.seesAll("goal-row", ["Read0/2"]);
 	await user.sees("task-progress", "0/1");
 	await tapAll(user, `quick-mood-${score}`, "water-add-250", "goal-row-plus", "due-reminder-checkbox");
 	await tickBins(user);
+	await tapAll(user, ...answers);
 	await user.sees("task-progress", "1/1");
 	await user.sees("due-reminder", "Done 7:00");
 	await tapAll(user, "tab-fasting", "fast-toggle");
@@ -70,7 +71,7 @@ test("a month after release 1.0.0, and then a new phone that shows the same", as
 	await user.tap("open-settings");
 	await saveWith(user, { waterGoalMl: "500" });
 	// The app stays shut in the week of the 20th.
-	await liveADay(user, "01-27", "01-28", 5);
+	await liveADay(user, "01-27", "01-28", 5, "settle-latest");
 	await liveADay(user, "02-03", "02-04", 4);
 	await user.tap("open-settings");
 	const [backup] = await download(page, "save-backup");

@@ -263,6 +263,39 @@ describe("restoring", () => {
 	});
 });
 
+describe("a launch that fails again on Retry", () => {
+	const records = { moodEntries: [mood(TODAY, 4, "Marmalade")] };
+	const spoiling = (sql) => (file) => {
+		const database = new DatabaseSync(file);
+		database.exec(sql);
+		database.close();
+	};
+	const FAILURES = {
+		"a newer format": { prepareFile: spoiling("PRAGMA user_version = 999") },
+		"an upgrade that cannot finish": { format: 8, prepareFile: spoiling("CREATE TABLE taskSkips (id)") },
+	};
+
+	describe.each(Object.entries(FAILURES))("with %s", (_, options) => {
+		beforeEach(() => expectFaults(/format 999|already exists/));
+
+		test("can still save a backup, and delete all", async () => {
+			const user = await launch({ records, ...options });
+			await tapAll(user, "retry", "save-backup", "delete-all");
+			expect(withFile(files.stored.get(SAVED), dump)).toMatchObject(records);
+			await user.type("field-confirmation", "DELETE");
+			await user.tap("confirm");
+			await user.sees("empty", "Nothing planned today");
+		});
+
+		test("can restore a backup", async () => {
+			const user = await launch({ records, ...options });
+			files.picked = { bytes: fileWith({ waterEntries: [water(TODAY, 750)] }) };
+			await tapAll(user, "retry", "restore-backup", "yes");
+			await user.sees("water-total", "750/2000");
+		});
+	});
+});
+
 describe("the export", () => {
 	const records = {
 		pastGoals: [{ id: TODAY, waterGoalMl: 1000, sleepGoalH: 8, activityGoalMin: 30 }],
@@ -294,6 +327,12 @@ describe("the export", () => {
 			"2027-01-06,45,3.5,2,7.5,4,500,,,72.4,0,1,",
 			"",
 		]);
+	});
+
+	test("gives a mood that counts for the day before that day and its real time", async () => {
+		const moodEntries = [{ ...mood(TODAY, 4, null, "01:10"), date: "2027-01-05" }];
+		await (await inSettings({ records: { moodEntries } })).tap("export-csv");
+		expect(textOf(`routine-moods-${TODAY}.csv`)).toContain("2027-01-05,01:10,4");
 	});
 
 	test("follows the region's decimal comma", async () => {

@@ -1,5 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { AccessibilityInfo, Animated, Keyboard, Linking, ScrollView, StyleSheet } from "react-native";
+import {
+	AccessibilityInfo,
+	Animated,
+	DeviceEventEmitter,
+	Keyboard,
+	Linking,
+	ScrollView,
+	StyleSheet,
+} from "react-native";
 import * as timer from "@/screens/modules/Fasting/utils/timer";
 import { device } from "../support/device";
 import { all, launch, one, settle, textOf } from "../support/iosUser";
@@ -164,4 +172,17 @@ test("a hidden tab does not redraw, and is current the moment it shows", async (
 	await fireEvent.press(one("tab-health"));
 	expect(textOf(card)).toContain("4.0");
 	await settle();
+});
+
+test("with quick add's keyboard up, a filter takes the first tap and the toast stands above the keys", async () => {
+	const user = await launch();
+	await user.tap("tab-plan");
+	await settle(() => DeviceEventEmitter.emit("keyboardWillShow", { endCoordinates: { height: 336 } }));
+	await user.type("quick-task", "Milk");
+	await user.tap("quick-task-add");
+	await user.sees("toast", "Saved: Today");
+	expect(styleOf(ancestor(one("toast"), ({ props }) => props.role === "status")).bottom).toBeGreaterThan(336);
+	expect(ancestor(one("filter-done"), ({ type }) => type === "RCTScrollView").props.keyboardShouldPersistTaps).toBe(
+		"handled",
+	);
 });

@@ -42,6 +42,7 @@ export function fullTourRecords() {
 		tasks: [
 			...records.tasks,
 			task("Renew the passport", "2026-12-30", { priority: "high" }),
+			repeating("Pay the cleaner", "2026-12-21", "weekly"),
 			repeating("Take the bins out", TODAY, "weekly", { dueTime: "19:00", alert: 10, priority: "high" }),
 		],
 		events: [event("Stand-up", stamp("2027-01-04", "09:30"), stamp("2027-01-04", "09:45"), gym), ...records.events],
@@ -85,9 +86,11 @@ const STOPS = {
 	"day-picker": ["back", "day-title"],
 	tasks: ["tab-plan"],
 	task: ["task-open"],
+	"task-repeat": ["open-repeat", "field-repeat-custom", "field-weekdays-2", "open-alert"],
 	confirmation: ["delete"],
-	calendar: ["no", "back", "plan-calendar"],
-	event: ["event-row"],
+	calendar: ["no", "back", "yes", "plan-calendar"],
+	"calendar-day": ["calendar-2027-01-03"],
+	event: ["back-to-today", "event-row"],
 	scope: ["delete"],
 	goals: ["no", "back", "plan-goals"],
 	goal: ["goal-row"],
@@ -100,6 +103,7 @@ const STOPS = {
 	categories: ["open-categories"],
 	category: ["category-row"],
 	reminder: ["back", "back", "reminder-row", "field-repeat-custom"],
+	"dose-history": ["blank-day", ["field-doneAt", "08:20"]],
 };
 
 export async function tour(user, atStop) {

@@ -1,24 +1,8 @@
-import { fraction, rounded } from "@/utils/fraction";
-import { dayFrom, stamp } from "../../../../tests/support/rows";
+import { rounded } from "@/utils/fraction";
+import { A_MONDAY, DATES, dayWith } from "../../../../tests/support/journalDay";
+import { stamp } from "../../../../tests/support/rows";
 import { journalDays } from "./journalDays";
 import { compareHabits, moodInPart, moodOnWeekday } from "./patterns";
-
-const A_MONDAY = "2026-10-05";
-const DATES = Array.from({ length: 97 }, (_, index) => dayFrom(A_MONDAY, index));
-
-function dayWith(index, scores, { tagIds = [], ...facts } = {}) {
-	const total = scores.reduce((sum, score) => sum + score, 0);
-	return {
-		date: DATES[index],
-		isOver: true,
-		goals: { sleepGoalH: 7.5 },
-		mood: scores.length > 0 ? { total, count: scores.length, mean: fraction(total, scores.length) } : null,
-		moments: scores.map((score) => ({ score, at: null, tagIds })),
-		tasks: { due: 0, done: 0 },
-		fasts: [],
-		...facts,
-	};
-}
 
 const comparisonOf = (id, days) => compareHabits(days, []).find(({ habit }) => habit.id === id);
 
@@ -90,93 +74,4 @@ test("a tag is not praised for the absence of a worse one", () => {
 	});
 	const verdicts = compareHabits(days, tags).filter(({ habit }) => habit.kind === "tag");
 	expect(verdicts.map(({ verdict }) => verdict)).toEqual(["clear", "explained", expect.not.stringMatching("clear")]);
-});
-
-describe("made-up people", () => {
-	const PEOPLE = Number(process.env.PEOPLE ?? 300);
-	const TAGS = [..."abcdef"].map((id) => ({ id, name: id }));
-	/** How much of a day's mood is left on the next, and how often a habit simply goes on as it was. */
-	const LIKENESS = Number(process.env.LIKENESS ?? 0.5);
-
-	function generator(seed) {
-		let state = Math.imul(seed, 0x9e3779b1);
-		return () => {
-			state = (state + 0x6d2b79f5) | 0;
-			let mixed = Math.imul(state ^ (state >>> 15), state | 1);
-			mixed ^= mixed + Math.imul(mixed ^ (mixed >>> 7), mixed | 61);
-			return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
-		};
-	}
-
-	const HABITS = ["sleep", "activity", "water", "fast", "tasks", ...TAGS.map(({ id }) => id)];
-	const SHARES = [0.35, 0.45, 0.5, 0.35, 0.5, ...TAGS.map(() => 0.25)];
-	const apart = (draws) => draws.map((draw, habit) => draw < SHARES[habit]);
-	const oneTagOf = (count) => (draws) =>
-		apart(draws).map((held, habit) => (habit < 5 ? held : habit - 5 === Math.floor(draws[5] * count)));
-
-	/** How a day's habits follow from its draws. In "together", activity and a tag go by the night on six days in ten. */
-	const WAYS = {
-		apart,
-		"one tag of three": oneTagOf(3),
-		"one tag of four": oneTagOf(4),
-		together: (draws, random) =>
-			apart(draws).map((held, habit, all) =>
-				[1, 5].includes(habit) && random() < 0.6 ? all[0] === (habit === 5) : held,
-			),
-	};
-
-	/** `links` says by how much each habit moves this person's mood. Nothing else has any bearing on it. */
-	function lifeOf(seed, dayCount, way, links) {
-		const random = generator(seed);
-		const normal = () => Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
-		let draws = HABITS.map(random);
-		let level = 0.6 * normal();
-		return Array.from({ length: dayCount }, (_, index) => {
-			level = LIKENESS * level + Math.sqrt(1 - LIKENESS ** 2) * 0.6 * normal();
-			draws = draws.map((draw) => (random() < LIKENESS ? draw : random()));
-			const habits = WAYS[way](draws, random);
-			const [isShort, isActive, hasDrunk, hasFasted, isDone, ...tagged] = habits;
-			const moved = HABITS.reduce((total, id, habit) => total + (links[id] ?? 0) * (habits[habit] - SHARES[habit]), 0);
-			const score = () => Math.round(3.3 + moved + level + 0.5 * normal());
-			const length = random() < 0.15 ? 0 : 1 + Math.floor(random() * 4);
-			const scores = Array.from({ length }, () => Math.min(Math.max(score(), 1), 5));
-			return dayWith(index + (seed % 7), scores, {
-				sleep: { minutes: isShort ? 330 : 470 },
-				activity: { minutes: isActive ? 40 : 10 },
-				water: { amount: hasDrunk ? 2000 : 1000, goal: 2000 },
-				fasts: [{ isCompleted: hasFasted }],
-				tasks: { due: 1, done: Number(isDone) },
-				tagIds: TAGS.filter((_tag, tag) => tagged[tag]).map(({ id }) => id),
-			});
-		});
-	}
-
-	test.each([
-		["apart", 30, {}],
-		["apart", 60, {}],
-		["apart", 90, {}],
-		["apart", 30, { sleep: -2 }],
-		["apart", 60, { sleep: -1 }],
-		["apart", 60, { sleep: -2, activity: 1 }],
-		["one tag of three", 60, {}],
-		["one tag of three", 60, { a: -2 }],
-		["one tag of three", 60, { a: -1 }],
-		["one tag of three", 60, { a: -2, sleep: -1 }],
-		["one tag of four", 90, { a: -2, b: 1 }],
-		["together", 60, { sleep: -2 }],
-		["together", 60, { sleep: -1 }],
-	])("%s, after %i days with %j: at most 6 in 100 see a false link, and 75 each true one", (way, dayCount, links) => {
-		const seen = Array.from({ length: PEOPLE }, (_, person) =>
-			compareHabits(lifeOf(50_000_000 + dayCount * 100_000 + person, dayCount, way, links), TAGS).flatMap(
-				({ habit, verdict }) => (verdict === "clear" ? habit.id : []),
-			),
-		);
-		const percentWhoSee = (isWanted) => (100 * seen.filter((ids) => ids.some(isWanted)).length) / PEOPLE;
-		const falsely = percentWhoSee((id) => !links[id]);
-		const found = Object.keys(links).map((link) => percentWhoSee((id) => id === link));
-		if (process.env.PEOPLE)
-			process.stdout.write(`${way}, ${dayCount} days, ${JSON.stringify(links)}: false ${falsely}%, found ${found}\n`);
-		expect(falsely).toBeLessThanOrEqual(6);
-		expect(Math.min(...found)).toBeGreaterThanOrEqual(75);
-	});
 });

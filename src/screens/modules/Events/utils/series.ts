@@ -53,7 +53,7 @@ export function replacedBy(
 }
 
 /** Leaves out the repeats that have neither an occurrence nor an exception. */
-export function withoutEmpty(parts: readonly CalendarEvent[]): CalendarEvent[] {
+function withoutEmpty(parts: readonly CalendarEvent[]): CalendarEvent[] {
 	const hasException = ({ id }: CalendarEvent): boolean => parts.some(({ repeatId }) => repeatId === id);
 	return parts.filter((part) => !isRepeating(part) || nextDay(part, part.firstDay) !== null || hasException(part));
 }

@@ -10,7 +10,7 @@ import type { Dose, Reminder, ReminderTick } from "../types";
 export const HISTORY_DAYS = 14;
 
 /** How long a dose that is not ticked stays on Today, if midnight comes sooner. */
-export const CARRY_MS = 8 * HOUR;
+const CARRY_MS = 8 * HOUR;
 
 export const historyDays = (today: Day): Day[] => daysFrom(shiftDay(today, 1 - HISTORY_DAYS), HISTORY_DAYS);
 
