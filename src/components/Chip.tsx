@@ -4,13 +4,14 @@ import Dot from "./Dot";
 import Icon, { type IconName } from "./Icon";
 import Touchable, { type TouchableProps } from "./Touchable";
 
-type Props = TouchableProps & { label: string; isOn: boolean; dot?: string; icon?: IconName };
+/** One that `fills` shares its row's width, with little room around its label. */
+type Props = TouchableProps & { label: string; isOn: boolean; dot?: string; icon?: IconName; fills?: boolean };
 
-export default function Chip({ label, isOn, dot, icon, role = "radio", ...rest }: Props) {
+export default function Chip({ label, isOn, dot, icon, fills, role = "radio", ...rest }: Props) {
 	const sheet = useSheet();
 	const state = role === "checkbox" ? { "aria-checked": isOn } : { chosen: isOn };
 	return (
-		<Touchable role={role} style={[sheet.chip, isOn && sheet.on]} {...state} {...rest}>
+		<Touchable role={role} style={[sheet.chip, fills && sheet.filling, isOn && sheet.on]} {...state} {...rest}>
 			{dot && <Dot color={dot} size={8} />}
 			{icon && <Icon name={icon} size={18} />}
 			<AppText kind={isOn ? "buttonLabel" : "secondary"} style={sheet.label}>
@@ -34,6 +35,7 @@ const useSheet = themedSheet((colors) => ({
 		borderColor: colors.card,
 		backgroundColor: colors.card,
 	},
+	filling: { flexGrow: 1, paddingHorizontal: SPACE.hair },
 	on: { borderColor: colors.bright, backgroundColor: colors.tint },
 	label: { flexShrink: 1 },
 }));

@@ -211,6 +211,34 @@ describe('a "once"', () => {
 	});
 });
 
+describe("an alert that a flight east jumps over", () => {
+	const holiday = event("Holiday", stamp("2027-01-08", "00:00"), stamp("2027-01-08", "23:59"), {
+		allDay: 1,
+		alert: 1440,
+	});
+	const records = {
+		tasks: [
+			task("Rang", TODAY, { dueTime: "21:01", alert: 0 }),
+			task("Call", "2027-01-07", { dueTime: "08:00", alert: 0 }),
+		],
+		events: [holiday],
+	};
+
+	test.each([
+		["rings once", [], ["Rang", "Call", "Holiday"]],
+		["stays silent if it is ticked first", ["task-checkbox"], ["Rang", "Holiday"]],
+	])("%s", async (_, taps, titles) => {
+		const user = await launch({ records, now: "2027-01-06T21:00:00-03:00" });
+		await user.wait(5 * MINUTE);
+		await user.travel("Asia/Tokyo");
+		for (const id of taps) await user.tap(id, 1);
+		await user.wait(MINUTE);
+		await user.restart();
+		await user.wait(MINUTE);
+		expect(device.notifier.delivered.map(({ title }) => title)).toEqual(titles);
+	});
+});
+
 describe("after any run of changes, the pending notifications are those that the records call for", () => {
 	const anyId = fc.constantFrom("a", "b", "c");
 	const anyDay = fc.constantFrom(TODAY, "2027-01-08");

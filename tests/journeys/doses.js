@@ -73,11 +73,11 @@ export const doses = [
 		pill("08:00", { repeat: "weekdays", weekdays: "[1,2,3,4,5]", setAt: stamp("2026-12-24", "12:00") }),
 		async (user) => {
 			await tapAll(user, "due-reminder-open", "field-repeat-daily", "save", "due-reminder-open");
-			await user.hears("blank-day", "December 24, Not due");
+			await user.hears("blank-day", "Thursday 24, Not due");
 			await user.tap("blank-day");
-			await user.hears("blank-day", "December 25, Not ticked");
+			await user.hears("blank-day", "Friday 25, Not ticked");
 			await user.tap("blank-day");
-			await user.hears("blank-day", "December 26, Not due");
+			await user.hears("blank-day", "Saturday 26, Not due");
 			await user.type("field-doneAt", "09:15");
 			await user.seesAll("tick-day", ["8:00", "9:15"]);
 			await tapAll(user, "tick-day", "untick", "due-reminder-checkbox");

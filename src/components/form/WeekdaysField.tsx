@@ -1,5 +1,5 @@
 import type { FieldProps } from "@/hooks";
-import { showWeekday, t } from "@/i18n";
+import { showWeekday, showWeekdayBriefly, t } from "@/i18n";
 import { useSettings } from "@/settings";
 import { toggled } from "@/utils/toggled";
 import Chip from "../Chip";
@@ -12,12 +12,13 @@ export default function WeekdaysField({ name, value, onChange, problem }: FieldP
 	const { weekStart } = useSettings();
 	return (
 		<Field name={name} label={t("repeats.days")} problem={problem}>
-			<Stack row wrap>
+			<Stack row wrap gap="hair">
 				{ORDER[weekStart].map((weekday) => (
 					<Chip
 						key={weekday}
+						fills
 						role="checkbox"
-						label={showWeekday(weekday, "weekday")}
+						label={showWeekdayBriefly(weekday)}
 						aria-label={showWeekday(weekday, "weekdayFull")}
 						isOn={value.includes(weekday)}
 						onPress={() => onChange(toggled(value, weekday))}

@@ -51,8 +51,9 @@ export default function MonthCalendar({ day: wanted, onChange, drawBelow }: Prop
 					day !== today && (
 						<ActionButton
 							look="bare"
-							icon="today-outline"
+							icon="arrow-undo-outline"
 							label={t("common.today")}
+							aria-label={t("events.backToToday")}
 							onPress={() => onChange(today)}
 							testID="back-to-today"
 						/>

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { ActionButton, Field, Stack, WallPicker } from "@/components";
 import { attempt, useToday } from "@/hooks";
-import { showNearDay, t } from "@/i18n";
+import { nameNearDay, showDayHeading, t } from "@/i18n";
 import { Problem } from "@/utils/problems";
 import { stampNow, timeOf } from "@/utils/timestamps";
 import { toggleDose } from "../actions";
@@ -13,7 +13,7 @@ import { replaceTick } from "../writes";
 export default function TickCorrection({ dose, tick }: { dose: Dose; tick: ReminderTick }) {
 	const today = useToday();
 	const [typed, setTyped] = useState<{ time: string; problem?: Problem }>();
-	const label = t("reminders.doneOn", { day: showNearDay(dose.date, today) });
+	const label = t("reminders.doneOn", { day: nameNearDay(dose.date, today) ?? showDayHeading(dose.date, "medium") });
 
 	async function correct(time: string): Promise<void> {
 		const at = readTickTime(dose, time, stampNow());

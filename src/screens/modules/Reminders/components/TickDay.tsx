@@ -1,9 +1,8 @@
 import { AppText, Icon, Touchable } from "@/components";
-import { showDay, showTime, t } from "@/i18n";
+import { showDayHeading, showTime, t } from "@/i18n";
 import { RADIUS, SPACE, themedSheet } from "@/theme";
 import { timeOf } from "@/utils/timestamps";
 import type { Dose } from "../types";
-import { showTick } from "../wording";
 
 /** Each has a shape of its own, so that none is told by colour alone. */
 export const DAY_MARKS = {
@@ -17,21 +16,23 @@ type Props = { dose: Dose; isDue: boolean; isPicked: boolean; onPress: () => unk
 export default function TickDay({ dose: { date, tick }, isDue, isPicked, onPress }: Props) {
 	const sheet = useSheet();
 	const state = tick ? "ticked" : isDue ? "unticked" : "notDue";
+	const [number, time] = [Number(date.slice(8)), tick && showTime(timeOf(tick.at))];
+	const words = [`${showDayHeading(date, "weekdayFull")} ${number}`, time, t(`reminders.states.${state}`)];
 	return (
 		<Touchable
-			aria-label={`${showDay(date, "full")}, ${tick ? showTick(tick) : t(`reminders.states.${state}`)}`}
+			aria-label={words.filter(Boolean).join(", ")}
 			chosen={isPicked}
 			onPress={onPress}
 			style={[sheet.cell, isPicked && sheet.picked]}
 			testID={tick ? "tick-day" : "blank-day"}
 		>
-			<AppText kind="axisLabel" tone="muted">
-				{Number(date.slice(8))}
+			<AppText kind="axisLabel" tone={isPicked ? "text" : "muted"}>
+				{number}
 			</AppText>
 			<Icon {...DAY_MARKS[state]} size={28} />
-			{tick && (
+			{time && (
 				<AppText kind="axisLabel" tone={isPicked ? "text" : "accent"} centered>
-					{showTime(timeOf(tick.at)).replace(/\s/g, "\n")}
+					{time.replace(/\s/g, "\n")}
 				</AppText>
 			)}
 		</Touchable>
