@@ -9,7 +9,7 @@ import { device } from "../support/device";
 import { EventModel } from "../support/eventModel";
 import { answerWith, pendingRings, pickFrom, rest, returnAt, undo, withPhone } from "../support/headlessPhone";
 import { daysOf, instantAt, REPEATS, wallAt, ZONES } from "../support/plainDates";
-import { fc } from "../support/property";
+import { fc, longRuns } from "../support/property";
 import { dayFrom } from "../support/rows";
 
 const DAYS = daysOf("2027-01-15", "2027-04-30");
@@ -164,7 +164,7 @@ test(
 			fc.asyncProperty(aRule, fc.array(aStep, { maxLength: 16, size: "max" }), (rule, steps) =>
 				withPhone({ now: "2027-03-05T14:07:00-03:00", zone: rule.zone }, () => live(rule, steps)),
 			),
-			{ numRuns: Number(process.env.RUNS ?? 120) },
+			longRuns(120),
 		),
 	900_000,
 );

@@ -25,7 +25,7 @@ import {
 	withPhone,
 } from "../support/headlessPhone";
 import { REPEATS } from "../support/plainDates";
-import { fc } from "../support/property";
+import { fc, longRuns } from "../support/property";
 import { dayFrom } from "../support/rows";
 
 const isOpen = ({ done, missed }) => !done && !missed;
@@ -148,9 +148,7 @@ test("with old toasts, restores and a clock that jumps, every repeat stays liste
 			fc.array(aStep, { minLength: 10, maxLength: 40, size: "max" }),
 			async (steps) => void (await live(steps)),
 		),
-		{
-			numRuns: Number(process.env.RUNS ?? 60),
-		},
+		longRuns(60),
 	);
 }, 900_000);
 

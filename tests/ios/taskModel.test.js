@@ -12,7 +12,7 @@ import { HOUR, stampNow } from "@/utils/timestamps";
 import { device } from "../support/device";
 import { answerWith, pendingRings, pickFrom, rest, returnAt, today, undo, withPhone } from "../support/headlessPhone";
 import { daysOf, instantAt, REPEATS, ZONES } from "../support/plainDates";
-import { fc } from "../support/property";
+import { fc, longRuns } from "../support/property";
 import { dayFrom } from "../support/rows";
 import { HORIZON, TaskModel } from "../support/taskModel";
 
@@ -202,7 +202,7 @@ test(
 			fc.asyncProperty(aRepeat, fc.constantFrom(0, 2, -15), fc.array(aStep, { maxLength: 24, size: "max" }), (...run) =>
 				withPhone({ now: "2027-01-29T14:07:00-03:00" }, () => live(...run)),
 			),
-			{ numRuns: Number(process.env.RUNS ?? 80), endOnFailure: !!process.env.EOF },
+			longRuns(80),
 		),
 	900_000,
 );

@@ -62,6 +62,18 @@ export const tasksThatAreOwed = [
 		await seesDays(user, { 7: ["Bins"], 13: [], 15: ["Bins"], 20: [], 22: ["Bins"] });
 	}),
 
+	journey("a later date is moved or skipped in Calendar, and no other changes", bins, async (user) => {
+		await seesDays(user, { 20: ["Bins"] });
+		await user.tap("task-open");
+		await user.holds("field-dueDate", "2027-01-20");
+		await saveWith(user, { dueDate: "2027-01-21" });
+		await tapAll(user, "calendar-2027-01-27", "task-open", "delete", "yes");
+		await user.sees("month-title");
+		await user.misses("task-row");
+		await user.tap("undo");
+		await seesDays(user, { 6: ["Bins"], 13: ["Bins"], 20: [], 21: ["Bins"], 27: ["Bins"] });
+	}),
+
 	journey("a skipped date stays skipped", bins, async (user) => {
 		await tapAll(user, "task-checkbox", "tab-plan", "filter-upcoming", "task-open", "delete", "scope-one", "tab-today");
 		for (const progress of ["0/1", "1/1"]) {

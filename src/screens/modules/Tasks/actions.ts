@@ -11,7 +11,7 @@ import { isDayList } from "./utils/lists";
 import type { Settling } from "./utils/revisions";
 import { isOccurrence, isOpen } from "./utils/series";
 import { placeOfTask, showLateness } from "./wording";
-import { moveToToday, removeTask, saveTask, stopRepeat, tickTask, untickTask } from "./writes";
+import { moveToToday, removeTask, replaceUnrecorded, saveTask, stopRepeat, tickTask, untickTask } from "./writes";
 
 /** Null if the user calls it off. With one owed there is nothing to ask. */
 async function askWhichIsDone(task: Task, today: Day): Promise<Settling | undefined | null> {
@@ -97,4 +97,16 @@ export async function saveAndTell(edited: Task, from: Task, isNew: boolean): Pro
 	if (isNew || hasAny(placing)) tellPlace(placeOfTask(saved, dayOf(now)));
 	if ((isNew || alert !== undefined || "dueDate" in placing || "dueTime" in placing) && hasAlertPassed(saved, now))
 		tellOfPassedAlert();
+}
+
+/** A later date that was opened from Calendar becomes a task of its own. */
+export async function saveApart(edited: Task, from: Occurrence): Promise<void> {
+	if (!hasAny(changedFields(edited, from))) return;
+	await replaceUnrecorded(from, edited);
+	tellPlace(placeOfTask(edited, dayOf(stampNow())));
+	if (hasAlertPassed({ ...edited, repeat: "none" }, stampNow())) tellOfPassedAlert();
+}
+
+export async function skipWithUndo(task: Occurrence): Promise<void> {
+	offerUndo({ about: task.id, message: t("tasks.skipped", { title: task.title }) }, await replaceUnrecorded(task));
 }

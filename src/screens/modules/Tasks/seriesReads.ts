@@ -2,7 +2,7 @@ import { defineQuery } from "@/database";
 import type { Day } from "@/types/time";
 import { skipTable, taskTable } from "./database";
 import type { Occurrence, Series, Task } from "./types";
-import { inDueOrder, isOccurrence, isOpen, unrecordedOn } from "./utils/series";
+import { isOccurrence, templateOf, unrecordedOn } from "./utils/series";
 
 const NO_SERIES: Series = { occurrences: [], skipped: [] };
 
@@ -36,12 +36,11 @@ export const runningSeries = (today: Day): Promise<Series[]> => runningWhere("tr
 
 export const alertingSeries = (today: Day): Promise<Series[]> => runningWhere("count(alert) > 0", today);
 
-/** The repeats' dates on a day that have no record, each with the occurrence that speaks for it. Today's all have one. */
-export const unrecordedTasks = defineQuery([taskTable], async (day: Day, today: Day) =>
-	(day === today ? [] : await runningSeries(today)).flatMap((series) => {
-		const listedId = inDueOrder(series.occurrences).find((task) => isOpen(task) && !task.isFolded)?.id;
-		return unrecordedOn(day, series, today).map((task) => ({ task, listedId }));
-	}),
+/** The repeats' dates on a day that have no record, each with the occurrence that it is copied from. Today's all have one. */
+export const unrecordedTasks = defineQuery([taskTable, skipTable], async (day: Day, today: Day) =>
+	(day === today ? [] : await runningSeries(today)).flatMap((series) =>
+		unrecordedOn(day, series, today).map((task) => ({ task, templateId: templateOf(series)?.id })),
+	),
 );
 
 /** A task's repeat, read back at least as far as `since`. */

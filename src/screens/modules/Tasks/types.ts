@@ -58,7 +58,7 @@ export type TaskList = TaskFilter | Day | undefined;
 
 declare module "@/types/routes" {
 	interface Routes {
-		/** `dueDate` is where a new task starts. */
+		/** `dueDate` is where a new task starts. With an `id`, it is a date of that task's repeat that has no record yet. */
 		TaskEditor: { id?: string; dueDate?: Day };
 	}
 }

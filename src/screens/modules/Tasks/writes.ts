@@ -8,7 +8,7 @@ import { overdueTasks, storedAmong, taskTable } from "./database";
 import { listedOccurrence, seriesOf } from "./seriesReads";
 import type { Occurrence, Task } from "./types";
 import { editing, reopened, stopping, ticking, type Revision, type Settling } from "./utils/revisions";
-import { isOccurrence, isOpen, isOverdue, templateOf, ticked, unrecordedOn } from "./utils/series";
+import { isOccurrence, isOpen, isOverdue, ONE_OFF, templateOf, ticked, unrecordedOn } from "./utils/series";
 
 /** Takes a write back, as far as later ones have left it standing. */
 export type Undo = () => Promise<unknown>;
@@ -55,6 +55,17 @@ export async function tickUnrecorded(shown: Occurrence): Promise<void> {
 	await revise({ ...shown, id }, ({ series }, today) => ({
 		put: unrecordedOn(shown.dueDate, series, today).map((task) => ({ ...ticked(task, stampNow()), id })),
 	}));
+}
+
+/** Takes such a date out of its repeat, and saves the task that it was edited into, if any. */
+export async function replaceUnrecorded(shown: Occurrence, edited?: Task): Promise<Undo> {
+	const absent = { ...shown, id: newId() };
+	const single = edited && { ...edited, ...ONE_OFF, id: absent.id, updatedAt: stampNow() };
+	await revise(absent, () => ({
+		put: single && [single.done ? ticked(single, stampNow()) : single],
+		skip: shown.standsFor,
+	}));
+	return () => revise(absent, () => ({ unskip: shown.standsFor }));
 }
 
 /** Undo makes it done as of when it first was. */

@@ -6,7 +6,8 @@ import { useLook } from "@/theme";
 import type { Day } from "@/types/time";
 import { monthFirstDay, shiftDay, shiftMonth } from "@/utils/days";
 import { eventsOfMonth } from "../database";
-import { daysWithEvents, occurrencesOn } from "../utils/occurrences";
+import { listedOn } from "../useOccurrences";
+import { daysWithEvents } from "../utils/occurrences";
 import DayEvents from "./DayEvents";
 
 const monthLastDay = (day: Day): Day => shiftDay(shiftMonth(monthFirstDay(day), 1), -1);
@@ -21,8 +22,8 @@ export default function MonthCalendar({ day: wanted, onChange, drawBelow }: Prop
 	const [day, events] = useLoaded(wanted, eventsOfMonth);
 	const month = monthFirstDay(day);
 	const marked = useMemo(() => daysWithEvents(events ?? [], month, monthLastDay(month), zone), [events, month, zone]);
-	const occurrences = useMemo(() => occurrencesOn(events ?? [], day, zone), [events, day, zone]);
 	if (!events) return null;
+	const occurrences = listedOn(day, events, zone);
 
 	function stepMonth(step: number): void {
 		const next = shiftMonth(monthFirstDay(wanted), step);

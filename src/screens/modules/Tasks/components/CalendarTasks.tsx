@@ -24,8 +24,8 @@ export default function CalendarTasks({ day }: { day: Day }) {
 			{loadMore ? (
 				<ShowMore onPress={loadMore} testID="more-due" />
 			) : (
-				unrecorded.map(({ task, listedId }) => (
-					<TaskRow key={task.seriesId} task={task} list={day} openInstead={listedId} />
+				unrecorded.map(({ task, templateId }) => (
+					<TaskRow key={task.seriesId} task={task} list={day} templateId={templateId} />
 				))
 			)}
 		</Section>

@@ -3,7 +3,7 @@ import { useOpenInPlace, useQuery, useToday } from "@/hooks";
 import { showNearDay, t } from "@/i18n";
 import { listedOccurrence } from "../seriesReads";
 
-/** Leads from a closed occurrence to the open one, where the repeat is changed. */
+/** Leads from any other occurrence to the listed one, where the repeat is changed. */
 export default function NextOccurrence({ seriesId }: { seriesId: string }) {
 	const openInPlace = useOpenInPlace("TaskEditor");
 	const today = useToday();

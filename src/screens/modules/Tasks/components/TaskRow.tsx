@@ -15,13 +15,13 @@ import AlertWarning from "./AlertWarning";
 type Props = {
 	task: Task;
 	list?: TaskList;
-	/** Set for a repeat's date that has no record yet: the occurrence to open in its place. */
-	openInstead?: string;
+	/** Set for a repeat's date that has no record yet: the occurrence that it is copied from. */
+	templateId?: string;
 	/** Gives VoiceOver the action that a swipe is for others. */
 	onDelete?: (task: Task) => unknown;
 };
 
-function TaskRow({ task, list, openInstead, onDelete }: Props) {
+function TaskRow({ task, list, templateId, onDelete }: Props) {
 	const sheet = useSheet();
 	const { colors } = useLook();
 	const router = useRouter();
@@ -36,13 +36,18 @@ function TaskRow({ task, list, openInstead, onDelete }: Props) {
 			title={title}
 			isChecked={done}
 			onToggle={() =>
-				openInstead && isOccurrence(task) ? attempt(() => tickUnrecorded(task).then(feelTap)) : toggleTask(task, list)
+				templateId && isOccurrence(task) ? attempt(() => tickUnrecorded(task).then(feelTap)) : toggleTask(task, list)
 			}
 			testID="task-row"
 			checkboxTestID="task-checkbox"
 		>
 			<Touchable
-				onPress={() => router.navigate("TaskEditor", { id: openInstead ?? id })}
+				onPress={() =>
+					router.navigate(
+						"TaskEditor",
+						templateId && isOccurrence(task) ? { id: templateId, dueDate: task.dueDate } : { id },
+					)
+				}
 				accessibilityActions={onDelete && [{ name: "delete", label: t("common.delete") }]}
 				onAccessibilityAction={() => onDelete?.(task)}
 				style={sheet.body}

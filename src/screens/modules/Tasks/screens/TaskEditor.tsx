@@ -16,27 +16,30 @@ import { useLook } from "@/theme";
 import type { Routes } from "@/types/routes";
 import type { RepeatDraft } from "@/utils/readRepeat";
 import { NOTE_LIMIT, TITLE_LIMIT } from "@/utils/readText";
-import { deleteWithUndo, saveAndTell } from "../actions";
+import { deleteWithUndo, saveAndTell, saveApart, skipWithUndo } from "../actions";
 import NextOccurrence from "../components/NextOccurrence";
 import { taskTable } from "../database";
 import { PRIORITIES, type Task } from "../types";
 import { blankTask, checkTask, taskDraftOf, type TaskDraft } from "../utils/draft";
-import { isOccurrence, isOpen } from "../utils/series";
+import { isOccurrence, isOpen, occurrenceOn } from "../utils/series";
 
 function TaskEditor({ dueDate, saved }: EditorProps<Routes["TaskEditor"], Task>) {
 	const { colors } = useLook();
 	const today = useToday();
 	// One that lapses under its form is still edited as the repeat that goes on.
 	const [wasOpen] = useState(saved && isOpen(saved));
-	const shown = saved && wasOpen ? { ...saved, missed: false } : saved;
+	const unrecorded = saved && dueDate && isOccurrence(saved) ? occurrenceOn(dueDate, saved) : undefined;
+	const shown = unrecorded ?? (saved && wasOpen ? { ...saved, missed: false } : saved);
 	const startOf = ({ id, day, now }: Opening): Task => shown ?? blankTask(id, dueDate ? day : null, now);
 	const form: Form<TaskDraft> = useForm({
 		openedOn: dueDate,
+		record: unrecorded?.id,
 		initial: (opening) => taskDraftOf(startOf(opening)),
 		check: (draft) => checkTask(draft, task),
-		save: (checked: Task) => saveAndTell(checked, task, !saved),
+		save: (checked: Task) => (unrecorded ? saveApart(checked, unrecorded) : saveAndTell(checked, task, !saved)),
 	});
 	const task = startOf(form.opening);
+	const speaksForRepeat = isOccurrence(task) && isOpen(task) && !unrecorded;
 	const { draft } = form;
 
 	// A finished task that is given a new date is meant to be done again.
@@ -46,7 +49,8 @@ function TaskEditor({ dueDate, saved }: EditorProps<Routes["TaskEditor"], Task>)
 		form.change({ repeat, dueDate: draft.dueDate || (repeat.choice === "none" ? "" : today) });
 	async function remove(): Promise<void | false> {
 		const question = { title: t("tasks.deleteTitle"), message: task.title, action: t("common.delete") };
-		return ((isOccurrence(task) && isOpen(task)) || (await askToConfirm(question))) && deleteWithUndo(task);
+		if (!speaksForRepeat && !(await askToConfirm(question))) return false;
+		return unrecorded ? skipWithUndo(unrecorded) : deleteWithUndo(task);
 	}
 
 	const priorities = PRIORITIES.map((value) => ({
@@ -61,7 +65,7 @@ function TaskEditor({ dueDate, saved }: EditorProps<Routes["TaskEditor"], Task>)
 			<ChoiceField {...form.field("priority")} label={t("tasks.priority")} choices={priorities} />
 			<PickerField {...form.field("dueDate")} onChange={changeDate} mode="date" label={t("tasks.dueDate")} optional />
 			<PickerField {...form.field("dueTime")} mode="time" label={t("form.time")} optional />
-			{isOccurrence(task) && !isOpen(task) ? (
+			{isOccurrence(task) && !speaksForRepeat ? (
 				<NextOccurrence seriesId={task.seriesId} />
 			) : (
 				<RepeatField {...form.field("repeat")} onChange={changeRepeat} />
