@@ -183,9 +183,9 @@ async function live(repeat, startsIn, steps) {
 	}
 }
 
-const aRepeat = fc.constantFrom(...REPEATS, "weekly");
+const aRepeat = fc.constantFrom(...REPEATS, "weekly", "weekly");
 const aStep = fc.record({
-	name: fc.constantFrom(...Object.keys(STEPS), "tick", "pass", "pass"),
+	name: fc.constantFrom(...Object.keys(STEPS), "tick", "tick", "pass", "pass"),
 	index: fc.nat(3),
 	isOn: fc.boolean(),
 	isUndone: fc.constantFrom(false, false, true),
@@ -199,8 +199,11 @@ test(
 	"after any run of steps a repeating task shows the plain list's rows, counts and alerts",
 	() =>
 		fc.assert(
-			fc.asyncProperty(aRepeat, fc.constantFrom(0, 2, -15), fc.array(aStep, { maxLength: 24, size: "max" }), (...run) =>
-				withPhone({ now: "2027-01-29T14:07:00-03:00" }, () => live(...run)),
+			fc.asyncProperty(
+				aRepeat,
+				fc.constantFrom(0, 2, -15),
+				fc.array(aStep, { minLength: 8, maxLength: 20, size: "max" }),
+				(...run) => withPhone({ now: "2027-01-29T14:07:00-03:00" }, () => live(...run)),
 			),
 			longRuns(80),
 		),

@@ -50,6 +50,10 @@ export const doses = [
 			await user.seesAll("due-reminder", ["PillYesterday · 10:00 PM", "Pill10:00 PM"]);
 			await user.returnAt("2027-01-08T06:00:00-03:00");
 			await user.seesAll("due-reminder", ["Pill10:00 PM"]);
+			await tapAll(user, "due-reminder-checkbox", "yes");
+			await user.sees("due-reminder", "Done");
+			await user.returnAt("2027-01-09T00:30:00-03:00");
+			await user.seesAll("due-reminder", ["Pill10:00 PM"]);
 		},
 	),
 

@@ -75,6 +75,8 @@ export const eventsThatRepeat = [
 		async (user) => {
 			await changeOn(user, "03-13", { title: "Dance" }, "later");
 			await seesDays(user, { "03-21": [/Dance.*10:00\sPM – 2:00\sAM/] });
+			await changeOn(user, "03-13", { "start-time": "21:00" }, "later");
+			await seesDays(user, { "03-21": [/9:00\sPM – 1:00\sAM/] });
 		},
 	),
 
@@ -98,6 +100,24 @@ export const eventsThatRepeat = [
 		await seesDots(user, [1, 15, 16]);
 	}),
 
+	inCalendar("a new time set in February keeps the month's end", made("monthly", "01-31"), async (user) => {
+		await user.tap("month-next");
+		await changeOn(user, "02-28", { "start-time": "11:00" }, "later");
+		await user.tap("month-next");
+		await seesDays(user, { "03-28": [], "03-31": ["11:00 AM"] });
+	}),
+
+	inCalendar(
+		"the first one, moved far ahead, outlasts the deleting of later ones",
+		made("weekly", "01-04"),
+		async (user) => {
+			await changeOn(user, "01-04", { "start-date": "2027-01-20" }, "one");
+			await changeOn(user, "01-11", { title: "Lab" }, "later");
+			await deleteOn(user, "01-18", "later");
+			await seesDots(user, [11, 20]);
+		},
+	),
+
 	inCalendar("an end that was meant as the last day is refused", {}, async (user) => {
 		await tapAll(user, "new-in-plan", "open-repeat", "field-repeat-weekdays");
 		await saveWith(user, { title: "Course", "end-date": "2027-01-29" });
@@ -105,6 +125,7 @@ export const eventsThatRepeat = [
 	}),
 
 	inCalendar("an old Undo never takes back a later edit", made("weekly", "01-04"), async (user) => {
+		await changeOn(user, "01-11", { title: "Talk" }, "later");
 		await deleteOn(user, "01-18", "one");
 		await changeOn(user, "01-11", { title: "Lab" }, "later");
 		await seesDays(user, { "01-11": ["Lab"], "01-18": [] });

@@ -79,7 +79,8 @@ export class EventModel {
 		for (const twin of replaced.filter(({ isDeleted }) => isDeleted).map(sameDayAs))
 			if (twin && twin !== fresh[0]) twin.isDeleted = true;
 
-		for (const old of replaced.filter(({ isAlone, isDeleted }) => isAlone && !isDeleted)) {
+		const alone = replaced.filter(({ isAlone, isDeleted }) => isAlone && !isDeleted);
+		for (const old of new Set([...alone.filter(sameDayAs), ...alone])) {
 			const twin = counterpartOf(old);
 			if (fresh.includes(twin) && !twin.isAlone && !(old.own.span && twin === fresh[0]))
 				this.changeOne(Object.assign(twin, { isDeleted: false }), old.own);

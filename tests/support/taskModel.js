@@ -77,7 +77,7 @@ export class TaskModel {
 
 	moveOne(item, due) {
 		if (item.due < this.today && item.due !== due) item.left.push(item.due);
-		item.due = due;
+		Object.assign(item, { due, left: item.left.filter((day) => day !== due) });
 	}
 
 	moveLater(item, start, repeat) {

@@ -21,7 +21,8 @@ export const OWED_TASKS = `
 		missed INTEGER NOT NULL DEFAULT 0 CHECK (missed = 0 OR missed = 1 AND NOT done AND seriesId IS NOT NULL),
 		followsMiss INTEGER NOT NULL DEFAULT 0 CHECK (followsMiss IN (0, 1)),
 		isFolded INTEGER NOT NULL DEFAULT 0 CHECK (isFolded = 0 OR isFolded = 1 AND seriesId IS NOT NULL),
-		owedBefore TEXT NOT NULL DEFAULT '[]' CHECK (json_type(owedBefore) = 'array'),
+		owedBefore TEXT NOT NULL DEFAULT '[]'
+			CHECK (owedBefore = '[]' OR json_type(owedBefore) = 'array' AND seriesId IS NOT NULL AND NOT done AND NOT missed),
 		priorityRank INTEGER AS (CASE priority WHEN 'high' THEN 0 WHEN 'medium' THEN 1 ELSE 2 END) STORED,
 		timeRank TEXT AS (coalesce(dueTime, '24:00')) STORED,
 		createdRank REAL NOT NULL AS (julianday(createdAt)) STORED,

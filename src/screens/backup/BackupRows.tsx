@@ -6,7 +6,7 @@ import type { Day } from "@/types/time";
 import { exportSpreadsheets } from "./exportSpreadsheets";
 import JobRow from "./JobRow";
 import { restoreBackup } from "./restoreBackup";
-import { saveBackup } from "./saveBackup";
+import SaveRow from "./SaveRow";
 import { useJobReport } from "./useJobReport";
 
 // Each job is named inside a function, so that its code loads when it is first run.
@@ -16,18 +16,11 @@ export default function BackupRows() {
 	const report = useJobReport();
 	return (
 		<>
-			<JobRow
-				job="save"
-				icon="shield-checkmark-outline"
-				hint={`${t("backup.save.hint")} ${t("backup.readable")}`}
-				report={report}
-				onPress={() => saveBackup()}
-				testID="save-backup"
-			>
+			<SaveRow report={report}>
 				<AppText kind="metaLine" tone="accent" testID="last-backup">
 					{savedOn ? t("backup.save.last", { day: showNearDay(savedOn, today) }) : t("backup.save.never")}
 				</AppText>
-			</JobRow>
+			</SaveRow>
 			<JobRow
 				job="restore"
 				icon="time-outline"

@@ -1,7 +1,7 @@
 import { t } from "@/i18n";
 import JobRow from "./JobRow";
 import { restoreInPlace } from "./restoreBackup";
-import { saveBackup } from "./saveBackup";
+import SaveRow from "./SaveRow";
 import { useJobReport } from "./useJobReport";
 
 /** For a screen that explains a failed launch. */
@@ -10,16 +10,7 @@ export default function RescueRows({ canSave }: { canSave: boolean }) {
 
 	return (
 		<>
-			{canSave && (
-				<JobRow
-					job="save"
-					icon="shield-checkmark-outline"
-					hint={`${t("backup.save.hint")} ${t("backup.readable")}`}
-					report={report}
-					onPress={() => saveBackup()}
-					testID="save-backup"
-				/>
-			)}
+			{canSave && <SaveRow report={report} />}
 			<JobRow
 				job="restore"
 				icon="time-outline"

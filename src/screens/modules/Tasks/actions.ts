@@ -101,7 +101,7 @@ export async function saveAndTell(edited: Task, from: Task, isNew: boolean): Pro
 
 /** A later date that was opened from Calendar becomes a task of its own. */
 export async function saveApart(edited: Task, from: Occurrence): Promise<void> {
-	if (!hasAny(changedFields(edited, from))) return;
+	if (!hasAny(changedFields<Task>(edited, from))) return;
 	await replaceUnrecorded(from, edited);
 	tellPlace(placeOfTask(edited, dayOf(stampNow())));
 	if (hasAlertPassed({ ...edited, repeat: "none" }, stampNow())) tellOfPassedAlert();

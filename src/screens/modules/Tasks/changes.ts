@@ -2,7 +2,7 @@ import { newId, type Change } from "@/database";
 import type { Day } from "@/types/time";
 import { moveTable, skipTable, storedAmong, taskTable } from "./database";
 import { runningSeries } from "./seriesReads";
-import type { Series, Task } from "./types";
+import type { Series, Task, TaskMove } from "./types";
 import type { Revision } from "./utils/revisions";
 import { isOccurrence, templateOf } from "./utils/series";
 import { upToDate } from "./utils/upToDate";
@@ -27,12 +27,13 @@ function replacing(before: readonly Task[], after: readonly Task[]): Change[] {
 	return [...changes, taskTable.change(sql, JSON.stringify([...seriesIds]))];
 }
 
-/** The days that have passed keep these tasks, which are leaving them, as they stand. */
-export function keepingPastDays(leaving: readonly Task[], today: Day): Change[] {
-	const moves = leaving.flatMap(({ id, seriesId, dueDate: date, done }) =>
-		date !== null && date < today ? { id: `${id} ${date}`, taskId: id, seriesId, date, wasDone: done } : [],
-	);
-	return moveTable.replace([], moves);
+/** The days that have passed keep the tasks that leave them, as they stood, until those come back. */
+export function movingBetweenDays(before: readonly Task[], after: readonly Task[], today: Day): Change[] {
+	const onPastDays = (tasks: readonly Task[]): TaskMove[] =>
+		tasks.flatMap(({ id, seriesId, dueDate: date, done }) =>
+			date !== null && date < today ? { id: `${id} ${date}`, taskId: id, seriesId, date, wasDone: done } : [],
+		);
+	return moveTable.replace(onPastDays(after), onPastDays(before));
 }
 
 function skipping(seriesId: string, { skip, unskip }: Revision): Change[] {
@@ -61,23 +62,25 @@ export async function revising({ task, isStored, series }: Subject, revision: Re
 			: revised;
 
 	// A finished task that stays finished only has its date corrected.
-	const isLeaving = put.some(
+	const moved = put.filter(
 		({ id, dueDate, done }) => id === task.id && dueDate !== task.dueDate && !(done && task.done),
 	);
 	return [
 		...replacing(before, await withFreeIds(after, revised)),
-		...keepingPastDays(isStored && isLeaving ? [task] : [], today),
+		...(isStored && moved.length > 0 ? movingBetweenDays([task], moved, today) : []),
 		...(task.seriesId === null ? [] : skipping(task.seriesId, { skip, unskip })),
 	];
 }
 
-/** The changes that bring every repeat up to date. */
-export async function catchingUp(today: Day): Promise<Change[]> {
+/** The changes that put tasks that were `moved`, if any, and bring every repeat up to date. */
+export async function catchingUp(today: Day, moved: readonly Task[] = []): Promise<Change[]> {
 	const all = await runningSeries(today);
+	const movedById = new Map(moved.filter(isOccurrence).map((task) => [task.id, task]));
 	const before = all.flatMap(({ occurrences }) => occurrences);
 	const after = all.flatMap((series) => {
 		const template = templateOf(series);
-		return template ? upToDate(series, template, today) : series.occurrences;
+		const occurrences = series.occurrences.map((task) => movedById.get(task.id) ?? task);
+		return template ? upToDate({ ...series, occurrences }, template, today) : occurrences;
 	});
-	return replacing(before, await withFreeIds(after, before));
+	return replacing(before, [...(await withFreeIds(after, before)), ...moved.filter((task) => !isOccurrence(task))]);
 }

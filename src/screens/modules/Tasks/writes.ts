@@ -3,7 +3,7 @@ import type { Day } from "@/types/time";
 import { changedFields } from "@/utils/changedFields";
 import type { Scope } from "@/utils/repeats";
 import { dayOf, stampNow } from "@/utils/timestamps";
-import { catchingUp, keepingPastDays, revising, type Subject } from "./changes";
+import { catchingUp, movingBetweenDays, revising, type Subject } from "./changes";
 import { overdueTasks, storedAmong, taskTable } from "./database";
 import { listedOccurrence, seriesOf } from "./seriesReads";
 import type { Occurrence, Task } from "./types";
@@ -134,15 +134,13 @@ export function moveToToday(chosen?: Task[]): Promise<{ count: number; undo: Und
 
 		async function movingBack(): Promise<Change[]> {
 			const unchanged = (await storedAmong(overdue)).filter((task) => isOpen(task) && task.dueDate === today);
-			return taskTable.replace(
-				[],
-				unchanged.map((task) => ({ ...task, dueDate: dates.get(task.id) ?? today })),
-			);
+			const back = unchanged.map((task) => ({ ...task, dueDate: dates.get(task.id) ?? today }));
+			return [...(await catchingUp(todayNow(), back)), ...movingBetweenDays(unchanged, back, today)];
 		}
 
 		const moved = overdue.map((task) => ({ ...task, dueDate: today, updatedAt }));
 		return {
-			changes: [...taskTable.replace([], moved), ...keepingPastDays(overdue, today)],
+			changes: [...(await catchingUp(today, moved)), ...movingBetweenDays(overdue, moved, today)],
 			result: { count: moved.length, undo: () => commit(movingBack) },
 		};
 	});

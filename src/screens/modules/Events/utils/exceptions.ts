@@ -41,19 +41,27 @@ export function handedOver(
 	const first = nextDay(repeat, repeat.firstDay);
 	const claimed = new Set<Day>();
 
-	return exceptions.flatMap((exception) => {
+	// Those whose own day is still there have the first claim to it.
+	const claims = exceptions.map((exception) => {
 		const usual = replacedBy(exception, parts, zone);
-		if (!usual) return exception;
-		const own = changedFields(detailsOf(exception), detailsOf(usual.event));
-		const isMoved = hasOwnTimes(exception, usual, zone);
-		const day = counterpartOf(dayOf(usual.start));
-		// The occurrence that was just saved must show on its day.
-		if (day === null || claimed.has(day) || (isMoved && day === first))
-			return own.title || own.notes ? { ...exception, ...APART } : [];
-
-		claimed.add(day);
-		const span = spanOn(repeat, day, zone);
-		const times = !isMoved && { ...span, ...timingOf(span), allDay: repeat.allDay, zone };
-		return exceptionTo(repeat, day, { ...exception, ...times, ...detailsOf(repeat), ...own });
+		const ownDay = dayOf((usual ?? exception).start);
+		const day = counterpartOf(ownDay);
+		return { exception, usual, day, rank: `${Number(day !== ownDay)} ${ownDay}` };
 	});
+
+	return claims
+		.sort((a, b) => a.rank.localeCompare(b.rank))
+		.flatMap(({ exception, usual, day }) => {
+			if (!usual) return exception;
+			const own = changedFields(detailsOf(exception), detailsOf(usual.event));
+			const isMoved = hasOwnTimes(exception, usual, zone);
+			// The occurrence that was just saved must show on its day.
+			if (day === null || claimed.has(day) || (isMoved && day === first))
+				return own.title || own.notes ? { ...exception, ...APART } : [];
+
+			claimed.add(day);
+			const span = spanOn(repeat, day, zone);
+			const times = !isMoved && { ...span, ...timingOf(span), allDay: repeat.allDay, zone };
+			return exceptionTo(repeat, day, { ...exception, ...times, ...detailsOf(repeat), ...own });
+		});
 }

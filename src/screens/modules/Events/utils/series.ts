@@ -52,10 +52,10 @@ export function replacedBy(
 	return repeat && exception.standsFor ? occurrenceOf(repeat, exception.standsFor, zone) : undefined;
 }
 
-/** Leaves out the repeats that have neither an occurrence nor an exception. */
+/** A repeat whose days are all left out stays to say so, until nothing of its series shows any more. */
 function withoutEmpty(parts: readonly CalendarEvent[]): CalendarEvent[] {
-	const hasException = ({ id }: CalendarEvent): boolean => parts.some(({ repeatId }) => repeatId === id);
-	return parts.filter((part) => !isRepeating(part) || nextDay(part, part.firstDay) !== null || hasException(part));
+	const shows = (part: CalendarEvent): boolean => nextDay(part, part.firstDay) !== null;
+	return parts.some(shows) ? parts.filter((part) => shows({ ...part, skipped: [] })) : [];
 }
 
 function endingBefore(repeat: CalendarEvent, end: Instant, zone: Zone): CalendarEvent {

@@ -22,11 +22,15 @@ export type Revision = { put?: Task[]; drop?: Task[]; skip?: Day | null; unskip?
 /** Of several that are owed in one row, a tick is for the oldest, or for the latest with the earlier ones let go. */
 export type Settling = "oldest" | "latest";
 
-const openBesides = (task: Task, { occurrences }: Series): Occurrence[] =>
-	inDueOrder(occurrences.filter((other) => isOpen(other) && other.id !== task.id));
-
 export function ticking(task: Task, settling: Settling | undefined, series: Series, now: Timestamp): Revision {
-	const earlier = settling ? openBesides(task, series).slice(0, task.owedBefore.length) : [];
+	const open = inDueOrder(series.occurrences.filter(isOpen));
+	const earlier =
+		settling && isOpen(task)
+			? open.slice(
+					0,
+					open.findIndex(({ id }) => id === task.id),
+				)
+			: [];
 	const [oldest = task] = earlier;
 	const done = ticked(settling === "oldest" ? oldest : task, now);
 	return { put: settling === "latest" ? [done, ...earlier.map((owed) => ({ ...owed, ...MISSED }))] : [done] };
@@ -80,7 +84,9 @@ function withFields(before: Task, { edits, scope, newSeriesId, now }: TaskEdit, 
 	if (!isOpen(before) && isRescheduled) return { put: [{ ...task, ...ONE_OFF }] };
 	if (!isOpen(before) || scope === "one") return { put: [task] };
 
-	const others = openBesides(before, series).map((other) => ({ ...other, ...shared }) as Occurrence);
+	const others = series.occurrences
+		.filter((other) => isOpen(other) && other.id !== before.id)
+		.map((other) => ({ ...other, ...shared }) as Occurrence);
 	if (!isRescheduled) {
 		const occurrences = [task as Occurrence, ...others];
 		return { put: occurrences, template: templateOf({ ...series, occurrences }) };
