@@ -26,7 +26,9 @@ const isItem = (task) => (item) =>
 	item.due === task.dueDate &&
 	item.state !== "skipped" &&
 	(item.state === "done") === task.done &&
-	(item.rule ? item.date : null) === task.standsFor;
+	(item.rule
+		? item.date === task.standsFor && item.rule.start === task.anchor && item.rule.repeat === task.repeat
+		: !task.seriesId);
 
 /** Each step does the same to the app and to the model. `task` is an open row, and `items` what it stands for. */
 const STEPS = {

@@ -108,13 +108,13 @@ export const eventsThatRepeat = [
 	}),
 
 	inCalendar(
-		"the first one, moved far ahead, outlasts the deleting of later ones",
+		"a deleted one stays deleted, though it was all that was left of its part",
 		made("weekly", "01-04"),
 		async (user) => {
-			await changeOn(user, "01-04", { "start-date": "2027-01-20" }, "one");
-			await changeOn(user, "01-11", { title: "Lab" }, "later");
-			await deleteOn(user, "01-18", "later");
-			await seesDots(user, [11, 20]);
+			await changeOn(user, "01-18", { lastDay: "2027-01-18" }, "later");
+			await deleteOn(user, "01-18", "one");
+			await changeOn(user, "01-04", { lastDay: "2027-01-31" }, "later");
+			await seesDots(user, [4, 11, 25]);
 		},
 	),
 

@@ -15,10 +15,11 @@ async function seesDays(user, days) {
 
 export const tasksThatAreOwed = [
 	journey("what is owed stays one row, and is paid from the oldest", threeOwed, async (user) => {
-		await user.tap("tab-plan");
 		await user.seesAll("task-row", ["Rent3 due since Jan 4 · Weekly"]);
 		await tapAll(user, "task-checkbox", "settle-oldest");
 		await user.seesAll("task-row", ["2 due since Jan 11"]);
+		await user.sees("toast", "Still due: Mon, Jan 11");
+		await user.tap("tab-plan");
 		await tapAll(user, "task-checkbox", "settle-oldest");
 		await user.seesAll("task-row", ["Overdue by 1 day"]);
 		await tapAll(user, "task-checkbox", "filter-done");

@@ -10,5 +10,5 @@ export const holdsFor = (...parts) => fc.assert(fc.property(...parts));
 export const outcome = (checked) =>
 	checked.value ?? Object.fromEntries(Object.entries(checked.problems).map(([field, { code }]) => [field, code]));
 
-/** For runs of many steps on a database. Shrinking one takes minutes, so it is done only when `RUNS` is set. */
-export const longRuns = (count) => ({ numRuns: Number(process.env.RUNS ?? count), endOnFailure: !process.env.RUNS });
+/** For runs of many steps on a database. Shrinking one takes minutes, so it is done only when `SHRINK` is set. */
+export const longRuns = (count) => ({ numRuns: Number(process.env.RUNS ?? count), endOnFailure: !process.env.SHRINK });

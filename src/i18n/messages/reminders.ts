@@ -36,7 +36,7 @@ export const reminders = bilingual(
 		one: "Lembrete",
 		add: "Adicionar lembrete",
 		next: "Próximos lembretes",
-		due: "Lembretes de hoje",
+		due: "Lembretes de agora",
 		doneAt: "Feito às %{time}",
 		snoozedUntil: "Adiado até %{time}",
 		unticked: "Desmarcado: %{title}",

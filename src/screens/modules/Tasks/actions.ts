@@ -38,7 +38,8 @@ async function wordsAfterToggle(task: Task, today: Day): Promise<string> {
 	}
 	const next = isOccurrence(task) && (await listedOccurrence(task.seriesId).load());
 	if (!next) return t("tasks.ticked", { title });
-	return t("tasks.tickedUntil", { title, day: showNearDay(next.owedBefore[0] ?? next.dueDate, today) });
+	const [day = next.dueDate] = next.owedBefore;
+	return t(day < today ? "tasks.tickedButOwed" : "tasks.tickedUntil", { title, day: showNearDay(day, today) });
 }
 
 /** A toast offers Undo unless the row stays, and a second tap takes it all back. Under a day, a row is that day's alone. */

@@ -74,7 +74,7 @@ export const taskPage = defineQuery([taskTable], (filter: TaskFilter, today: Day
 	);
 });
 
-/** Those ticked today are among them, so that a tick on Today can be seen and taken back. */
+/** Those ticked today are among them, so that a tick on Today can be taken back. A repeat keeps to one row. */
 export const overduePage = defineQuery([taskTable], (today: Day, limit: number, offset: number) =>
 	taskTable.select(
 		`WHERE rowid IN (
@@ -82,6 +82,9 @@ export const overduePage = defineQuery([taskTable], (today: Day, limit: number, 
 			UNION ALL
 			SELECT rowid FROM tasks INDEXED BY doneTasks WHERE done AND dueDate < ?1 AND substr(doneAt, 1, 10) = ?1
 				AND julianday(doneAt) BETWEEN julianday(?1) - 1 AND julianday(?1) + 2
+				AND NOT EXISTS (
+					SELECT 1 FROM tasks AS later WHERE seriesId = tasks.seriesId AND dueDate > tasks.dueDate AND dueDate <= ?1
+				)
 		) ${BY_PRIORITY} LIMIT ?2 OFFSET ?3`,
 		today,
 		limit,

@@ -75,14 +75,7 @@ export async function untickTask(shown: Task): Promise<Undo> {
 		({ task, isStored, series }, today) =>
 			isStored && task.done && { put: [{ ...reopened(task, series, today), updatedAt: stampNow() }] },
 	);
-	return async () => {
-		if (!was?.doneAt) return;
-		const { doneAt, seriesId, repeat, anchor, standsFor } = was;
-		await revise(was, ({ task }) => {
-			const rejoins = isOccurrence(was) && !isOccurrence(task) && task.dueDate === was.dueDate;
-			return { put: [ticked(rejoins ? { ...task, seriesId, repeat, anchor, standsFor } : task, doneAt)] };
-		});
-	};
+	return async () => was && revise(was, () => ({ put: [was] }));
 }
 
 /** Saves only what differs between the form's task and the one that it started `from`. Gives it as it is then stored. */
