@@ -1,8 +1,9 @@
 import { notificationAsync } from "expo-haptics";
+import { startFast } from "@/screens/modules/Fasting/writes";
 import { testFailedWrites } from "../support/failedWrites";
-import { launch } from "../support/iosUser";
+import { launch, resultOf } from "../support/iosUser";
 import { tapAll } from "../support/journey";
-import { fast, stamp, TODAY } from "../support/rows";
+import { fast, SIXTEEN_EIGHT, stamp, TODAY } from "../support/rows";
 
 testFailedWrites({
 	"a past fast": [
@@ -62,3 +63,10 @@ test.each([
 		await user.sees("fasts-longest", length);
 	},
 );
+
+test("a second Start that comes before the first is on screen starts nothing, and is no failure", async () => {
+	const user = await launch();
+	const protocol = { id: SIXTEEN_EIGHT, name: "16:8", fastHours: 16 };
+	await resultOf(() => Promise.all([startFast(protocol), startFast(protocol)]));
+	await user.seesAll("toast", ["16:8"]);
+});

@@ -1,26 +1,24 @@
 import { commit, newId } from "@/database";
-import {
-	addWithUndo,
-	ask,
-	askToConfirm,
-	dismissToast,
-	feelTap,
-	removeIfConfirmed,
-	showToast,
-	toastAbout,
-} from "@/hooks";
+import { ask, askToConfirm, dismissToast, feelTap, offerUndo, removeIfConfirmed, showToast, toastAbout } from "@/hooks";
 import { showMoment, t } from "@/i18n";
 import { remember } from "@/settings";
 import type { Timestamp } from "@/types/time";
 import { dayOf, stampAt, stampNow } from "@/utils/timestamps";
-import { fastTable, neighboursOf, protocolTable } from "./database";
+import { activeFast, fastTable, neighboursOf, protocolTable } from "./database";
 import type { Fast, FastProtocol } from "./types";
 import { overlapping } from "./utils/draft";
 import { endedAt, isFarPastTarget, plannedEnd, startedAt } from "./utils/timer";
 
 export async function startFast(protocol: FastProtocol): Promise<void> {
 	const fast = startedAt(newId(), protocol, stampNow());
-	await addWithUndo(fastTable, fast, { message: t("fasting.startedToast", { protocol: protocol.name }) });
+	// On a slow disk, Start can be tapped again before any screen shows the first.
+	const isStarted = await commit(async () => {
+		const result = (await activeFast().load()) === null;
+		return { result, changes: result ? fastTable.put(fast) : [] };
+	});
+	if (!isStarted) return;
+	const message = t("fasting.startedToast", { protocol: protocol.name });
+	offerUndo({ about: fast.id, message }, () => commit(fastTable.remove(fast.id)));
 	feelTap();
 }
 
