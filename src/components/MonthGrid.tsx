@@ -9,8 +9,8 @@ import { isoWeekday, monthFirstDay, monthWeeks } from "@/utils/days";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
-/** What a day holds: `label` for VoiceOver, and `mark` under its number. */
-export type DayMark = { label: string; mark: ReactNode };
+/** What a day holds: `label` for VoiceOver, and under its number a `mark`, or else a dot. */
+export type DayMark = { label: string; mark?: ReactNode };
 
 type Props = {
 	selected: Day;
@@ -68,7 +68,7 @@ export default function MonthGrid({
 						{Number(day.slice(8))}
 					</AppText>
 				)}
-				{held && (hasLargeMarks ? held.mark : <View style={sheet.mark}>{held.mark}</View>)}
+				{held && (held.mark ?? <View style={[sheet.dot, isSelected && sheet.selectedDot]} testID={`dot-${day}`} />)}
 			</Touchable>
 		);
 	}
@@ -117,5 +117,6 @@ const useSheet = themedSheet((colors) => ({
 	},
 	selectedTile: { borderColor: colors.bright, backgroundColor: colors.tint },
 	todayNumber: { fontFamily: FONT.bold, textDecorationLine: "underline" },
-	mark: { position: "absolute", bottom: 4 },
+	dot: { position: "absolute", bottom: 4, width: 5, height: 5, borderRadius: 2.5, backgroundColor: colors.bright },
+	selectedDot: { backgroundColor: colors.onFill },
 }));

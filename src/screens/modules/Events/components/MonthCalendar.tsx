@@ -1,8 +1,7 @@
 import { useMemo, type ReactNode } from "react";
-import { ActionButton, Dot, Emoji, ListRow, MonthGrid, Page, Section, Stepper } from "@/components";
+import { ActionButton, Emoji, ListRow, MonthGrid, Page, Section, Stepper } from "@/components";
 import { useLoaded, useToday, useZone } from "@/hooks";
 import { showDayHeading, t } from "@/i18n";
-import { useLook } from "@/theme";
 import type { Day } from "@/types/time";
 import { monthFirstDay, shiftDay, shiftMonth } from "@/utils/days";
 import { eventsOfMonth } from "../database";
@@ -16,13 +15,13 @@ const monthLastDay = (day: Day): Day => shiftDay(shiftMonth(monthFirstDay(day), 
 type Props = { day: Day; onChange: (day: Day) => void; drawBelow?: (day: Day) => ReactNode };
 
 export default function MonthCalendar({ day: wanted, onChange, drawBelow }: Props) {
-	const { colors } = useLook();
 	const zone = useZone();
 	const today = useToday();
 	const [day, events] = useLoaded(wanted, eventsOfMonth);
 	const month = monthFirstDay(day);
 	const marked = useMemo(() => daysWithEvents(events ?? [], month, monthLastDay(month), zone), [events, month, zone]);
 	if (!events) return null;
+	const mark = { label: t("events.hasEvents") };
 	const occurrences = listedOn(day, events, zone);
 
 	function stepMonth(step: number): void {
@@ -37,14 +36,7 @@ export default function MonthCalendar({ day: wanted, onChange, drawBelow }: Prop
 				selected={day}
 				onSelect={onChange}
 				testID="calendar"
-				markOf={(cell) =>
-					marked.has(cell)
-						? {
-								label: t("events.hasEvents"),
-								mark: <Dot color={cell === day ? colors.onFill : colors.bright} size={5} testID={`dot-${cell}`} />,
-							}
-						: undefined
-				}
+				markOf={(cell) => (marked.has(cell) ? mark : undefined)}
 			/>
 			<Section
 				title={showDayHeading(day, "full", today)}
