@@ -35,12 +35,21 @@ function toColumn(value: unknown, storage: string): SqlValue {
 	return storage === "flag" ? Number(value) : (value as SqlValue);
 }
 
+/** What an insert does to these fields of the row that already has its id. */
+function updating(fields: string[]): string {
+	const updates = fields.filter((field) => field !== "id").map((field) => `${field} = excluded.${field}`);
+	return updates.length > 0 ? `UPDATE SET ${updates}` : "NOTHING";
+}
+
 /** Maps a table's rows to records and back. Values are always bound, so the user's text never becomes SQL. */
 export function defineTable<Item extends { id: string }>(name: string, columns: Columns<Item>): Table<Item> {
 	const storages = Object.entries<string>(columns);
 	const encoded = storages.filter(([, storage]) => storage !== "plain");
 	const fields = Object.keys(columns);
 	const insert = `INSERT INTO ${name} (${fields}) VALUES (${fields.map(() => "?")}) ON CONFLICT (id) DO`;
+	const putMany = `INSERT INTO ${name} (${fields}) SELECT ${fields.map((_, index) => `value ->> ${index}`)}
+		FROM json_each(?) WHERE true ON CONFLICT (id) DO ${updating(fields)}`;
+	const removeMany = `DELETE FROM ${name} WHERE id IN (SELECT value FROM json_each(?))`;
 
 	const change = (sql: string, ...params: SqlValue[]): Change => ({ table: name, sql, params });
 
@@ -61,10 +70,8 @@ export function defineTable<Item extends { id: string }>(name: string, columns: 
 
 	function put(item: Item, from?: Item): Change {
 		const [row, before] = [toRow(item), from && toRow(from)];
-		const updates = fields
-			.filter((field, index) => field !== "id" && row[index] !== before?.[index])
-			.map((field) => `${field} = excluded.${field}`);
-		return change(`${insert} ${updates.length > 0 ? `UPDATE SET ${updates}` : "NOTHING"}`, ...row);
+		const differing = fields.filter((_, index) => row[index] !== before?.[index]);
+		return change(`${insert} ${updating(differing)}`, ...row);
 	}
 
 	function replace(before: readonly Item[], after: readonly Item[]): Change[] {
@@ -75,12 +82,9 @@ export function defineTable<Item extends { id: string }>(name: string, columns: 
 		});
 		for (const { id } of after) stored.delete(id);
 
-		const removing = `DELETE FROM ${name} WHERE id IN (SELECT value FROM json_each(?))`;
-		const putting = `INSERT INTO ${name} (${fields}) SELECT ${fields.map((_, index) => `value ->> ${index}`)} FROM json_each(?)
-			WHERE true ON CONFLICT (id) DO UPDATE SET ${fields.filter((field) => field !== "id").map((field) => `${field} = excluded.${field}`)}`;
 		return [
-			...(stored.size > 0 ? [change(removing, JSON.stringify([...stored.keys()]))] : []),
-			...(changed.length > 0 ? [change(putting, JSON.stringify(changed.map(toRow)))] : []),
+			...(stored.size > 0 ? [change(removeMany, JSON.stringify([...stored.keys()]))] : []),
+			...(changed.length > 0 ? [change(putMany, JSON.stringify(changed.map(toRow)))] : []),
 		];
 	}
 

@@ -1,7 +1,7 @@
 export { addEntryWithUndo } from "./addEntryWithUndo";
 export { ask } from "./ask";
 export { askScope } from "./askScope";
-export { askToConfirm } from "./askToConfirm";
+export { askToConfirm, askToDelete } from "./askToConfirm";
 export { readClock, useClock, useToday, useZone } from "./clock";
 export { feelReached, feelTap } from "./haptics";
 export { isEchoOf, noteTap, useLastTap, type Tap } from "./lastTap";
@@ -12,10 +12,9 @@ export { relaunch, useLaunchCount } from "./relaunch";
 export { speak } from "./speak";
 export {
 	dismissAllToasts,
-	dismissToast,
+	dismissToastAbout,
 	runToastAction,
 	showToast,
-	toastAbout,
 	useToasts,
 	type Toast,
 	type ToastAction,

@@ -37,13 +37,17 @@ export function toastAbout(about: string | undefined): number | undefined {
 	return useToasts.getState().toasts.find((toast) => about !== undefined && toast.about === about)?.key;
 }
 
+export function dismissToastAbout(about: string | undefined): void {
+	const key = toastAbout(about);
+	if (key) dismissToast(key);
+}
+
 export function dismissAllToasts(): void {
 	[...timers.keys()].forEach(dismissToast);
 }
 
 export function showToast(toast: Toast): void {
-	const outdated = toastAbout(toast.about);
-	if (outdated) dismissToast(outdated);
+	dismissToastAbout(toast.about);
 	const key = ++toastCount;
 	useToasts.setState(({ toasts }) => ({ toasts: [...toasts, { ...toast, key }] }));
 	startTimer(key);

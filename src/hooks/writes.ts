@@ -1,7 +1,7 @@
 import { commit, type Change, type Table } from "@/database";
 import { t } from "@/i18n";
 import { reportFault } from "@/utils/faults";
-import { askToConfirm } from "./askToConfirm";
+import { askToDelete } from "./askToConfirm";
 import { showToast, type Toast } from "./toasts";
 
 /** Every write that the user asks for goes through here: a failure shows the toast and gives false. */
@@ -45,7 +45,7 @@ export async function removeWithUndo<Item extends { id: string }>(
 
 /** Deletes for good, after asking. Resolves to false if the user calls it off. */
 export async function removeIfConfirmed(title: string, changes: Change | Change[]): Promise<void | false> {
-	const isConfirmed = await askToConfirm({ title, message: t("common.noWayBack"), action: t("common.delete") });
+	const isConfirmed = await askToDelete(title, t("common.noWayBack"));
 	return isConfirmed && commit(changes);
 }
 

@@ -44,8 +44,8 @@ export async function planNotifications(now: Instant): Promise<NotificationPlan>
 	const first = urgent.flat().slice(0, PENDING_LIMIT);
 	// One place is always kept, for a fast or a snooze.
 	const room = PENDING_LIMIT - Math.max(1, countOf(first));
-	const { groupsWith, overLimit } = await planReminderNotifications(now, room);
-	const slots = room - countOf(groupsWith(0));
+	const { places, groupsWith, overLimit } = await planReminderNotifications(now, room);
+	const slots = room - places;
 	const due = await alertsAfter(now, slots);
 
 	// Silencing a dose takes places, and a spare ring is safer than a missing one.

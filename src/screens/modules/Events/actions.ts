@@ -1,4 +1,4 @@
-import { askScope, askToConfirm, dismissToast, offerUndo, tellOfPassedAlert, tellPlace, toastAbout } from "@/hooks";
+import { askScope, askToDelete, dismissToastAbout, offerUndo, tellOfPassedAlert, tellPlace } from "@/hooks";
 import { showNearDay, t } from "@/i18n";
 import type { Zone } from "@/types/time";
 import { changedFields, hasAny } from "@/utils/changedFields";
@@ -45,8 +45,7 @@ export async function saveAndTell(target: Target, edit: Edit): Promise<void | fa
 
 	const saved = await saveOccurrence(target, edit, scope);
 	// An Undo from before would take this edit with it.
-	const outdated = toastAbout(seriesIdOf(target.event));
-	if (outdated) dismissToast(outdated);
+	dismissToastAbout(seriesIdOf(target.event));
 	if (isRescheduled(edit) || "alert" in changed) tellOf(saved, target.zone, isRescheduled(edit));
 }
 
@@ -55,8 +54,7 @@ export async function deleteWithUndo(target: Target): Promise<void | false> {
 	const { event } = target;
 	const scope = isRepeating(event)
 		? await askScope({ title: t("events.deleteWhich"), isDestructive: true })
-		: (await askToConfirm({ title: t("events.deleteTitle"), message: event.title, action: t("common.delete") })) &&
-			"one";
+		: (await askToDelete(t("events.deleteTitle"), event.title)) && "one";
 	if (!scope) return false;
 	const undo = await removeOccurrence(target, scope);
 	offerUndo({ about: seriesIdOf(event), message: t("events.deleted", { title: event.title }) }, undo);

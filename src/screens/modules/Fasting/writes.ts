@@ -1,5 +1,5 @@
 import { commit, newId } from "@/database";
-import { ask, askToConfirm, dismissToast, feelTap, offerUndo, removeIfConfirmed, showToast, toastAbout } from "@/hooks";
+import { ask, askToConfirm, dismissToastAbout, feelTap, offerUndo, removeIfConfirmed, showToast } from "@/hooks";
 import { showMoment, t } from "@/i18n";
 import { remember } from "@/settings";
 import type { Timestamp } from "@/types/time";
@@ -38,8 +38,7 @@ export async function resumeFast(ended: Fast): Promise<void> {
 async function endAt(fast: Fast, end: Timestamp): Promise<void> {
 	await commit(fastTable.put(endedAt(fast, end), fast));
 	// The Undo of its start would now delete a finished fast.
-	const started = toastAbout(fast.id);
-	if (started) dismissToast(started);
+	dismissToastAbout(fast.id);
 }
 
 /** Ends the running fast. Before its target it asks first, and far past it, it asks when the fast really ended. */

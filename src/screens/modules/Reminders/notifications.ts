@@ -1,6 +1,7 @@
 import { t } from "@/i18n";
 import type { NotificationRequest, RequestGroup, Trigger } from "@/notifications";
 import type { Day, Instant } from "@/types/time";
+import { sum } from "@/utils/sum";
 import { dayOf, stampAt } from "@/utils/timestamps";
 import { deviceZone } from "@/utils/zone";
 import { labelOfCategory } from "./categories";
@@ -33,6 +34,8 @@ function groupOf(reminder: Reminder, triggers: Trigger[], categories: ReminderCa
 }
 
 export type ReminderPlan = {
+	/** The places that they take with none silenced. */
+	places: number;
 	/** Those that were ticked early are silenced for today, as far as `spare` more places allow. Any other still rings. */
 	groupsWith: (spare: number) => RequestGroup[];
 	overLimit: Reminder[];
@@ -66,7 +69,7 @@ export async function planReminderNotifications(now: Instant, slots: number): Pr
 			return groupOf(reminder, triggers, categories);
 		});
 	}
-	return { groupsWith, overLimit: left };
+	return { places: sum(fitting.map((reminder) => triggersOf(reminder).length)), groupsWith, overLimit: left };
 }
 
 export async function planSnoozes(now: Instant): Promise<RequestGroup[]> {

@@ -19,8 +19,11 @@ async function readSeries(wanted: string, ...params: string[]): Promise<Map<stri
 	]);
 
 	const all = new Map<string, Series>();
-	const named = (id: string): Series => all.get(id) ?? { occurrences: [], skipped: [] };
-	for (const { seriesId } of [...tasks.filter(isOccurrence), ...skips]) all.set(seriesId, named(seriesId));
+	function named(id: string): Series {
+		const series = all.get(id) ?? { occurrences: [], skipped: [] };
+		all.set(id, series);
+		return series;
+	}
 	for (const task of tasks.filter(isOccurrence)) named(task.seriesId).occurrences.push(task);
 	for (const { seriesId, date } of skips) named(seriesId).skipped.push(date);
 	return all;

@@ -62,15 +62,8 @@ function keepingFinal(repeat: CalendarEvent, { event, zone }: Target, edit: Edit
 	const final = scheduledOnOrBefore(event.repeat, event.anchor ?? event.firstDay, ownDayUpTo(lastDay, zone, event));
 	const movedFinal =
 		final && firstDay !== edit.shown.firstDay ? counterpartIn(repeat, edit, dayIn(zone, event, final)) : null;
-	const needed = [lastDay, movedFinal, nextDay({ ...repeat, lastDay: null }, firstDay)];
-	return {
-		...repeat,
-		lastDay:
-			needed
-				.filter((each) => each !== null)
-				.sort()
-				.at(-1) ?? lastDay,
-	};
+	const needed = [movedFinal, nextDay({ ...repeat, lastDay: null }, firstDay)];
+	return { ...repeat, lastDay: needed.reduce<Day>((latest, day) => (day && day > latest ? day : latest), lastDay) };
 }
 
 /** The series ends at the occurrence, or where it was moved to if that is earlier, so that no day gets two. */

@@ -10,7 +10,7 @@ import {
 	withRecord,
 	type EditorProps,
 } from "@/components";
-import { askToConfirm, useForm, useToday, type Form, type Opening } from "@/hooks";
+import { askToDelete, useForm, useToday, type Form, type Opening } from "@/hooks";
 import { t } from "@/i18n";
 import { useLook } from "@/theme";
 import type { Routes } from "@/types/routes";
@@ -48,8 +48,7 @@ function TaskEditor({ dueDate, saved }: EditorProps<Routes["TaskEditor"], Task>)
 	const changeRepeat = (repeat: RepeatDraft): void =>
 		form.change({ repeat, dueDate: draft.dueDate || (repeat.choice === "none" ? "" : today) });
 	async function remove(): Promise<void | false> {
-		const question = { title: t("tasks.deleteTitle"), message: task.title, action: t("common.delete") };
-		if (!speaksForRepeat && !(await askToConfirm(question))) return false;
+		if (!speaksForRepeat && !(await askToDelete(t("tasks.deleteTitle"), task.title))) return false;
 		return unrecorded ? skipWithUndo(unrecorded) : deleteWithUndo(task);
 	}
 

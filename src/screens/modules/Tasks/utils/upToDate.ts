@@ -24,7 +24,6 @@ function arrivedDates(template: Occurrence, first: Day, today: Day, taken: Reado
 	const { repeat, anchor } = template;
 	const dates: Day[] = [];
 	let date = scheduledOnOrBefore(repeat, anchor, today);
-	if (date === null || date < first) return [];
 	const limit = staysOwed(template) ? MOST_OWED_AT_ONCE : 1;
 	while (date !== null && date >= first && dates.length < limit) {
 		dates.unshift(date);
