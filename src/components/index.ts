@@ -35,6 +35,7 @@ export { default as withRecord, type EditorProps } from "./form/withRecord";
 export { default as Icon, type IconName } from "./Icon";
 export { default as IconButton } from "./IconButton";
 export { default as InputBar } from "./InputBar";
+export { default as InSight, ScreenScroller } from "./InSight";
 export { default as ListRow } from "./ListRow";
 export { default as MetricCard } from "./MetricCard";
 export { default as MonthGrid, type DayMark } from "./MonthGrid";

@@ -184,16 +184,12 @@ export async function openApart(source: string | Uint8Array = ":memory:"): Promi
 	);
 }
 
-/** Moves a database page by page into memory, as `schema` of `target`, so that SQL can read both. It closes `source`. */
+/** Copies a database page by page into memory, as `schema` of `target`, so that SQL can read both. */
 export async function attach(source: Connection, target: Connection, schema: string): Promise<void> {
-	try {
-		await target.exec(`ATTACH ':memory:' AS ${schema}`);
-		await backupDatabaseAsync({
-			sourceDatabase: source.database,
-			destDatabase: target.database,
-			destDatabaseName: schema,
-		});
-	} finally {
-		await source.close();
-	}
+	await target.exec(`ATTACH ':memory:' AS ${schema}`);
+	await backupDatabaseAsync({
+		sourceDatabase: source.database,
+		destDatabase: target.database,
+		destDatabaseName: schema,
+	});
 }

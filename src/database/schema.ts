@@ -1,6 +1,7 @@
 import { DamagedError, NewerFormatError, OrphanError } from "./failures";
 import { inTransaction, type Handle } from "./handle";
 import { MIGRATIONS } from "./migrations";
+import { CHANGE_STAMPS, stampEarlierRows } from "./migrations/changeStamps";
 import { EVENT_WALL_TIMES, readEventsInTheirZones } from "./migrations/eventWallTimes";
 
 /** `check` is a quick_check or an integrity_check. */
@@ -23,6 +24,7 @@ export async function migrate(handle: Handle, version: number): Promise<void> {
 	await inTransaction(handle, async () => {
 		await exec(`${steps.join("")} PRAGMA user_version = ${MIGRATIONS.length};`);
 		if (steps.includes(EVENT_WALL_TIMES)) await readEventsInTheirZones(handle);
+		if (steps.includes(CHANGE_STAMPS)) await stampEarlierRows(handle);
 		await refuseOrphans(handle);
 	});
 }

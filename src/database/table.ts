@@ -9,8 +9,12 @@ type Storage<Value> = Value extends boolean ? "flag" : Value extends object ? "j
 
 type Columns<Item> = { [Field in keyof Item]-?: Storage<NonNullable<Item[Field]>> };
 
+/** Each write stamps the rows that it changes with `changedAt`, which only a restore reads. */
 export type Table<Item> = {
 	name: string;
+	fields: string[];
+	toRow: (item: Item) => SqlValue[];
+	toItem: (row: Record<string, unknown>) => Item;
 	/** The records that `clauses` pick: all of a SELECT that follows its FROM. */
 	select: (clauses: string, ...params: SqlValue[]) => Promise<Item[]>;
 	/** Null when there is no such record. */
@@ -21,8 +25,20 @@ export type Table<Item> = {
 	 */
 	put: (item: Item, from?: Item) => Change;
 	remove: (id: string) => Change;
-	/** Turns the stored records `before` into those `after`, in two statements however many they are. */
-	replace: (before: readonly Item[], after: readonly Item[]) => Change[];
+	/**
+	 * Turns the stored records `before` into those `after`, in two statements however many they are. A change that is not
+	 * `isByUser` gets no stamp.
+	 */
+	replace: (
+		before: readonly Item[],
+		after: readonly Item[],
+		isByUser?: (item: Item, from?: Item) => boolean,
+	) => Change[];
+	/** `clauses` are all of an UPDATE that follows its SET. */
+	update: (clauses: string, ...params: SqlValue[]) => Change;
+	/** Stamps the row with this id, in a table that has no other column. */
+	touch: (id: string) => Change;
+	/** Any other statement. It stamps nothing. */
 	change: (sql: string, ...params: SqlValue[]) => Change;
 };
 
@@ -35,10 +51,16 @@ function toColumn(value: unknown, storage: string): SqlValue {
 	return storage === "flag" ? Number(value) : (value as SqlValue);
 }
 
+/** A stamp never goes back, even if the clock does. A stamp of 0 leaves the row's as it is. */
+const RESTAMP = "changedAt = iif(excluded.changedAt, max(excluded.changedAt, changedAt + 1), changedAt)";
+
 /** What an insert does to these fields of the row that already has its id. */
 function updating(fields: string[]): string {
-	const updates = fields.filter((field) => field !== "id").map((field) => `${field} = excluded.${field}`);
-	return updates.length > 0 ? `UPDATE SET ${updates}` : "NOTHING";
+	const changing = fields.filter((field) => field !== "id");
+	const values = changing.map((field) => `excluded.${field}`);
+	return changing.length > 0
+		? `UPDATE SET (${changing}) = (${values}), ${RESTAMP} WHERE (${changing}) IS NOT (${values})`
+		: "NOTHING";
 }
 
 /** Maps a table's rows to records and back. Values are always bound, so the user's text never becomes SQL. */
@@ -46,8 +68,9 @@ export function defineTable<Item extends { id: string }>(name: string, columns: 
 	const storages = Object.entries<string>(columns);
 	const encoded = storages.filter(([, storage]) => storage !== "plain");
 	const fields = Object.keys(columns);
-	const insert = `INSERT INTO ${name} (${fields}) VALUES (${fields.map(() => "?")}) ON CONFLICT (id) DO`;
-	const putMany = `INSERT INTO ${name} (${fields}) SELECT ${fields.map((_, index) => `value ->> ${index}`)}
+	const stamped = [...fields, "changedAt"];
+	const insert = `INSERT INTO ${name} (${stamped}) VALUES (${stamped.map(() => "?")}) ON CONFLICT (id) DO`;
+	const putMany = `INSERT INTO ${name} (${stamped}) SELECT ${stamped.map((_, index) => `value ->> ${index}`)}
 		FROM json_each(?) WHERE true ON CONFLICT (id) DO ${updating(fields)}`;
 	const removeMany = `DELETE FROM ${name} WHERE id IN (SELECT value FROM json_each(?))`;
 
@@ -71,29 +94,36 @@ export function defineTable<Item extends { id: string }>(name: string, columns: 
 	function put(item: Item, from?: Item): Change {
 		const [row, before] = [toRow(item), from && toRow(from)];
 		const differing = fields.filter((_, index) => row[index] !== before?.[index]);
-		return change(`${insert} ${updating(differing)}`, ...row);
+		return change(`${insert} ${updating(differing)}`, ...row, Date.now());
 	}
 
-	function replace(before: readonly Item[], after: readonly Item[]): Change[] {
+	const replace: Table<Item>["replace"] = (before, after, isByUser = () => true) => {
 		const stored = new Map(before.map((item) => [item.id, item]));
 		const changed = after.filter((item) => {
 			const from = stored.get(item.id);
 			return !from || (from !== item && hasAny(changedFields(item, from)));
 		});
+		const rows = changed.map((item) => [...toRow(item), isByUser(item, stored.get(item.id)) ? Date.now() : 0]);
 		for (const { id } of after) stored.delete(id);
 
 		return [
 			...(stored.size > 0 ? [change(removeMany, JSON.stringify([...stored.keys()]))] : []),
-			...(changed.length > 0 ? [change(putMany, JSON.stringify(changed.map(toRow)))] : []),
+			...(rows.length > 0 ? [change(putMany, JSON.stringify(rows))] : []),
 		];
-	}
+	};
 
 	return {
 		name,
+		fields,
+		toRow,
+		toItem,
 		change,
 		select,
 		put,
 		replace,
+		update: (clauses, ...params) =>
+			change(`UPDATE ${name} SET changedAt = max(?, changedAt + 1), ${clauses}`, Date.now(), ...params),
+		touch: (id) => change(`${insert} UPDATE SET ${RESTAMP}`, id, Date.now()),
 		byId: defineQuery([{ name }], async (id: string) => (await select("WHERE id = ?", id))[0] ?? null),
 		remove: (id) => change(`DELETE FROM ${name} WHERE id = ?`, id),
 	};

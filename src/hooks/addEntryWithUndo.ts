@@ -15,8 +15,7 @@ export function addEntryWithUndo<Entry extends Timed>(
 	{ message, actions = [] }: Toast,
 ): Promise<void> {
 	const { id, date, at } = entry;
-	const moveTo = (day: Day): Promise<void> =>
-		commit(table.change(`UPDATE ${table.name} SET date = ? WHERE id = ? AND at = ?`, day, id, at));
+	const moveTo = (day: Day): Promise<void> => commit(table.update("date = ? WHERE id = ? AND at = ?", day, id, at));
 
 	async function countForYesterday(): Promise<void> {
 		await moveTo(shiftDay(date, -1));

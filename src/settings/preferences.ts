@@ -2,7 +2,10 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { reportFault } from "@/utils/faults";
 
-/** `isDamaged` and `isWiping` are set while the next launch has something to check or finish. */
+/**
+ * `isDamaged` and `isWiping` are set while the next launch has something to check or finish.
+ * `changedSettings` names those that were changed before format 13, which did not stamp them.
+ */
 const NAMES = [
 	"tab",
 	"protocolId",

@@ -1,8 +1,8 @@
 import { commit, defineQuery, defineTable, useQueryResults, type Change } from "@/database";
 import type { Day } from "@/types/time";
+import { changedFields } from "@/utils/changedFields";
 import { shiftDay } from "@/utils/days";
 import { goalsOn } from "./goals";
-import { remember, usePreferences } from "./preferences";
 import type { PastGoals, Settings, SettingsHistory } from "./types";
 
 const GOAL_COLUMNS = {
@@ -13,13 +13,16 @@ const GOAL_COLUMNS = {
 	targetKg: "plain",
 } as const;
 
-const pastGoalsTable = defineTable<PastGoals>("pastGoals", GOAL_COLUMNS);
+export const pastGoalsTable = defineTable<PastGoals>("pastGoals", GOAL_COLUMNS);
 
-const settingsTable = defineTable<Settings>("settings", {
+export const settingsTable = defineTable<Settings>("settings", {
 	...GOAL_COLUMNS,
 	weekStart: "plain",
 	units: "plain",
 });
+
+/** Stamps each setting on its own, under its field's name. */
+export const settingChangeTable = defineTable<{ id: string }>("settingChanges", { id: "plain" });
 
 /** Startup follows this for as long as the app runs. */
 export const SETTINGS = defineQuery([settingsTable, pastGoalsTable], async (): Promise<SettingsHistory> => {
@@ -31,8 +34,8 @@ export const SETTINGS = defineQuery([settingsTable, pastGoalsTable], async (): P
 	return { ...settings, pastGoals };
 })();
 
-/** What the first screen is built with, out of sight, until the stored settings are in. */
-const WHILE_OPENING: SettingsHistory = {
+/** As the format seeds them. */
+export const DEFAULT_SETTINGS: Settings = {
 	id: "settings",
 	waterGoalMl: 2000,
 	sleepGoalH: 8,
@@ -40,8 +43,10 @@ const WHILE_OPENING: SettingsHistory = {
 	targetKg: null,
 	weekStart: "mon",
 	units: "metric",
-	pastGoals: [],
 };
+
+/** What the first screen is built with, out of sight, until the stored settings are in. */
+const WHILE_OPENING: SettingsHistory = { ...DEFAULT_SETTINGS, pastGoals: [] };
 
 export function useSettings(): SettingsHistory {
 	return useQueryResults((results) => (results[SETTINGS.key]?.value as SettingsHistory | undefined) ?? WHILE_OPENING);
@@ -61,13 +66,7 @@ async function keepingPastGoals(next: Settings, { today, firstLogged }: Days): P
 	return [dropAhead, pastGoalsTable.put({ id: today, ...goalsOn(stored, shiftDay(today, -1)) })];
 }
 
-/** The fields that were ever changed on this phone, also if they were changed back. A restore leaves them alone. */
-export function changedSettings(): string[] {
-	return usePreferences.getState().changedSettings?.split(",") ?? [];
-}
-
-export async function saveSettings(next: Settings, from: Settings, days: Days): Promise<void> {
-	await commit(async () => [...(await keepingPastGoals(next, days)), settingsTable.put(next, from)]);
-	const changed = (Object.keys(next) as (keyof Settings)[]).filter((field) => next[field] !== from[field]);
-	if (changed.length > 0) void remember("changedSettings", [...new Set([...changedSettings(), ...changed])].join());
+export function saveSettings(next: Settings, from: Settings, days: Days): Promise<void> {
+	const stamps = Object.keys(changedFields(next, from)).map(settingChangeTable.touch);
+	return commit(async () => [...(await keepingPastGoals(next, days)), settingsTable.put(next, from), ...stamps]);
 }

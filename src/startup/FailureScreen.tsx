@@ -1,6 +1,6 @@
-import { useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
-import { ActionButton, EmptyNotice } from "@/components";
+import { useRef, useState } from "react";
+import { ScrollView, StyleSheet, type ScrollViewInstance } from "react-native";
+import { ActionButton, EmptyNotice, ScreenScroller } from "@/components";
 import { storageFailureOf } from "@/database";
 import { relaunch } from "@/hooks";
 import { t } from "@/i18n";
@@ -13,9 +13,11 @@ type Props = { error: unknown; otherwise: "unopened" | "unexpected" };
 
 export default function FailureScreen({ error, otherwise }: Props) {
 	const [isDeleting, setIsDeleting] = useState(false);
+	const scroller = useRef<ScrollViewInstance>(null);
 	const kind = storageFailureOf(error) ?? otherwise;
 	return (
 		<ScrollView
+			ref={scroller}
 			automaticallyAdjustKeyboardInsets
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={sheet.content}
@@ -23,7 +25,9 @@ export default function FailureScreen({ error, otherwise }: Props) {
 		>
 			<EmptyNotice emoji="🧰" title={t(`failure.${kind}.title`)} hint={t(`failure.${kind}.hint`)} />
 			<ActionButton look="filled" label={t("failure.retry")} onPress={relaunch} testID="retry" />
-			<RescueRows canSave={kind !== "damaged"} />
+			<ScreenScroller value={scroller}>
+				<RescueRows canSave={kind !== "damaged"} />
+			</ScreenScroller>
 			{isDeleting ? (
 				<DeleteAllForm />
 			) : (

@@ -4,6 +4,8 @@ import { View } from "react-native";
 import { TapShield, Toasts } from "@/components";
 import { useDamage } from "@/database";
 import { useUnsavedFormCount } from "@/hooks";
+import { useRestoreQuestion } from "@/screens/backup/question";
+import RestoreSheet from "@/screens/backup/RestoreSheet";
 import { themedSheet } from "@/theme";
 import { inBackground, reportFault } from "@/utils/faults";
 import { chooseNotifier } from "./chooseNotifier";
@@ -43,6 +45,7 @@ export default function StartupGate({ children }: { children: ReactNode }) {
 		);
 	}, []);
 
+	const { open: question } = useRestoreQuestion();
 	const isShowing = stage !== "starting" && stage !== "opening";
 	useEffect(() => (isShowing ? hide() : undefined), [isShowing]);
 	useEffect(() => (stage === "ready" ? followNotifications(notifier) : undefined), [stage, notifier]);
@@ -51,6 +54,7 @@ export default function StartupGate({ children }: { children: ReactNode }) {
 		<View style={[sheet.ground, !isShowing && sheet.unseen]}>
 			{(stage === "opening" || stage === "ready") && <ErrorBoundary>{children}</ErrorBoundary>}
 			{typeof stage === "object" && <FailureScreen error={stage.error} otherwise="unopened" />}
+			{question && <RestoreSheet {...question} />}
 			{isShowing && <Toasts />}
 			<TapShield />
 		</View>

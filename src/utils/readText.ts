@@ -21,8 +21,7 @@ export function readText(typed: string, max: number): string | Problem {
 	return readOptionalText(typed, max) ?? new Problem("required");
 }
 
+export const foldText = (text: string): string => clean(text).normalize("NFC").toLowerCase();
+
 /** Equal apart from letter case, spaces around them and how their accents are encoded. */
-export function isSameText(a: string, b: string): boolean {
-	const fold = (text: string): string => clean(text).normalize("NFC").toLowerCase();
-	return fold(a) === fold(b);
-}
+export const isSameText = (a: string, b: string): boolean => foldText(a) === foldText(b);

@@ -94,3 +94,9 @@ export function shortestGap(repeat: Repeating): number {
 	const [first = 1] = weekdays;
 	return Math.min(cycle, ...weekdays.map((weekday, index) => (weekdays[index + 1] ?? first + cycle) - weekday));
 }
+
+/** Equal for two repeats that fall on the same days, however they were set and whenever they began. */
+export function datesKey(repeat: Repeating, anchor: Day): string {
+	let day: Day = "4000-01-01";
+	return Array.from({ length: 8 }, () => (day = scheduledOnOrAfter(repeat, anchor, shiftDay(day, 1)))).join();
+}

@@ -1,8 +1,13 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
+import { chooseFile } from "../support/browserFiles";
 import { test } from "../support/browserUser";
+import { writeDatabase } from "../support/databaseFile";
 import { tapAll } from "../support/journey";
-import { tour, fullTourRecords } from "../support/tour";
+import { repeating } from "../support/routineRows";
+import { reminder, TODAY } from "../support/rows";
+import { sampleLife } from "../support/sampleLife";
+import { fullTourRecords, tour } from "../support/tour";
 
 /** Text that runs off the screen or out of its box, or breaks inside a word. A row that scrolls sideways may pass the edge. */
 function findClippedText() {
@@ -24,6 +29,18 @@ function findClippedText() {
 		.map((node) => node.textContent);
 }
 
+/** A backup that adds, updates, joins, starts and leaves out something. */
+function otherPhone(file) {
+	const life = sampleLife(TODAY, 20, 3);
+	life.reminders.push(reminder("Antibiotic", "09:00"), reminder("Spoiled", "09:00", { weekdays: "12" }));
+	writeDatabase(file, {
+		...life,
+		tasks: [repeating("Water the ferns", TODAY, "2 week 13")],
+		settings: [{ id: "settings", waterGoalMl: 2500 }],
+	});
+	return file;
+}
+
 const LOOKS = [
 	{ name: "light-en", colorScheme: "light", locale: "en-US", width: 390, audits: true },
 	{ name: "dark-pt", colorScheme: "dark", locale: "pt-BR", width: 430, audits: true },
@@ -37,11 +54,11 @@ for (const { name, colorScheme, locale, width, textScale, audits } of LOOKS) {
 
 		test(
 			audits ? "axe finds no serious fault on any screen" : "the largest text is clipped on no screen",
-			async ({ launch }) => {
+			async ({ launch }, info) => {
 				test.setTimeout(600_000);
 				const user = await launch({ records: fullTourRecords(), textScale, deniesNotifications: !audits });
 				const { page } = user;
-				await tour(user, async (stop) => {
+				async function inspect(stop) {
 					await page.waitForTimeout(250);
 					if (process.env.SCREENSHOTS)
 						await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}/${stop}.png` });
@@ -55,7 +72,16 @@ for (const { name, colorScheme, locale, width, textScale, audits } of LOOKS) {
 							stop,
 						)
 						.toEqual([]);
-				});
+				}
+
+				await tour(user, inspect);
+				await tapAll(user, "back", "yes", "tab-today", "open-settings");
+				await chooseFile(page, otherPhone(info.outputPath("backup")));
+				await user.sees("restore-question");
+				await inspect("restore-question");
+				await user.answer("confirm");
+				await expect(page.getByTestId("backup-outcome")).toBeInViewport();
+				await inspect("restore-result");
 			},
 		);
 	});

@@ -12,8 +12,12 @@ function contentsOf(file) {
 	const database = new DatabaseSync(file, { readOnly: true });
 	const contents = dump(database);
 	database.close();
-	// Each profile schedules its own notifications.
-	return { ...contents, reminders: contents.reminders.map((row) => ({ ...row, notificationIds: null })) };
+	// Each profile schedules its own notifications, and each backup leaves a mark.
+	return {
+		...contents,
+		backupMarks: null,
+		reminders: contents.reminders.map((row) => ({ ...row, notificationIds: null })),
+	};
 }
 
 test("a whole life moves from one profile to another", async ({ launch, browser, baseURL }) => {
@@ -37,9 +41,10 @@ test("a whole life moves from one profile to another", async ({ launch, browser,
 	await chooseFile(page, sheets[0]);
 	await expect(page.getByTestId("backup-outcome")).toContainText("not a backup of this app");
 	await chooseFile(page, saved);
-	await expect(page.locator("dialog")).toContainText(`${records.moodEntries.length} moods`);
+	await expect(page.getByRole("dialog")).toContainText(`${records.moodEntries.length} moods`);
 	await page.getByTestId("confirm").click();
 	await expect(page.getByTestId("backup-outcome")).toContainText("Restored. Added");
+	await expect(page.getByTestId("backup-outcome")).toBeInViewport({ ratio: 1 });
 	await expect(page.getByTestId("field-waterGoalMl")).toHaveValue("3000");
 
 	await page.reload();

@@ -140,7 +140,7 @@ describe("a later migration", () => {
 		await launchWithStep(`
 			CREATE TABLE marks (id TEXT PRIMARY KEY, protocolId TEXT REFERENCES fastProtocols ON DELETE CASCADE);
 			INSERT INTO marks SELECT 'a', protocolId FROM fasts;
-			CREATE TABLE rebuilt (id TEXT PRIMARY KEY, name TEXT, fastHours REAL, builtIn INTEGER, hidden INTEGER);
+			CREATE TABLE rebuilt (id TEXT PRIMARY KEY, name TEXT, fastHours REAL, builtIn INTEGER, hidden INTEGER, changedAt INTEGER);
 			INSERT INTO rebuilt SELECT * FROM fastProtocols;
 			DROP TABLE fastProtocols;
 			ALTER TABLE rebuilt RENAME TO fastProtocols;`);

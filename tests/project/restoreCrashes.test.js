@@ -35,7 +35,7 @@ beforeAll(async () => {
 });
 afterAll(() => fs.rmSync(folder, { recursive: true }));
 
-test.each(["INSERT INTO main.moodEntries", "INSERT INTO main.fasts", "COMMIT"])(
+test.each(["2", "3", "8", "13", "18", "23", "28", "COMMIT"])(
 	"killed before %s, a restore has changed nothing",
 	(statement) => expect(restoreUntil(statement)).toEqual({ signal: "SIGKILL", contents: contentsOf(phone) }),
 );

@@ -93,8 +93,8 @@ async function launch(page, options) {
 		type: (id, text) => one(id).fill(text),
 		toggle: (id) => one(id).getByRole("switch").click(),
 		back: () => one("back").tap(),
-		answer: (choice) => page.locator("dialog").getByTestId(choice).tap(),
-		isAsked: (text) => expect(page.locator("dialog")).toContainText(text),
+		answer: (choice) => page.getByRole("dialog").getByTestId(choice).tap(),
+		isAsked: (text) => expect(page.getByRole("dialog")).toContainText(text),
 		sees: (id, text = "") => expect(one(id)).toContainText(text),
 		async seesAll(id, texts) {
 			await expect(all(id)).toHaveCount(texts.length);

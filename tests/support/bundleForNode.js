@@ -6,12 +6,16 @@ const nativeStandIns = {
 	name: "native stand-ins",
 	setup({ onResolve, onLoad }) {
 		onResolve({ filter: /\/ExpoSQLite$/ }, () => ({ path: path.resolve("tests/support/nodeSqlite.js") }));
-		onResolve({ filter: /^(react-native|expo|expo-asset|expo-crypto)$|SQLiteDevToolsClient$/ }, () => ({
+		onResolve({ filter: /^(react-native|@react-n|expo($|-[^s]))|SQLiteDevToolsClient$/ }, () => ({
 			path: "none",
 			namespace: "empty",
 		}));
 		onLoad({ filter: /./, namespace: "empty" }, () => ({
-			contents: "module.exports = { registerDatabaseForDevToolsAsync() {} }",
+			contents: `module.exports = {
+				registerDatabaseForDevToolsAsync() {},
+				getLocales: () => [{ languageTag: "en" }],
+				getCalendars: () => [{}],
+			}`,
 		}));
 	},
 };

@@ -6,7 +6,7 @@ import { newId, openDatabase, pin } from "@/database";
 import { dismissAllToasts, readClock, runToastAction, useToasts } from "@/hooks";
 import { nextFiring } from "@/notifications";
 import { createMemoryNotifier } from "@/notifications/memoryNotifier";
-import { addBackup } from "@/screens/backup/restore/addBackup";
+import { addBackup, tryBackup } from "@/screens/backup/restore/addBackup";
 import { readBackup } from "@/screens/backup/restore/readBackup";
 import { SETTINGS } from "@/settings";
 import { followNotifications } from "@/startup/followNotifications";
@@ -41,8 +41,15 @@ export async function openNewFile(prepareFile) {
 	await Promise.all([pin(SETTINGS), startRoutine()]);
 }
 
-export const restore = async (bytes) =>
-	addBackup(await readBackup(bytes.slice(), () => {}), { today: today(), changedSettings: [], tags: [] }, () => {});
+/** Every switch is on, unless `switches` are given. Gives the trial's report and the restore's. */
+export async function restore(bytes, switches = new Proxy({}, { get: () => true })) {
+	const { rows, unreadable } = await readBackup(bytes.slice(), () => {});
+	const choices = { now: stampNow(), switches };
+	const trial = await tryBackup(rows, choices);
+	const report = await addBackup(rows, choices, () => {});
+	await rows.close();
+	return { trial, report, unreadable };
+}
 
 /** Lets all that follows a write run its course. */
 export async function rest() {

@@ -137,11 +137,13 @@ const user = {
 		);
 	},
 	async answer(choice) {
+		if (all("restore-question").length > 0) return press(one(choice));
+
 		const button = question.buttons.find(({ id = "cancel" }) => id === choice);
 		question = undefined;
 		await settle(button.onPress);
 	},
-	isAsked: async (text) => expect(tidy(question.text)).toEqual(matcher(text)),
+	isAsked: async (text) => expect(tidy(all("restore-question").map(textOf)[0] ?? question.text)).toEqual(matcher(text)),
 	sees: async (id, text = "") => expect(tidy(textOf(one(id)))).toEqual(matcher(text)),
 	seesAll: async (id, texts) => expect(all(id).map(textOf).map(tidy)).toEqual(texts.map(matcher)),
 	misses: async (id) => expect(all(id).length).toBe(0),

@@ -6,6 +6,7 @@ import { SPACE } from "@/theme";
 import ActionButton from "../ActionButton";
 import Afterwards from "../Afterwards";
 import AppText from "../AppText";
+import { ScreenScroller } from "../InSight";
 import Touchable from "../Touchable";
 import { useContentStyle } from "../useContentStyle";
 
@@ -67,7 +68,7 @@ export default function EditorFrame({ form, onDelete, children, footer }: Props)
 						testID="delete"
 					/>
 				)}
-				{footer}
+				<ScreenScroller value={scroller}>{footer}</ScreenScroller>
 			</Afterwards>
 		</ScrollView>
 	);

@@ -4,18 +4,23 @@ import { RADIUS, SPACE, themedSheet, useLook } from "@/theme";
 import AppText from "../AppText";
 import Stack from "../Stack";
 
-type Props = FieldProps<boolean> & { label: string };
+type Props = FieldProps<boolean> & { label: string; detail?: string };
 
-export default function SwitchField({ name, label, value, onChange }: Props) {
+export default function SwitchField({ name, label, detail, value, onChange }: Props) {
 	const sheet = useSheet();
 	const { colors } = useLook();
 	return (
 		<Stack row style={sheet.row}>
-			<AppText aria-hidden style={sheet.label}>
-				{label}
-			</AppText>
+			<Stack aria-hidden fill gap="none" style={sheet.words}>
+				<AppText>{label}</AppText>
+				{detail !== undefined && (
+					<AppText kind="metaLine" tone="muted">
+						{detail}
+					</AppText>
+				)}
+			</Stack>
 			<Switch
-				accessibilityLabel={label}
+				accessibilityLabel={detail === undefined ? label : `${label}, ${detail}`}
 				value={value}
 				onValueChange={onChange}
 				trackColor={{ true: colors.bright, false: colors.hairline }}
@@ -30,6 +35,6 @@ export default function SwitchField({ name, label, value, onChange }: Props) {
 
 const useSheet = themedSheet((colors) => ({
 	row: { minHeight: 52, paddingHorizontal: SPACE.normal, borderRadius: RADIUS.control, backgroundColor: colors.card },
-	label: { flex: 1 },
+	words: { paddingVertical: SPACE.tight },
 	control: { alignSelf: "center" },
 }));

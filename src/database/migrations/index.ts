@@ -1,3 +1,4 @@
+import { CHANGE_STAMPS } from "./changeStamps";
 import { DOSE_HISTORY } from "./doseHistory";
 import { EVENT_WALL_TIMES } from "./eventWallTimes";
 import { FIRST_RELEASE } from "./firstRelease";
@@ -24,4 +25,5 @@ export const MIGRATIONS: readonly string[] = [
 	OWED_TASKS,
 	EVENT_WALL_TIMES,
 	DOSE_HISTORY,
+	CHANGE_STAMPS,
 ];

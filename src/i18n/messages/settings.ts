@@ -20,9 +20,9 @@ export const settings = bilingual(
 		languageFollows: "English, following the device",
 		privacy: "Your data",
 		backupExcluded:
-			"It stays on this phone and is left out of iCloud backup, so only a backup that you save outlives the phone.",
+			"It stays on this phone and is left out of iCloud backup, so only a backup that you save somewhere else outlives the phone.",
 		backupNotExcluded:
-			"The app sends nothing, but it couldn't leave your data out of the phone's own backups, so a backup may hold it. To be sure that it outlives the phone, save one here.",
+			"The app sends nothing, but it couldn't leave your data out of the phone's own backups, so a backup may hold it. To be sure that it outlives the phone, save a backup somewhere else.",
 		deleteAll: "Delete all data",
 		deleteWarning:
 			"This deletes every task, event, goal, health entry, fast and reminder, resets your settings and cancels all notifications. It can't be undone.\n\nIt can't reach backups or spreadsheets that you saved: delete those in Files.",
@@ -60,9 +60,9 @@ export const settings = bilingual(
 		languageFollows: "Português, conforme o aparelho",
 		privacy: "Seus dados",
 		backupExcluded:
-			"Ficam neste celular e fora do backup do iCloud, então só um backup salvo por você os protege se o celular se perder.",
+			"Ficam neste celular e fora do backup do iCloud, então só um backup que você salvar em outro lugar os protege se o celular se perder.",
 		backupNotExcluded:
-			"O app não envia nada, mas não conseguiu deixar seus dados fora dos backups do celular, que podem contê-los. Para não perder nada, salve um backup aqui.",
+			"O app não envia nada, mas não conseguiu deixar seus dados fora dos backups do celular, que podem contê-los. Para não perder nada, salve um backup em outro lugar.",
 		deleteAll: "Apagar todos os dados",
 		deleteWarning:
 			"Isto apaga todas as tarefas, eventos, metas, registros de saúde, jejuns e lembretes, redefine seus ajustes e cancela todas as notificações. Não é possível desfazer.\n\nOs backups e as planilhas que você salvou continuam onde estão. Para apagá-los, use o app Arquivos.",

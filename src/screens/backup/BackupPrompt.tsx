@@ -1,6 +1,6 @@
 import { defineQuery } from "@/database";
 import { useQuery, useToday } from "@/hooks";
-import { firstLoggedDay } from "@/screens/daily/loggedDays";
+import { firstKeptDay } from "@/screens/daily/loggedDays";
 import { remember, usePreferences } from "@/settings";
 import type { Day } from "@/types/time";
 import { daysBetween } from "@/utils/days";
@@ -11,7 +11,7 @@ const QUIET_DAYS = 30;
 
 // It is read once a day and after a restore, which announces every table, so that no other save waits for it.
 const hasOldRecords = defineQuery([{ name: "settings" }], async (today: Day) => {
-	return daysBetween(await firstLoggedDay(today).load(), today) >= RECORD_DAYS;
+	return daysBetween(await firstKeptDay(today).load(), today) >= RECORD_DAYS;
 });
 
 function OfferIfWorthIt({ today }: { today: Day }) {
@@ -19,7 +19,7 @@ function OfferIfWorthIt({ today }: { today: Day }) {
 	return isWorthIt ? <BackupOffer onLater={() => remember("backupPutOffOn", today)} /> : null;
 }
 
-/** Offers a backup after two weeks of records, unless one was saved or put off in the last 30 days. */
+/** Offers a backup after two weeks of records, unless one was saved, restored or put off in the last 30 days. */
 export default function BackupPrompt() {
 	const today = useToday();
 	// A day far ahead comes from a wrong clock, and must not silence the card until then.

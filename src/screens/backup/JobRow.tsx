@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { AppText, Icon, ListRow, Stack, type IconName } from "@/components";
+import { AppText, Icon, InSight, ListRow, Stack, type IconName } from "@/components";
 import { t } from "@/i18n";
 import { RADIUS, SPACE, themedSheet } from "@/theme";
 import JobProgress from "./JobProgress";
@@ -34,15 +34,17 @@ export default function JobRow({ job, icon, hint, report, children, ...touch }: 
 				<JobProgress job={job} />
 			</ListRow>
 			{report?.job === job && (
-				<Stack row gap="snug" role="alert" style={sheet.report} testID="backup-outcome">
-					<Icon
-						name={report.hasFailed ? "alert-circle" : "checkmark-circle"}
-						tone={report.hasFailed ? "danger" : "accent"}
-					/>
-					<AppText kind="secondary" style={sheet.message}>
-						{report.message}
-					</AppText>
-				</Stack>
+				<InSight>
+					<Stack row gap="snug" role="alert" style={sheet.report} testID="backup-outcome">
+						<Icon
+							name={report.hasFailed ? "alert-circle" : "checkmark-circle"}
+							tone={report.hasFailed ? "danger" : "accent"}
+						/>
+						<AppText kind="secondary" style={sheet.message}>
+							{report.message}
+						</AppText>
+					</Stack>
+				</InSight>
 			)}
 		</>
 	);

@@ -1,12 +1,11 @@
 import { t } from "@/i18n";
-import { dailyFacts, factsBetween } from "@/screens/daily/factsBetween";
-import { firstLoggedDay, lastReachableDay } from "@/screens/daily/loggedDays";
+import { factsBetween, factsOn } from "@/screens/daily/factsBetween";
+import { lastReachableDay, loggedDays } from "@/screens/daily/loggedDays";
 import type { DayFacts } from "@/screens/daily/utils/facts";
 import { scoreDay } from "@/screens/daily/utils/score";
 import { allMoods, loadMoodTags, moodWord, tagNamesOf } from "@/screens/modules/Mood";
 import { SETTINGS } from "@/settings";
 import type { Day } from "@/types/time";
-import { daysBetween, shiftDay } from "@/utils/days";
 import { fraction, rounded } from "@/utils/fraction";
 import { sum } from "@/utils/sum";
 import { timeOf } from "@/utils/timestamps";
@@ -53,13 +52,13 @@ function dayColumns(units: Units): [string, (facts: DayFacts) => Cell][] {
 export async function dayRows(today: Day, onProgress: OnProgress): Promise<Cell[][]> {
 	const settings = await SETTINGS.load();
 	const columns = dayColumns(settings.units);
-	const [first, last] = await Promise.all([firstLoggedDay(today).load(), lastReachableDay(today).load()]);
-	const dayCount = daysBetween(first, last) + 1;
+	const days = await loggedDays(await lastReachableDay(today).load());
 	const rows: Cell[][] = [[t("backup.columns.date"), ...columns.map(([heading]) => heading)]];
-	for (let done = 0; done < dayCount; done += DAYS_PER_READ) {
-		onProgress(done / dayCount);
-		const end = shiftDay(first, Math.min(done + DAYS_PER_READ, dayCount) - 1);
-		for (const facts of dailyFacts(await factsBetween(shiftDay(first, done), end).load(), settings)) {
+	for (let done = 0; done < days.length; done += DAYS_PER_READ) {
+		onProgress(done / days.length);
+		const batch = days.slice(done, done + DAYS_PER_READ);
+		const log = await factsBetween(batch[0] ?? today, batch.at(-1) ?? today).load();
+		for (const facts of batch.map((day) => factsOn(day, log, settings))) {
 			const figures = columns.map(([, figureOf]) => figureOf(facts));
 			if (figures.some((figure) => typeof figure === "number")) rows.push([facts.date, ...figures]);
 		}

@@ -1,29 +1,51 @@
+import type { Outcome } from "@/database";
 import { showDay, t } from "@/i18n";
 import { ALL_RECORDS } from "@/screens/records";
 import type { Day } from "@/types/time";
-import type { Contents, Counts, Restored } from "./types";
+import { hasAny } from "@/utils/changedFields";
+import { isDay } from "@/utils/days";
+import type { Counts, DateRange, Report, Unreadable } from "./types";
+
+const OUTCOMES = ["added", "updated", "joined", "leftOut"] as const;
 
 function listed(counts: Counts): string {
-	return ALL_RECORDS.flatMap(({ table, countedAs }) => {
-		const count = counts[table.name] ?? 0;
-		return countedAs && count > 0 ? t(countedAs, { count }) : [];
-	}).join(", ");
+	const kinds = [...ALL_RECORDS.flatMap(({ countedAs }) => countedAs ?? []), "backup.kinds.settings" as const];
+	return kinds.flatMap((kind) => (counts[kind] ? t(kind, { count: counts[kind] }) : [])).join(", ");
 }
 
 // A day shows its year when it is of another year than the one given, and a backup's always should.
 const withYear = (day: Day): string => showDay(day, "short", "0000-01-01");
 
-export function describeContents({ counts, first, last }: Contents): string {
-	const dates = [...new Set([first, last])].flatMap((day) => (day ? withYear(day) : [])).join(" – ");
-	return [dates, listed(counts) || t("backup.restore.noRecords")].filter(Boolean).join("\n");
+export const showDates = ({ first, last }: DateRange): string =>
+	[...new Set([first, last])].flatMap((day) => (day ? withYear(day) : [])).join(" – ");
+
+function showUnreadable({ kind, count, names }: Unreadable[number]): string {
+	const shown = [
+		...names.map((name) => (isDay(name) ? withYear(name) : `“${name}”`)),
+		...(count > names.length ? ["…"] : []),
+	];
+	return `${t(kind, { count })}${names.length > 0 ? ` (${shown.join(", ")})` : ""}`;
 }
 
-export function describeRestored({ added, kept, settings }: Restored): string {
+export type ReportLine = { name: Outcome | "unreadable"; records: string };
+
+/** The question and the result are worded from the same lines. */
+export function linesOf({ counts }: Report, unreadable: Unreadable): ReportLine[] {
+	const lines: ReportLine[] = [
+		...OUTCOMES.map((name) => ({ name, records: listed(counts[name]) })),
+		{ name: "unreadable", records: unreadable.map(showUnreadable).join(", ") },
+	];
+	return lines.filter(({ records }) => records !== "");
+}
+
+export const changesAnything = ({ counts: { added, updated, joined } }: Report): boolean =>
+	[added, updated, joined].some(hasAny);
+
+export function describeRestored(report: Report, unreadable: Unreadable): string {
+	const stopped = report.starts.filter(({ isOn }) => !isOn).map(({ title }) => title);
 	return [
-		listed(added) ? t("backup.restore.added", { records: listed(added) }) : t("backup.restore.nothingAdded"),
-		listed(kept) && t("backup.restore.kept", { records: listed(kept) }),
-		settings !== "same" && t(`backup.restore.settings.${settings}`),
-	]
-		.filter(Boolean)
-		.join("\n");
+		t(changesAnything(report) ? "backup.restore.done" : "backup.restore.nothingNew"),
+		...linesOf(report, unreadable).map(({ name, records }) => t(`backup.restore.did.${name}`, { records })),
+		...(stopped.length > 0 ? [t("backup.restore.did.stopped", { records: stopped.join(", ") })] : []),
+	].join("\n");
 }

@@ -1,113 +1,82 @@
-import type { JoinRule } from "@/database";
 import { attach, type Connection } from "@/database/connection";
-import { inTransaction, type Handle } from "@/database/handle";
+import { inTransaction, type Handle, type SqlValue } from "@/database/handle";
 import { refuseOrphans } from "@/database/schema";
-import { ALL_RECORDS, isTagInUse } from "@/screens/records";
-import type { Day } from "@/types/time";
 import { reportFault } from "@/utils/faults";
-import { isSameText } from "@/utils/readText";
-import type { Counts, OnProgress, Restored } from "../types";
-import { mergeSettings } from "./mergeSettings";
-import { columnsOf, countsOf, forEachTable } from "./tables";
-
-type Named = { id: string; name: string };
-type Category = Named & { color: string; isRenamed: boolean };
-
-/** What the phone knows beyond its database. */
-export type Phone = {
-	today: Day;
-	changedSettings: string[];
-	/** As it shows them, with the starters that have no row. */
-	tags: Named[];
-	/** A built-in category is stored in English, and shown in the phone's language. */
-	categoryLabel?: (category: Category) => string;
-};
+import type { OnProgress, Report } from "../types";
+import { IN_LIST } from "./bothSides";
+import { planRestore, type Choices, type Settled } from "./plan";
+import { recordsOf, RESTORED_TABLES } from "./restoredTables";
+import { forEachTable } from "./tables";
 
 // Random ids land all over each index, so with the usual cache a long life would take far longer than its share.
 const LARGE_CACHE = "PRAGMA cache_size = -200000";
 const USUAL_CACHE = "PRAGMA cache_size = -2000";
 
-/** Each row under every name that it goes by. */
-async function namesIn({ rows }: Handle, table: string, where: string, { categoryLabel }: Phone): Promise<Named[]> {
-	const stored = await rows<Category>(`SELECT * FROM ${table} WHERE ${where}`);
-	if (!categoryLabel || !table.endsWith(".reminderCategories")) return stored;
-	return [...stored, ...stored.map((row) => ({ id: row.id, name: categoryLabel(row) }))];
-}
+/** The rows go out before any comes in, since two may swap what is unique. Each keeps its place in the table's order. */
+async function writeSettled({ rows }: Handle, name: string, columns: string[], settled: Settled): Promise<void> {
+	const ids = [...settled.rows.map((row) => row[columns.indexOf("id")]), ...settled.dropped];
+	if (ids.length === 0) return;
 
-function startersInUse({ rows }: Handle, { tags }: Phone): Promise<Named[]> {
-	return rows(
-		`SELECT value ->> 'id' AS id, value ->> 'name' AS name FROM json_each(?)
-		WHERE value ->> 'id' NOT IN (SELECT id FROM main.moodTags) AND ${isTagInUse("value ->> 'id'")}`,
-		[JSON.stringify(tags)],
+	const gone = await rows<{ id: SqlValue; place: number }>(
+		`DELETE FROM main.${name} WHERE id ${IN_LIST} RETURNING id, rowid AS place`,
+		[JSON.stringify(ids)],
+	);
+	const places = new Map(gone.map(({ id, place }) => [id, place]));
+	await rows(
+		`INSERT INTO main.${name} (${columns}, rowid)
+		SELECT ${columns.map((_, index) => `value ->> ${index}`)}, value ->> ${columns.length} AS place FROM json_each(?) ORDER BY place ISNULL, key`,
+		[JSON.stringify(settled.rows.map((row, index) => [...row, places.get(ids[index] ?? null) ?? null]))],
 	);
 }
 
-async function applyRule(handle: Handle, table: string, rule: JoinRule, phone: Phone): Promise<void> {
-	const { exec, rows } = handle;
-	const { before, unless, ifNamesake, named = "name IS NOT NULL" } = rule;
-	if (before) await exec(before);
-	if (unless) await exec(`DELETE FROM backup.${table} AS theirs WHERE ${unless}`);
-	if (!ifNamesake) return;
+async function writeTable(handle: Handle, name: string, settled: Settled | undefined): Promise<void> {
+	const columns = [...(recordsOf(name)?.table.fields ?? []), "changedAt"];
+	if (settled) await writeSettled(handle, name, columns, settled);
 
-	const arriving = await namesIn(
-		handle,
-		`backup.${table}`,
-		`${named} AND id NOT IN (SELECT id FROM main.${table})`,
-		phone,
-	);
-	if (arriving.length === 0) return;
-	const ours = await namesIn(handle, `main.${table}`, named, phone);
-	if (table === "moodTags") ours.push(...(await startersInUse(handle, phone)));
-	for (const { id, name } of arriving) {
-		// SQLite ignores case only in unaccented letters.
-		const namesake = ours.find((row) => isSameText(row.name, name));
-		if (!namesake) continue;
-		for (const sql of ifNamesake) await rows(sql, sql.includes("?2") ? [id, namesake.id] : [id]);
-	}
-}
-
-async function addRows(handle: Handle, table: string): Promise<void> {
-	const columns = await columnsOf(handle, "main", table);
-	const parents = await handle.rows<{ from: string; table: string }>(`PRAGMA main.foreign_key_list(${table})`);
-	const hasParents = parents.map(
-		({ from, table: parent }) => `AND (${from} IS NULL OR ${from} IN (SELECT id FROM main.${parent}))`,
-	);
 	await handle.exec(`
-		INSERT INTO main.${table} (${columns})
-		SELECT ${columns} FROM backup.${table} NOT INDEXED WHERE true ${hasParents.join(" ")} ORDER BY rowid
-		ON CONFLICT DO NOTHING
+		INSERT INTO main.${name} (${columns}) SELECT ${columns} FROM backup.${name} NOT INDEXED WHERE true ORDER BY rowid
+		ON CONFLICT (id) DO UPDATE SET (${columns.slice(1)}) = (${columns.slice(1).map((column) => `excluded.${column}`)})
+		WHERE excluded.changedAt > changedAt
 	`);
 }
 
-const minus = (a: Counts, b: Counts): Counts =>
-	Object.fromEntries(Object.entries(a).map(([table, count]) => [table, count - (b[table] ?? 0)]));
-
-async function mergeAttached(handle: Handle, offered: Counts, phone: Phone, onProgress: OnProgress): Promise<Restored> {
-	const before = await countsOf(handle);
-	const settings = await mergeSettings(handle, phone.changedSettings, phone.today);
-	for (const { table, join = {} } of ALL_RECORDS) await applyRule(handle, table.name, join, phone);
-	const tables = ALL_RECORDS.map(({ table }) => table.name);
-	await forEachTable(handle, "backup", tables, (table) => addRows(handle, table), onProgress);
-	await refuseOrphans(handle);
-	const added = minus(await countsOf(handle), before);
-	return { added, kept: minus(offered, added), settings };
-}
-
-/** Adds what `readBackup` gave to `target` in one transaction, and closes it. */
-export async function merge(
+/** The joins use up the attached copy, and `backup` itself is left as it was. */
+async function withBackup<Result>(
 	backup: Connection,
 	target: Connection,
-	phone: Phone,
-	onProgress: OnProgress,
-): Promise<Restored> {
-	const offered = await countsOf(backup);
+	work: () => Promise<Result>,
+): Promise<Result> {
 	try {
 		await attach(backup, target, "backup");
-		// The rules point the backup's rows at the phone's, so the keys are checked at the end.
+		// The joins point the backup's rows at the phone's, so the keys are checked at the end.
 		await target.exec(`PRAGMA foreign_keys = OFF; ${LARGE_CACHE}`);
-		return await inTransaction(target, () => mergeAttached(target, offered, phone, onProgress));
+		return await inTransaction(target, work);
 	} finally {
 		// The outcome is settled by now, and nothing here may hide it.
 		await target.exec(`PRAGMA foreign_keys = ON; ${USUAL_CACHE}; DETACH backup`).catch(reportFault);
 	}
+}
+
+/** Says what `merge` would do, by the same code, and writes nothing. */
+export function tryMerge(backup: Connection, target: Connection, choices: Choices): Promise<Report> {
+	return withBackup(backup, target, async () => {
+		const { counts, starts } = await planRestore(target, choices);
+		return { counts, starts };
+	});
+}
+
+/** Joins a backup's rows with those of `target`, in one transaction. */
+export function merge(
+	backup: Connection,
+	target: Connection,
+	choices: Choices,
+	onProgress: OnProgress,
+): Promise<Report> {
+	return withBackup(backup, target, async () => {
+		const { settled, ...report } = await planRestore(target, choices);
+		const tables = RESTORED_TABLES.map(({ table }) => table.name);
+		await forEachTable(target, "backup", tables, (name) => writeTable(target, name, settled.get(name)), onProgress);
+		await refuseOrphans(target);
+		return report;
+	});
 }

@@ -26,13 +26,14 @@ function ruined(name) {
 }
 
 async function read(bytes) {
-	const copy = await readBackup(bytes.slice(), () => {});
+	const { rows: copy } = await readBackup(bytes.slice(), () => {});
 	const file = await copy.database.serializeAsync();
 	await copy.close();
 	return file;
 }
 
-const schemaOf = (database) => database.prepare("SELECT name, sql FROM sqlite_schema ORDER BY name").all();
+const schemaOf = (database) =>
+	database.prepare("SELECT name, sql FROM sqlite_schema WHERE type <> 'trigger' ORDER BY name").all();
 const otherApp = (version) =>
 	altered(`DROP TABLE settings; CREATE TABLE notes (text); PRAGMA user_version = ${version}`);
 
@@ -47,17 +48,6 @@ test.each([
 	["a ruined schema", "damaged", BACKUP.slice().fill(0xab, 100, 4096)],
 	["a ruined table", "damaged", ruined("moodEntries")],
 	["a ruined index", "damaged", ruined("moodEntriesByDay")],
-	["a mood of 6", "damaged", altered("UPDATE moodEntries SET score = 6")],
-	["a reminder without its category", "damaged", altered("DELETE FROM reminderCategories")],
-	["a draft that is not JSON", "damaged", altered("INSERT INTO moodDrafts VALUES ('c', '{')")],
-	["a draft without its fields", "damaged", altered("INSERT INTO moodDrafts VALUES ('c', '{}')")],
-	["weekdays that are not JSON", "damaged", altered("UPDATE reminders SET weekdays = ']['")],
-	[
-		"a mood of 6 in a table without constraints",
-		"damaged",
-		altered(`CREATE TABLE loose AS SELECT * FROM moodEntries; UPDATE loose SET score = 6;
-			DROP TABLE moodEntries; ALTER TABLE loose RENAME TO moodEntries`),
-	],
 	[
 		"a view in a table's place",
 		"foreign",
@@ -69,6 +59,33 @@ test.each([
 		altered("ALTER TABLE moodEntries RENAME note TO old; ALTER TABLE moodEntries ADD COLUMN note TEXT AS ('made up')"),
 	],
 ])("%s is refused as %s", (_, reason, bytes) => expect(read(bytes)).rejects.toMatchObject({ reason }));
+
+const loosened = (table, sql) =>
+	`CREATE TABLE loose AS SELECT * FROM ${table}; ${sql}; DROP TABLE ${table}; ALTER TABLE loose RENAME TO ${table}`;
+
+test.each([
+	["UPDATE moodEntries SET score = 6", "moodEntries", [TODAY]],
+	["UPDATE moodEntries SET date = 'now'", "moodEntries", ["now"]],
+	["UPDATE moodEntries SET tagIds = '[{}]'", "moodEntries", [TODAY]],
+	[loosened("moodEntries", "UPDATE loose SET score = 'high'"), "moodEntries", [TODAY]],
+	["DELETE FROM reminderCategories", "reminders", ["Pill"]],
+	["INSERT INTO moodDrafts (id, draft) VALUES ('c', '{')", "moodDrafts", []],
+	["INSERT INTO moodDrafts (id, draft) VALUES ('c', '{}')", "moodDrafts", []],
+	...["][", "12", "[[1]]", "[11]", "Monday"].map((days) => [
+		`UPDATE reminders SET weekdays = '${days}'`,
+		"reminders",
+		["Pill"],
+	]),
+	["UPDATE reminders SET earlierTimes = '{\"2027-01-01\": 8}'", "reminders", ["Pill"]],
+])("after %s, that row alone stays out and is named", async (sql, table, names) => {
+	const { rows, unreadable } = await readBackup(altered(sql), () => {});
+	const [left] = await rows.rows(
+		"SELECT (SELECT count(*) FROM moodEntries) + (SELECT count(*) FROM reminders) AS count",
+	);
+	await rows.close();
+	expect(unreadable).toEqual([{ kind: `backup.kinds.${table}`, count: 1, names }]);
+	expect(left.count).toBe(table === "moodDrafts" ? 2 : 1);
+});
 
 test("nothing in the file's schema runs or comes along", async () => {
 	const file = altered(`
@@ -84,6 +101,9 @@ test("nothing in the file's schema runs or comes along", async () => {
 	sqlite.onOpen = (database) => database.function("spy", { deterministic: true, varargs: true }, spy);
 	const copy = await read(file).finally(() => (sqlite.onOpen = undefined));
 	expect(spy).not.toHaveBeenCalled();
+	expect(
+		withFile(copy, (database) => database.prepare("SELECT 1 FROM sqlite_schema WHERE type = 'trigger'").all()),
+	).toEqual([]);
 	expect(withFile(copy, schemaOf)).toEqual(withFile(EMPTY_APP, schemaOf));
 	expect(withFile(copy, dump)).toEqual(withFile(BACKUP, dump));
 });

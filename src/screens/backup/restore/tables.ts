@@ -1,7 +1,6 @@
 import type { Handle } from "@/database/handle";
-import { ALL_RECORDS } from "@/screens/records";
 import { sum } from "@/utils/sum";
-import type { Counts, OnProgress } from "../types";
+import type { OnProgress } from "../types";
 
 export type SchemaEntry = { name: string; sql: string };
 
@@ -13,18 +12,12 @@ export function tablesOf({ rows }: Handle, schema: string): Promise<SchemaEntry[
 	);
 }
 
-/** The columns that hold what was written to them: none that is generated. */
-export async function columnsOf({ rows }: Handle, schema: string, table: string): Promise<string[]> {
-	const columns = await rows<{ name: string; hidden: number }>(`PRAGMA ${schema}.table_xinfo(${table})`);
-	return columns.filter(({ hidden }) => hidden === 0).map(({ name }) => name);
-}
+export type Column = { name: string; type: string };
 
-export async function countsOf({ rows }: Handle): Promise<Counts> {
-	const tables = ALL_RECORDS.filter(({ countedAs }) => countedAs).map(({ table }) => table.name);
-	const [counts = {}] = await rows<Counts>(
-		`SELECT ${tables.map((name) => `(SELECT count(*) FROM main.${name}) AS ${name}`)}`,
-	);
-	return counts;
+/** The columns that hold what was written to them: none that is generated. */
+export async function columnsOf({ rows }: Handle, schema: string, table: string): Promise<Column[]> {
+	const columns = await rows<Column & { hidden: number }>(`PRAGMA ${schema}.table_xinfo(${table})`);
+	return columns.filter(({ hidden }) => hidden === 0);
 }
 
 /** Runs a step for each table, and tells the share of all their rows that is done. */

@@ -5,9 +5,12 @@ const MAGIC = [..."SQLite format 3\0"].map((letter) => letter.charCodeAt(0));
 const HEADER_SIZE = 100;
 const UTF_8 = 1;
 
+/** About one and a half times a hundred years of records. A restore needs over three times a file's size in memory. */
+export const MOST_MEGABYTES = 230;
+
 export function refuseSize(size: number): void {
 	if (size === 0) throw new Trouble("empty");
-	if (size > 500_000_000) throw new Trouble("tooLarge");
+	if (size > MOST_MEGABYTES * 1e6) throw new Trouble("tooLarge");
 }
 
 /** The format version of a whole SQLite file. */

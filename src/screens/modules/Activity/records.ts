@@ -1,6 +1,6 @@
-import { entryRecords, type TableRecords } from "@/database";
+import { entryRecords, type ModuleRecords } from "@/database";
 import { activityTable } from "./database";
 
-export const ACTIVITY_RECORDS: TableRecords[] = [
-	entryRecords(activityTable, "backup.kinds.activityEntries", "activityGoalMin"),
-];
+export const ACTIVITY_RECORDS: ModuleRecords = {
+	tables: [entryRecords(activityTable, "backup.kinds.activityEntries", { goal: "activityGoalMin" })],
+};

@@ -1,6 +1,6 @@
 import { dailyLogQuery, defineQuery, defineTable, type DailySource } from "@/database";
 import type { Timestamp } from "@/types/time";
-import type { Fast, FastProtocol } from "./types";
+import type { Fast, FastProtocol, ProtocolChoice } from "./types";
 
 /** 16:8, as the format seeds it. */
 export const DEFAULT_PROTOCOL_ID = "00000000-0000-4000-8000-000000001608";
@@ -12,6 +12,8 @@ export const protocolTable = defineTable<FastProtocol>("fastProtocols", {
 	builtIn: "flag",
 	hidden: "flag",
 });
+
+export const choiceTable = defineTable<ProtocolChoice>("chosenProtocol", { id: "plain", protocolId: "plain" });
 
 export const fastTable = defineTable<Fast>("fasts", {
 	id: "plain",

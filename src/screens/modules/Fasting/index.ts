@@ -5,3 +5,4 @@ export { default as FastEditor } from "./screens/FastEditor";
 export { default as FastHistory } from "./screens/FastHistory";
 export { default as FastingTab } from "./screens/FastingTab";
 export { default as ProtocolEditor } from "./screens/ProtocolEditor";
+export { adoptChosenProtocol } from "./writes";

@@ -3,6 +3,9 @@ import type { Timestamp } from "@/types/time";
 /** A custom protocol that past fasts use is hidden in place of being deleted. */
 export type FastProtocol = { id: string; name: string; fastHours: number; builtIn: boolean; hidden: boolean };
 
+/** A copy of the last choice, for backups. Screens read it from the preferences. */
+export type ProtocolChoice = { id: "chosen"; protocolId: string };
+
 export type Fast = {
 	id: string;
 	protocolId: string;

@@ -1,20 +1,32 @@
-import { commit, newId } from "@/database";
+import { commit, newId, type Change } from "@/database";
 import { ask, askToConfirm, dismissToastAbout, feelTap, offerUndo, removeIfConfirmed, showToast } from "@/hooks";
 import { showMoment, t } from "@/i18n";
 import { remember } from "@/settings";
 import type { Timestamp } from "@/types/time";
 import { dayOf, stampAt, stampNow } from "@/utils/timestamps";
-import { activeFast, fastTable, neighboursOf, protocolTable } from "./database";
+import { activeFast, choiceTable, fastTable, neighboursOf, protocolTable } from "./database";
 import type { Fast, FastProtocol } from "./types";
 import { overlapping } from "./utils/draft";
 import { endedAt, isFarPastTarget, plannedEnd, startedAt } from "./utils/timer";
+
+const choosing = (protocolId: string): Change => choiceTable.put({ id: "chosen", protocolId });
+
+export async function chooseProtocol(id: string): Promise<void> {
+	await Promise.all([remember("protocolId", id), commit(choosing(id))]);
+}
+
+/** Takes over the choice that a restore has brought. */
+export async function adoptChosenProtocol(): Promise<void> {
+	const choice = await choiceTable.byId("chosen").load();
+	if (choice) await remember("protocolId", choice.protocolId);
+}
 
 export async function startFast(protocol: FastProtocol): Promise<void> {
 	const fast = startedAt(newId(), protocol, stampNow());
 	// On a slow disk, Start can be tapped again before any screen shows the first.
 	const isStarted = await commit(async () => {
 		const result = (await activeFast().load()) === null;
-		return { result, changes: result ? fastTable.put(fast) : [] };
+		return { result, changes: result ? [fastTable.put(fast), choosing(protocol.id)] : [] };
 	});
 	if (!isStarted) return;
 	const message = t("fasting.startedToast", { protocol: protocol.name });
@@ -75,14 +87,14 @@ export const removeFast = (id: string): Promise<void | false> =>
 
 /** A new protocol becomes the chosen one. */
 export async function saveProtocol(protocol: FastProtocol, from: FastProtocol | undefined): Promise<void> {
-	await commit(protocolTable.put(protocol, from));
+	await commit([protocolTable.put(protocol, from), ...(from ? [] : [choosing(protocol.id)])]);
 	if (!from) await remember("protocolId", protocol.id);
 }
 
 /** Hides a custom protocol, and deletes it too if no fast uses it. */
 export function retireProtocol(id: string): Promise<void | false> {
 	return removeIfConfirmed(t("fasting.deleteProtocolTitle"), [
-		protocolTable.change("UPDATE fastProtocols SET hidden = 1 WHERE id = ?", id),
+		protocolTable.update("hidden = 1 WHERE id = ?", id),
 		protocolTable.change(
 			"DELETE FROM fastProtocols WHERE id = ?1 AND NOT EXISTS (SELECT 1 FROM fasts WHERE protocolId = ?1)",
 			id,

@@ -22,17 +22,14 @@ export function startWeekGoals(today: Day): Promise<void> {
 		return goalTable.replace(
 			stored,
 			seriesIds.flatMap((seriesId) => carriedTo(monday, weeksOf(seriesId), present)),
+			() => false,
 		);
 	});
 }
 
 /** A later week, which a wrong clock may have left, must not bring the goal back. */
 function ending({ seriesId, weekStart }: WeeklyGoal): Change {
-	return goalTable.change(
-		"UPDATE weeklyGoals SET everyWeek = 0 WHERE seriesId = ? AND weekStart > ?",
-		seriesId,
-		weekStart,
-	);
+	return goalTable.update("everyWeek = 0 WHERE seriesId = ? AND weekStart > ?", seriesId, weekStart);
 }
 
 /** A goal that is moved to a week that has it already adds its count there. Moved back, it goes on where it was, at 0. */

@@ -1,5 +1,5 @@
 import { dailyLogQuery, dayPageQuery, defineQuery, defineTable, perDay, selectRows } from "@/database";
-import type { KeptDraft, MoodEntry, MoodMoment, MoodScore, StoredTag, UnsavedMood } from "./types";
+import type { KeptDraft, MoodEntry, MoodMoment, MoodScore, StoredDraft, StoredTag, UnsavedMood } from "./types";
 
 export const moodTable = defineTable<MoodEntry>("moodEntries", {
 	id: "plain",
@@ -11,8 +11,7 @@ export const moodTable = defineTable<MoodEntry>("moodEntries", {
 	tagIds: "json",
 });
 
-/** A draft has the id of the entry that it corrects or will become. */
-export const draftTable = defineTable<{ id: string; draft: KeptDraft }>("moodDrafts", { id: "plain", draft: "json" });
+export const draftTable = defineTable<StoredDraft>("moodDrafts", { id: "plain", draft: "json" });
 
 export const tagTable = defineTable<StoredTag>("moodTags", { id: "plain", name: "plain" });
 

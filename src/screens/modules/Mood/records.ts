@@ -1,28 +1,50 @@
-import { entryRecords, type TableRecords } from "@/database";
+import { entryRecords, type Joining, type ModuleRecords } from "@/database";
+import { json, TEXT_LIST, TIMESTAMP } from "@/database/shapes";
+import { onBothSides, type Sides } from "@/utils/copies";
 import { draftTable, moodTable, tagTable } from "./database";
+import { starterWord } from "./tags";
+import { joinMoods, joinTags } from "./utils/joins";
+import { isStarter } from "./utils/tags";
 
-const retagged = (ids: string): string => `replace(${ids}, json_quote(?1), json_quote(?2))`;
+const DRAFT = json((draft) => {
+	const typeOf = (path: string): string => `json_type(${draft}, '$.${path}')`;
+	const isList = (name: string): string => `(${typeOf(name)} ISNULL OR ${TEXT_LIST(`(${draft} -> '${name}')`)})`;
+	return `${draft} ->> 'id' IS id AND ${typeOf("note")} = 'text' AND ${typeOf("at.date")} = 'text' AND ${typeOf("at.time")} = 'text'
+		AND ${TIMESTAMP(`(${draft} ->> '$.at.original')`)} AND ${draft} -> 'score' IN ('null', '1', '2', '3', '4', '5')
+		AND ${isList("tagIds")} AND ${isList("touched")}`;
+});
 
-export const isTagInUse = (id: string): string =>
-	`EXISTS (SELECT 1 FROM main.moodEntries WHERE instr(tagIds, json_quote(${id})))`;
+async function heldStarters({ select }: Joining): Promise<Sides<string>> {
+	const tags = await select<{ id: string }>(
+		({ own, other }) => `SELECT DISTINCT tag.value AS id FROM ${own}.moodEntries AS mood, json_each(tagIds) AS tag
+			WHERE tagIds <> '[]' AND mood.id NOT IN (SELECT id FROM ${other}.moodEntries)`,
+	);
+	return onBothSides(tags, (rows) => rows.map(({ id }) => id).filter(isStarter));
+}
 
-export const MOOD_RECORDS: TableRecords[] = [
-	{
-		table: tagTable,
-		join: {
-			// A starter, whose id is a word and no UUID, is not renamed or removed under moods that the phone has.
-			unless: `id NOT IN (SELECT id FROM main.moodTags) AND length(id) < 36 AND ${isTagInUse("theirs.id")}`,
-			ifNamesake: [
-				`UPDATE backup.moodEntries SET tagIds = ${retagged("tagIds")} WHERE instr(tagIds, json_quote(?1))`,
-				`UPDATE backup.moodDrafts SET draft = json_replace(draft, '$.tagIds', json(${retagged("draft -> 'tagIds'")}))`,
-				"DELETE FROM backup.moodTags WHERE id = ?1",
-			],
-		},
-	},
-	entryRecords(moodTable, "backup.kinds.moodEntries"),
-	{
-		table: draftTable,
-		// It would offer an old edit over the phone's entry.
-		join: { unless: "id IN (SELECT id FROM main.moodEntries)" },
-	},
-];
+async function join(joining: Joining): Promise<void> {
+	const { read, settle } = joining;
+	const storedTags = await read(tagTable);
+	const tags = joinTags(storedTags, await heldStarters(joining), starterWord);
+	const drafts = await read(draftTable);
+	const moods = await read(
+		moodTable,
+		({ contested, other }) => `${contested()} OR id IN (SELECT id FROM ${other}.moodDrafts)
+			OR tagIds <> '[]' AND EXISTS (SELECT 1 FROM json_each(tagIds) WHERE value IN (SELECT value FROM json_each(?1)))`,
+		JSON.stringify([...tags.refiled.keys()]),
+	);
+	const joined = joinMoods(moods, drafts, tags);
+
+	await settle(tagTable, storedTags, tags.rows);
+	await settle(moodTable, moods, joined.moods);
+	await settle(draftTable, drafts, joined.drafts);
+}
+
+export const MOOD_RECORDS: ModuleRecords = {
+	tables: [
+		entryRecords(moodTable, "backup.kinds.moodEntries", { shapes: { at: TIMESTAMP, tagIds: TEXT_LIST } }),
+		{ table: tagTable, countedAs: "backup.kinds.moodTags", namedBy: "name", hasCommonIds: true },
+		{ table: draftTable, countedAs: "backup.kinds.moodDrafts", shapes: { draft: DRAFT } },
+	],
+	join,
+};

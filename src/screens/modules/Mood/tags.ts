@@ -2,9 +2,11 @@ import { useQuery } from "@/hooks";
 import { t } from "@/i18n";
 import { STORED_TAGS } from "./database";
 import type { MoodTag, StoredTag } from "./types";
-import { tagsFrom } from "./utils/tags";
+import { tagsFrom, type Starter } from "./utils/tags";
 
-const worded = (stored: StoredTag[]): MoodTag[] => tagsFrom(stored, (id) => t(`moodTags.starter.${id}`));
+export const starterWord = (id: Starter): string => t(`moodTags.starter.${id}`);
+
+const worded = (stored: StoredTag[]): MoodTag[] => tagsFrom(stored, starterWord);
 
 /** Every tag under the name that it is shown by. */
 export async function loadMoodTags(): Promise<MoodTag[]> {

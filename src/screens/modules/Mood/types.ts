@@ -34,6 +34,9 @@ export type MoodDraft = Pick<MoodEntry, "id" | "tagIds" | "isTimeKnown"> & {
 /** The contents as they are stored while unsaved, with the fields that the user changed. Earlier formats stored less. */
 export type KeptDraft = Partial<MoodDraft> & Omit<MoodDraft, "tagIds" | "isTimeKnown"> & { touched?: string[] };
 
+/** It has the id of the entry that it corrects or will become. */
+export type StoredDraft = { id: string; draft: KeptDraft };
+
 /** `isCorrection` holds while an entry has the draft's id. */
 export type UnsavedMood = { draft: KeptDraft; isCorrection: boolean };
 

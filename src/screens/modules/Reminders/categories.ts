@@ -16,6 +16,8 @@ const BUILT_IN_NAMES: Partial<Record<string, MessageKey>> = {
 
 const NEW_COLORS = ["#8E4EC6", "#12A594", "#D6409F", "#978365"] as const;
 
+export const isBuiltInCategory = (id: string): boolean => id in BUILT_IN_NAMES;
+
 export function categoryLabel({ id, name, isRenamed }: ReminderCategory): string {
 	const key = BUILT_IN_NAMES[id];
 	return key && !isRenamed ? t(key) : name;

@@ -1,5 +1,4 @@
 export { actOnReminder } from "./actions";
-export { categoryLabel } from "./categories";
 export { answerCheckIn, forgetLostAnswers } from "./checkIn";
 export { default as CheckInOffer } from "./components/CheckInOffer";
 export { default as TodayReminders } from "./components/TodayReminders";

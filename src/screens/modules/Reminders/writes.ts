@@ -75,9 +75,9 @@ export const removeTick = (id: string): Promise<void> => commit(tickTable.remove
 
 /** Puts a tick in place of any other for its day, unless its reminder has been deleted. */
 export function replaceTick({ id, reminderId, date, at, moodId }: ReminderTick): Promise<void> {
-	const sql =
-		"REPLACE INTO reminderTicks (id, reminderId, date, at, moodId) SELECT ?, id, ?, ?, ? FROM reminders WHERE id = ?";
-	return commit(tickTable.change(sql, id, date, at, moodId, reminderId));
+	const sql = `REPLACE INTO reminderTicks (id, reminderId, date, at, moodId, changedAt)
+		SELECT ?, id, ?, ?, ?, ? FROM reminders WHERE id = ?`;
+	return commit(tickTable.change(sql, id, date, at, moodId, Date.now(), reminderId));
 }
 
 /** Gives the snooze that then stands, since one that is still running is not made longer. */

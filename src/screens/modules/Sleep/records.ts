@@ -1,4 +1,13 @@
-import { entryRecords, type TableRecords } from "@/database";
+import { entryRecords, joinOnePer, type ModuleRecords } from "@/database";
+import { TIMESTAMP } from "@/database/shapes";
 import { sleepTable } from "./database";
 
-export const SLEEP_RECORDS: TableRecords[] = [entryRecords(sleepTable, "backup.kinds.sleepEntries", "sleepGoalH")];
+const ENTRIES = entryRecords(sleepTable, "backup.kinds.sleepEntries", {
+	shapes: { bedtime: TIMESTAMP, wakeTime: TIMESTAMP },
+	goal: "sleepGoalH",
+});
+
+export const SLEEP_RECORDS: ModuleRecords = {
+	tables: [ENTRIES],
+	join: (joining) => joinOnePer(joining, ENTRIES, "date"),
+};

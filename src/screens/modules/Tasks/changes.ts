@@ -16,8 +16,9 @@ async function withFreeIds(tasks: readonly Task[], known: readonly Task[]): Prom
 }
 
 /** The changes from one set of stored tasks to another. An open occurrence then says whether the one before was missed. */
-function replacing(before: readonly Task[], after: readonly Task[]): Change[] {
-	const changes = taskTable.replace(before, after);
+function replacing(before: readonly Task[], after: readonly Task[], byUser: readonly Task[]): Change[] {
+	const touched = new Set(byUser.map(({ id }) => id));
+	const changes = taskTable.replace(before, after, ({ id }) => touched.has(id));
 	const seriesIds = new Set(after.flatMap(({ seriesId }) => seriesId ?? []));
 	if (changes.length === 0 || seriesIds.size === 0) return changes;
 	const sql = `UPDATE tasks INDEXED BY openOccurrences SET followsMiss = (
@@ -66,7 +67,7 @@ export async function revising({ task, isStored, series }: Subject, revision: Re
 		({ id, dueDate, done }) => id === task.id && dueDate !== task.dueDate && !(done && task.done),
 	);
 	return [
-		...replacing(before, await withFreeIds(after, revised)),
+		...replacing(before, await withFreeIds(after, revised), put),
 		...(isStored && moved.length > 0 ? movingBetweenDays([task], moved, today) : []),
 		...(task.seriesId === null ? [] : skipping(task.seriesId, { skip, unskip })),
 	];
@@ -82,5 +83,9 @@ export async function catchingUp(today: Day, moved: readonly Task[] = []): Promi
 		const occurrences = series.occurrences.map((task) => movedById.get(task.id) ?? task);
 		return template ? upToDate({ ...series, occurrences }, template, today) : occurrences;
 	});
-	return replacing(before, [...(await withFreeIds(after, before)), ...moved.filter((task) => !isOccurrence(task))]);
+	return replacing(
+		before,
+		[...(await withFreeIds(after, before)), ...moved.filter((task) => !isOccurrence(task))],
+		moved,
+	);
 }

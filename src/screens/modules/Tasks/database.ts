@@ -11,6 +11,7 @@ export const taskTable = defineTable<Task>("tasks", {
 	priority: "plain",
 	done: "flag",
 	doneAt: "plain",
+	lastTickAt: "plain",
 	createdAt: "plain",
 	updatedAt: "plain",
 	alert: "plain",

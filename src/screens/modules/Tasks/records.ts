@@ -1,23 +1,32 @@
-import type { TableRecords } from "@/database";
+import type { ModuleRecords } from "@/database";
+import { DAY, DAY_LIST, TIME, TIMESTAMP } from "@/database/shapes";
 import { moveTable, skipTable, taskTable } from "./database";
+import { joinTaskRecords } from "./restoring";
 
-export const TASK_RECORDS: TableRecords[] = [
-	{
-		table: taskTable,
-		countedAs: "backup.kinds.tasks",
-		writtenOn: "substr(coalesce(doneAt, createdAt), 1, 10)",
-		firstDay: `SELECT min(day) FROM (SELECT min(dueDate) AS day FROM tasks UNION ALL SELECT min(date) FROM taskMoves)`,
-		// A repeat has one occurrence for a date, and one that the phone has gone past or skipped is not opened again.
-		join: {
-			unless: `seriesId IS NOT NULL AND (EXISTS (
-				SELECT 1 FROM main.tasks WHERE seriesId = theirs.seriesId
-					AND standsFor BETWEEN theirs.standsFor AND iif(theirs.done OR theirs.missed, theirs.standsFor, '9999')
-			) OR NOT done AND NOT missed AND (seriesId, standsFor) IN (SELECT seriesId, date FROM main.taskSkips))`,
+export const TASK_RECORDS: ModuleRecords = {
+	tables: [
+		{
+			table: taskTable,
+			countedAs: "backup.kinds.tasks",
+			namedBy: "title",
+			shapes: {
+				dueDate: DAY,
+				anchor: DAY,
+				standsFor: DAY,
+				dueTime: TIME,
+				owedBefore: DAY_LIST,
+				doneAt: TIMESTAMP,
+				lastTickAt: TIMESTAMP,
+				createdAt: TIMESTAMP,
+				updatedAt: TIMESTAMP,
+			},
+			writtenOn: "substr(coalesce(doneAt, createdAt), 1, 10)",
+			days: "SELECT dueDate FROM tasks WHERE dueDate NOTNULL UNION SELECT date FROM taskMoves",
+			firstDay: `SELECT min(day) FROM (SELECT min(dueDate) AS day FROM tasks UNION ALL SELECT min(date) FROM taskMoves)`,
+			keptSince: "SELECT substr(createdAt, 1, 10) FROM tasks WHERE rowid = (SELECT min(rowid) FROM tasks)",
 		},
-	},
-	{
-		table: skipTable,
-		join: { unless: "EXISTS (SELECT 1 FROM main.tasks WHERE seriesId = theirs.seriesId AND standsFor = date)" },
-	},
-	{ table: moveTable },
-];
+		{ table: skipTable, shapes: { date: DAY } },
+		{ table: moveTable, shapes: { date: DAY } },
+	],
+	join: (joining) => joinTaskRecords(joining),
+};

@@ -15,6 +15,8 @@ export type Task = {
 	priority: Priority;
 	done: boolean;
 	doneAt: Timestamp | null;
+	/** It outlasts an untick, which is how a restore tells one from a copy that never knew of the tick. */
+	lastTickAt: Timestamp | null;
 	createdAt: Timestamp;
 	updatedAt: Timestamp;
 	alert: Alert;

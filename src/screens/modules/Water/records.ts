@@ -1,4 +1,7 @@
-import { entryRecords, type TableRecords } from "@/database";
+import { entryRecords, type ModuleRecords } from "@/database";
+import { TIMESTAMP } from "@/database/shapes";
 import { waterTable } from "./database";
 
-export const WATER_RECORDS: TableRecords[] = [entryRecords(waterTable, "backup.kinds.waterEntries", "waterGoalMl")];
+export const WATER_RECORDS: ModuleRecords = {
+	tables: [entryRecords(waterTable, "backup.kinds.waterEntries", { shapes: { at: TIMESTAMP }, goal: "waterGoalMl" })],
+};

@@ -1,4 +1,9 @@
-import { entryRecords, type TableRecords } from "@/database";
+import { entryRecords, joinOnePer, type ModuleRecords } from "@/database";
 import { weightTable } from "./database";
 
-export const WEIGHT_RECORDS: TableRecords[] = [entryRecords(weightTable, "backup.kinds.weightEntries", "targetKg")];
+const ENTRIES = entryRecords(weightTable, "backup.kinds.weightEntries", { goal: "targetKg" });
+
+export const WEIGHT_RECORDS: ModuleRecords = {
+	tables: [ENTRIES],
+	join: (joining) => joinOnePer(joining, ENTRIES, "date"),
+};

@@ -1,10 +1,9 @@
 import { ActionButton, ChipGroup, Section } from "@/components";
 import { attempt } from "@/hooks";
 import { t } from "@/i18n";
-import { remember } from "@/settings";
 import type { Fast, FastProtocol } from "../types";
 import { protocolChoices } from "../useProtocols";
-import { startFast } from "../writes";
+import { chooseProtocol, startFast } from "../writes";
 import FastResult from "./FastResult";
 import LastFast from "./LastFast";
 import TimerRing from "./TimerRing";
@@ -30,7 +29,7 @@ export default function IdleFast({ offered, chosen, justEnded, last }: Props) {
 					label={t("fasting.protocol")}
 					choices={protocolChoices(offered)}
 					value={chosen.id}
-					onChange={(id) => remember("protocolId", id)}
+					onChange={(id) => attempt(() => chooseProtocol(id))}
 					testID="protocol"
 				/>
 			</Section>

@@ -2,9 +2,9 @@ import { checkAll, Problem, type Checked } from "@/utils/problems";
 import { isSameText, NAME_LIMIT, readText } from "@/utils/readText";
 import type { MoodTag, StoredTag } from "../types";
 
-const STARTER_TAGS = ["work", "family", "friends", "outdoors", "exercise", "rest", "stress", "unwell"] as const;
+export const STARTER_TAGS = ["work", "family", "friends", "outdoors", "exercise", "rest", "stress", "unwell"] as const;
 
-type Starter = (typeof STARTER_TAGS)[number];
+export type Starter = (typeof STARTER_TAGS)[number];
 
 export const isStarter = (id: string): id is Starter => STARTER_TAGS.some((starter) => starter === id);
 

@@ -13,7 +13,7 @@ export type TaskDraft = Pick<Task, "id" | "priority" | "done" | "alert"> & { rep
 
 export function blankTask(id: string, dueDate: Day | null, now: Timestamp): Task {
 	const details = { title: "", notes: null, dueTime: null, priority: "medium", alert: null } as const;
-	return { id, dueDate, createdAt: now, updatedAt: now, ...details, ...OPEN, ...ONE_OFF };
+	return { id, dueDate, createdAt: now, updatedAt: now, lastTickAt: null, ...details, ...OPEN, ...ONE_OFF };
 }
 
 export function taskDraftOf({ id, title, notes, dueDate, dueTime, priority, done, repeat, alert }: Task): TaskDraft {

@@ -38,6 +38,7 @@ export const ticked = <Kind extends Task>(task: Kind, doneAt: Timestamp): Kind =
 	...OPEN,
 	done: true,
 	doneAt,
+	lastTickAt: doneAt,
 	updatedAt: doneAt,
 });
 
@@ -74,7 +75,7 @@ export function freeDateAfter({ repeat, anchor }: Occurrence, day: Day, taken: R
 /** It keeps `createdAt`, so that a routine stands in the same order each day. */
 export function occurrenceOn(date: Day, template: Occurrence): Occurrence {
 	const id = occurrenceId(template.seriesId, date);
-	return { ...template, ...OPEN, id, dueDate: date, standsFor: date, followsMiss: false };
+	return { ...template, ...OPEN, id, dueDate: date, standsFor: date, followsMiss: false, lastTickAt: null };
 }
 
 /** The occurrence that a repeat has on a day without a record of it: one that is to come, or yesterday's if it passed unseen. */
