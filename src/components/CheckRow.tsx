@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { RADIUS, themedSheet } from "@/theme";
+import { LEADING_WIDTH, RADIUS, themedSheet } from "@/theme";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
@@ -11,10 +11,12 @@ type Props = {
 	testID: string;
 	checkboxTestID: string;
 	children: ReactNode;
+	/** Stands under the whole row, on its card. */
+	below?: ReactNode;
 };
 
 /** A row that starts with a round checkbox, which VoiceOver names by `title`. */
-export default function CheckRow({ title, isChecked, onToggle, testID, checkboxTestID, children }: Props) {
+export default function CheckRow({ title, isChecked, onToggle, testID, checkboxTestID, children, below }: Props) {
 	const sheet = useSheet();
 	return (
 		<View style={sheet.row} testID={testID}>
@@ -28,16 +30,18 @@ export default function CheckRow({ title, isChecked, onToggle, testID, checkboxT
 			>
 				<Icon
 					name={isChecked ? "checkmark-circle" : "ellipse-outline"}
-					size={28}
+					size={26}
 					tone={isChecked ? "accent" : "muted"}
 				/>
 			</Touchable>
 			{children}
+			{below && <View style={sheet.below}>{below}</View>}
 		</View>
 	);
 }
 
 const useSheet = themedSheet((colors) => ({
-	row: { flexDirection: "row", borderRadius: RADIUS.control, backgroundColor: colors.card },
-	checkbox: { width: 52, alignItems: "center", justifyContent: "center" },
+	below: { width: "100%" },
+	row: { flexDirection: "row", flexWrap: "wrap", borderRadius: RADIUS.control, backgroundColor: colors.card },
+	checkbox: { width: LEADING_WIDTH, alignItems: "center", justifyContent: "center" },
 }));

@@ -3,7 +3,7 @@ import { SPACE } from "@/theme";
 import Chip from "./Chip";
 import Stack from "./Stack";
 
-export type Choice<Value> = { value: Value; label: string; dot?: string };
+export type Choice<Value> = { value: Value; label: string; dot?: string; badge?: string };
 
 export type ChoiceProps<Value> = {
 	label: string;
@@ -28,6 +28,7 @@ export default function ChipGroup<Value extends string | number>(props: Props<Va
 					key={choice.value}
 					label={choice.label}
 					dot={choice.dot}
+					badge={choice.badge}
 					isOn={choice.value === value}
 					onPress={() => onChange(choice.value)}
 					testID={`${testID}-${choice.value}`}

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { t } from "@/i18n";
-import { AreaTheme, METRIC_EMOJI, SPACE, useLargeText, type PlainMetric } from "@/theme";
+import { METRIC_EMOJI, SPACE, useLargeText, type PlainMetric } from "@/theme";
 import AppText from "./AppText";
 import Card from "./Card";
 import Emoji from "./Emoji";
@@ -25,28 +25,25 @@ function MetricCard({ metric, value, detail = " ", percent, isReached, onOpen }:
 	const isStacked = useLargeText();
 	const title = t(`${metric}.title`);
 	return (
-		<AreaTheme area={metric}>
-			<Card onPress={() => onOpen(metric)} style={[sheet.card, isStacked && sheet.whole]} testID={`card-${metric}`}>
-				<Stack row gap="rows">
-					<Emoji symbol={METRIC_EMOJI[metric]} size={18} />
-					<AppText kind="buttonLabel" style={sheet.title}>
-						{title}
-					</AppText>
-					{isReached && <ReachedMark />}
-				</Stack>
-				<Stack centered style={sheet.value}>
-					<AppText kind={value ? "statValue" : "body"} tone={value ? "accent" : "muted"}>
-						{value === null ? t("common.notLogged") : (value ?? " ")}
-					</AppText>
-				</Stack>
-				<AppText kind="metaLine" tone="muted">
-					{detail}
+		<Card onPress={() => onOpen(metric)} style={[sheet.card, isStacked && sheet.whole]} testID={`card-${metric}`}>
+			<Stack row gap="rows">
+				<Emoji symbol={METRIC_EMOJI[metric]} size={18} />
+				<AppText kind="buttonLabel" style={sheet.title}>
+					{title}
 				</AppText>
-				<AreaTheme area={isReached ? "reached" : undefined}>
-					{percent !== undefined && <ProgressBar percent={percent} label={title} />}
-				</AreaTheme>
-			</Card>
-		</AreaTheme>
+				{isReached && <ReachedMark />}
+			</Stack>
+			<Stack centered style={sheet.value}>
+				<AppText kind={value ? "statValue" : "body"} tone={value ? "text" : "muted"}>
+					{value === null ? t("common.notLogged") : (value ?? " ")}
+				</AppText>
+			</Stack>
+			<AppText kind="metaLine" tone="muted">
+				{detail}
+			</AppText>
+
+			{percent !== undefined && <ProgressBar percent={percent} label={title} />}
+		</Card>
 	);
 }
 

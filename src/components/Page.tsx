@@ -1,11 +1,19 @@
 import { useRef } from "react";
-import { ScrollView, type ScrollViewInstance, type ScrollViewProps } from "react-native";
+import { ScrollView, StyleSheet, type ScrollViewInstance, type ScrollViewProps } from "react-native";
+import { SPACE } from "@/theme";
 import { useContentStyle } from "./useContentStyle";
 import { useTopOnTabPress } from "./useTopOnTabPress";
 
 /** A screen's scrolling body. It takes focus, so that it also scrolls by keyboard where it holds no control. */
-export default function Page(props: ScrollViewProps) {
+export default function Page({ isDense, ...props }: ScrollViewProps & { isDense?: boolean }) {
+	const contentStyle = useContentStyle(isDense ? "tight" : "snug");
 	const scroller = useRef<ScrollViewInstance>(null);
 	useTopOnTabPress(() => scroller.current?.scrollTo({ y: 0 }));
-	return <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={useContentStyle("snug")} {...props} />;
+	return (
+		<ScrollView ref={scroller} tabIndex={0} contentContainerStyle={[contentStyle, isDense && sheet.dense]} {...props} />
+	);
 }
+
+const sheet = StyleSheet.create({
+	dense: { paddingTop: 0, paddingBottom: SPACE.tight },
+});

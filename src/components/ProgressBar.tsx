@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 import { useLook } from "@/theme";
 
-const HEIGHT = 8;
+const HEIGHT = 6;
 
 /** `percent` may pass 100; the bar stops there. */
 type Props = { percent: number; label: string };

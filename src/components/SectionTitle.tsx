@@ -19,6 +19,6 @@ export default function SectionTitle({ title, leading, aside }: Props) {
 }
 
 const sheet = StyleSheet.create({
-	line: { paddingTop: SPACE.tight, paddingBottom: 2, paddingHorizontal: SPACE.hair },
+	line: { paddingTop: SPACE.hair, paddingHorizontal: SPACE.hair },
 	title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { RADIUS, themedSheet } from "@/theme";
+import { RADIUS, themedSheet, useLargeText } from "@/theme";
 import AppText from "./AppText";
 import type { ChoiceProps } from "./ChipGroup";
 import Touchable from "./Touchable";
@@ -7,6 +7,7 @@ import Touchable from "./Touchable";
 export default function Segmented<Value extends string | number>(props: ChoiceProps<Value>) {
 	const { label, choices, value, onChange, testID } = props;
 	const sheet = useSheet();
+	const isLargeText = useLargeText();
 	return (
 		<View role="radiogroup" aria-label={label} style={sheet.track}>
 			{choices.map((choice) => {
@@ -17,7 +18,7 @@ export default function Segmented<Value extends string | number>(props: ChoicePr
 						role="radio"
 						chosen={isOn}
 						onPress={() => onChange(choice.value)}
-						style={[sheet.segment, isOn && sheet.thumb]}
+						style={[sheet.segment, isLargeText && sheet.wide, isOn && sheet.thumb]}
 						testID={`${testID}-${choice.value}`}
 					>
 						<AppText kind="gridLabel" tone={isOn ? "onFill" : "muted"}>
@@ -32,8 +33,10 @@ export default function Segmented<Value extends string | number>(props: ChoicePr
 
 const useSheet = themedSheet((colors) => ({
 	track: { flexDirection: "row", borderRadius: RADIUS.control, backgroundColor: colors.card },
+	wide: { flexBasis: "auto" },
 	segment: {
-		flex: 1,
+		flexGrow: 1,
+		flexBasis: 0,
 		alignItems: "center",
 		justifyContent: "center",
 		borderRadius: RADIUS.control,

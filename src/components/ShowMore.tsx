@@ -1,8 +1,11 @@
 import { t } from "@/i18n";
 import ActionButton from "./ActionButton";
 
-type Props = { onPress: () => void; testID: string };
+/** `count` is how many are folded, where that is known. */
+type Props = { count?: number; onPress: () => void; testID: string };
 
-export default function ShowMore(props: Props) {
-	return <ActionButton look="bare" label={t("common.showMore")} {...props} />;
+export default function ShowMore({ count, ...touch }: Props) {
+	return (
+		<ActionButton look="bare" label={count ? t("common.showMoreOf", { count }) : t("common.showMore")} {...touch} />
+	);
 }

@@ -4,6 +4,7 @@ import { reloadFailed, useHasFailedRead } from "@/database";
 import { runToastAction, useLastTap, useToasts } from "@/hooks";
 import { t } from "@/i18n";
 import { SPACE, TAB_BAR, TARGET } from "@/theme";
+import { useFootHeight } from "./TabFoot";
 import ToastBar from "./ToastBar";
 import { useKeyboardHeight } from "./useKeyboardHeight";
 
@@ -16,7 +17,9 @@ export default function Toasts() {
 	const hasFailedRead = useHasFailedRead();
 	const { height } = useWindowDimensions();
 	const resting =
-		Math.max(useKeyboardHeight(), useSafeAreaInsets().bottom + TAB_BAR.height + TAB_BAR.rise) + SPACE.hair;
+		Math.max(useKeyboardHeight(), useSafeAreaInsets().bottom + TAB_BAR.height + TAB_BAR.rise) +
+		useFootHeight() +
+		SPACE.hair;
 	// Undo must not slide under a finger that is tapping +1 again and again.
 	const bottom = useLastTap(({ tap }) =>
 		tap?.repeats && height - tap.y < resting + SHELF_HEIGHT ? height - tap.y + TARGET : resting,

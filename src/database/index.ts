@@ -8,4 +8,5 @@ export { joinOnePer, settleLatest, type Joining, type Outcome, type Scope, type 
 export { follow, pin, reloadChanged, reloadFailed, useHasFailedRead, useQueryResults } from "./liveQueries";
 export { defineQuery, type Query } from "./query";
 export { CHANGED_ON, entryRecords, type ModuleRecords, type TableRecords } from "./records";
+export { searchable, type Searchable, type SearchableRow } from "./searchable";
 export { defineTable, selectRows, type Table } from "./table";

@@ -12,6 +12,8 @@ export type TableRecords = {
 	localValues?: Partial<Record<string, string>>;
 	/** Words a number of its rows, if the user knows them as records. */
 	countedAs?: MessageKey;
+	/** The switch in Settings that hides it. */
+	trackedAs?: string;
 	/** The column that names a row to the user. */
 	namedBy?: string;
 	/** True if two phones that never met can have the same ids in it. */
@@ -36,11 +38,11 @@ export type ModuleRecords = { tables: TableRecords[]; join?: (joining: Joining) 
 export function entryRecords<Item>(
 	table: Table<Item>,
 	countedAs: MessageKey,
-	{ shapes, goal }: Pick<TableRecords, "shapes" | "goal">,
+	{ shapes, ...more }: Pick<TableRecords, "shapes" | "goal" | "trackedAs">,
 ) {
 	const select = (what: string): string => `SELECT ${what} FROM ${table.name}`;
 	const days = { days: select("date"), firstDay: select("min(date)"), lastDay: select("max(date)") };
-	return { table, countedAs, goal, shapes: { date: DAY, ...shapes }, namedBy: "date", writtenOn: "date", ...days };
+	return { table, countedAs, ...more, shapes: { date: DAY, ...shapes }, namedBy: "date", writtenOn: "date", ...days };
 }
 
 /** SQL for the day of a row's stamp, or null if it has none. */

@@ -18,14 +18,16 @@ export const json =
 	(column) =>
 		`CASE WHEN json_valid(${column}) THEN ${isWhole(column)} END`;
 
-function holding(container: "array" | "object", type: "text" | "integer", isItem: Shape): Shape {
+function holding(container: "array" | "object", type: "text" | "integer" | "object", isItem: Shape): Shape {
 	// Without its schema, the name could be taken by a view in the file that is being read.
 	const items = (column: string): string => `main.json_each(${column})`;
 	return json(
 		(column) => `json_type(${column}) = '${container}'
-			AND NOT EXISTS (SELECT 1 FROM ${items(column)} AS item WHERE (item.type = '${type}' AND ${isItem("item.value")}) IS NOT 1)`,
+			AND NOT EXISTS (SELECT 1 FROM ${items(column)} AS item WHERE CASE WHEN item.type = '${type}' THEN ${isItem("item.value")} END IS NOT 1)`,
 	);
 }
+
+export const objectList = (isItem: Shape): Shape => holding("array", "object", isItem);
 
 export const TEXT_LIST = holding("array", "text", () => "1");
 export const DAY_LIST = holding("array", "text", DAY);

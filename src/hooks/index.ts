@@ -4,6 +4,7 @@ export { askScope } from "./askScope";
 export { askToConfirm, askToDelete } from "./askToConfirm";
 export { readClock, useClock, useToday, useZone } from "./clock";
 export { feelReached, feelTap } from "./haptics";
+export { holdInPlace, useHeldRows, useReleaseOnLeaving } from "./heldRows";
 export { isEchoOf, noteTap, useLastTap, type Tap } from "./lastTap";
 export { oneADay } from "./oneADay";
 export { placeOfEntry } from "./placeOfEntry";
@@ -24,8 +25,9 @@ export type { Opening } from "./useOpening";
 export { useOpenInPlace } from "./useOpenInPlace";
 export { usePages, type Pages } from "./usePages";
 export { usePickedDay } from "./usePickedDay";
-export { useLoaded, useQuery } from "./useQuery";
+export { useLoaded, useQueries, useQuery } from "./useQuery";
 export { useRouter } from "./useRouter";
+export { useSearch, type Results } from "./useSearch";
 export {
 	addWithUndo,
 	attempt,

@@ -23,7 +23,7 @@ export default function BubbleTabBar({ state, navigation, insets }: BottomTabBar
 			accessibilityRole={Platform.OS === "ios" ? "tabbar" : "tablist"}
 			style={[sheet.bar, { paddingBottom: insets.bottom }]}
 		>
-			{TABS.map(({ name, icon, area }, index) => (
+			{TABS.filter(({ name }) => state.routeNames.includes(name)).map(({ name, icon, area }, index) => (
 				<AreaTheme key={name} area={area}>
 					<TabButton name={name} icon={icon} isActive={state.index === index} onOpen={open} />
 				</AreaTheme>

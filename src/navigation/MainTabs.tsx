@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 import { useLocaleKey } from "@/i18n";
+import { useShowsFasting } from "@/screens/modules/Fasting";
 import { remember, usePreferences } from "@/settings";
 import type { Area } from "@/theme";
 import type { TabRoutes } from "@/types/routes";
@@ -26,10 +27,13 @@ function TabScene({ name, ...scene }: { name: string; area: Area; children: Reac
 }
 
 export default function MainTabs() {
+	const showsFasting = useShowsFasting();
+	const tabs = TABS.filter(({ name }) => name !== "Fasting" || showsFasting);
+
 	return (
 		<Navigator
 			key={useLocaleKey()}
-			initialRouteName={rememberedTab()}
+			initialRouteName={tabs.find(({ name }) => name === rememberedTab())?.name}
 			backBehavior="none"
 			screenOptions={{ headerShown: false }}
 			screenListeners={({ route: { name } }) => ({
@@ -37,7 +41,7 @@ export default function MainTabs() {
 			})}
 			tabBar={(props) => <BubbleTabBar {...props} />}
 		>
-			{TABS.map(({ name, area, screen }) => (
+			{tabs.map(({ name, area, screen }) => (
 				<Screen
 					key={name}
 					name={name}

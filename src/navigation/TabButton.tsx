@@ -46,7 +46,7 @@ function TabButton({ name, icon, isActive, onOpen }: Props) {
 					<Icon name={icon} size={25} tone={isActive ? "accent" : "muted"} />
 				</View>
 			</Animated.View>
-			<AppText kind="axisLabel" tone={isActive ? "accent" : "muted"}>
+			<AppText kind="tabName" tone={isActive ? "accent" : "muted"}>
 				{label}
 			</AppText>
 		</Touchable>

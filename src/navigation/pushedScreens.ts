@@ -11,6 +11,7 @@ import { TaskEditor } from "@/screens/modules/Tasks";
 import { WaterEditor } from "@/screens/modules/Water";
 import { WeightEditor } from "@/screens/modules/Weight";
 import MoodJournal from "@/screens/moodJournal/MoodJournal";
+import SearchScreen from "@/screens/plan/SearchScreen";
 import DeleteAllScreen from "@/screens/settings/DeleteAllScreen";
 import SettingsScreen from "@/screens/settings/SettingsScreen";
 import SummaryScreen from "@/screens/summary/SummaryScreen";
@@ -38,6 +39,7 @@ export const PUSHED_SCREENS: Pushed = {
 	Trends: { title: "trends.title", area: "health", screen: () => TrendsScreen },
 	Summary: { title: "summary.title", area: "plan", screen: () => SummaryScreen },
 	Week: { title: "week.title", area: "plan", screen: () => WeekScreen },
+	Search: { title: "plan.search", area: "plan", screen: () => SearchScreen },
 	TaskEditor: { title: "tasks.one", area: "plan", screen: () => TaskEditor },
 	GoalEditor: { title: "goals.one", area: "plan", screen: () => GoalEditor },
 	EventEditor: { title: "events.one", area: "plan", screen: () => EventEditor },

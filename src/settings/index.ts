@@ -1,6 +1,7 @@
 export { goalsOn } from "./goals";
 export { loadPreferences, remember, usePreferences } from "./preferences";
 export { settingsRecords } from "./records";
-export { saveSettings, SETTINGS, useSettings } from "./store";
-export type { DailyGoals, Settings, SettingsHistory } from "./types";
+export { currentSettings, saveSettings, SETTINGS, useIsTracked, useSettings } from "./store";
+export { isTracked, TRACKING } from "./tracking";
+export type { DailyGoals, Settings, SettingsHistory, Trackable, TrackingField } from "./types";
 export { clearLeftovers, onWipe, wipeRecords } from "./wipe";

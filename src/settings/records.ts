@@ -22,7 +22,7 @@ function stampsOf(field: Field, stamps: Sides<Stamp>, ours: Settings): Record<ke
 	const wasChanged =
 		ours[field] !== DEFAULT_SETTINGS[field] || usePreferences.getState().changedSettings?.split(",").includes(field);
 	return {
-		ours: find(stamps.ours, field) ?? (wasChanged ? (find(stamps.ours, EARLIER) ?? 0) : -1),
+		ours: find(stamps.ours, field) || (wasChanged ? (find(stamps.ours, EARLIER) ?? 0) : -1),
 		theirs: find(stamps.theirs, field) ?? find(stamps.theirs, EARLIER) ?? 0,
 	};
 }

@@ -3,7 +3,8 @@ import type { Day } from "@/types/time";
 import { changedFields } from "@/utils/changedFields";
 import { shiftDay } from "@/utils/days";
 import { goalsOn } from "./goals";
-import type { PastGoals, Settings, SettingsHistory } from "./types";
+import { isTracked } from "./tracking";
+import type { PastGoals, Settings, SettingsHistory, Trackable } from "./types";
 
 const GOAL_COLUMNS = {
 	id: "plain",
@@ -19,6 +20,12 @@ export const settingsTable = defineTable<Settings>("settings", {
 	...GOAL_COLUMNS,
 	weekStart: "plain",
 	units: "plain",
+	tracksSleep: "flag",
+	tracksActivity: "flag",
+	tracksWeight: "flag",
+	tracksWater: "flag",
+	tracksFasting: "flag",
+	tracksScore: "flag",
 });
 
 /** Stamps each setting on its own, under its field's name. */
@@ -43,14 +50,26 @@ export const DEFAULT_SETTINGS: Settings = {
 	targetKg: null,
 	weekStart: "mon",
 	units: "metric",
+	tracksSleep: true,
+	tracksActivity: true,
+	tracksWeight: true,
+	tracksWater: true,
+	tracksFasting: true,
+	tracksScore: true,
 };
 
 /** What the first screen is built with, out of sight, until the stored settings are in. */
 const WHILE_OPENING: SettingsHistory = { ...DEFAULT_SETTINGS, pastGoals: [] };
 
-export function useSettings(): SettingsHistory {
-	return useQueryResults((results) => (results[SETTINGS.key]?.value as SettingsHistory | undefined) ?? WHILE_OPENING);
-}
+const settingsIn = (results: ReturnType<typeof useQueryResults.getState>): SettingsHistory =>
+	(results[SETTINGS.key]?.value as SettingsHistory | undefined) ?? WHILE_OPENING;
+
+export const useSettings = (): SettingsHistory => useQueryResults(settingsIn);
+
+export const currentSettings = (): SettingsHistory => settingsIn(useQueryResults.getState());
+
+export const useIsTracked = (name: Trackable): boolean =>
+	useQueryResults((results) => isTracked(settingsIn(results), name));
 
 type Days = { today: Day; firstLogged: Day };
 

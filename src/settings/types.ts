@@ -6,7 +6,12 @@ export type DailyGoals = { waterGoalMl: number; sleepGoalH: number; activityGoal
 /** The goals that held before the day in `id`, back to the previous such record. */
 export type PastGoals = DailyGoals & { id: Day };
 
-export type Settings = DailyGoals & { id: "settings"; weekStart: WeekStart; units: Units };
+export type Trackable = "sleep" | "activity" | "weight" | "water" | "fasting" | "score";
+
+export type TrackingField = `tracks${Capitalize<Trackable>}`;
+
+export type Settings = DailyGoals &
+	Record<TrackingField, boolean> & { id: "settings"; weekStart: WeekStart; units: Units };
 
 /** `pastGoals` is oldest first. */
 export type SettingsHistory = Settings & { pastGoals: PastGoals[] };

@@ -23,10 +23,11 @@ export const TEXT_KINDS = {
 	secondary: { font: FONT.regular, size: 15, growth: 2 },
 	metaLine: { font: FONT.regular, size: 13, growth: 2 },
 	statCaption: { font: FONT.regular, size: 12, growth: 2 },
-	// These four stand in bars and grids of a fixed width.
+	// These five stand in bars and grids of a fixed width.
 	barTitle: { font: FONT.semibold, size: 17, growth: 1.25 },
 	gridLabel: { font: FONT.semibold, size: 15, growth: 1.25 },
-	tileLabel: { font: FONT.regular, size: 12, growth: 1.15 },
+	tileLabel: { font: FONT.regular, size: 12, growth: 1.05 },
+	tabName: { font: FONT.regular, size: 11, growth: 1.1 },
 	axisLabel: { font: FONT.regular, size: 11, growth: 1.2 },
 	// The mono font is for timers and lone figures, never for a phrase.
 	timer: { font: FONT.mono, size: 40, growth: 1 },

@@ -6,7 +6,9 @@ export { AreaTheme, LOOKS, SystemTheme, themedSheet, useLook } from "./context";
 export { FONT, FONT_FILES, TEXT_KINDS, type TextKind } from "./fonts";
 export { METRIC_EMOJI, type PlainMetric } from "./metrics";
 export { tintOf, type Area, type Scheme } from "./palette";
-export { FAINT_SHADOW, RADIUS, SPACE, TAB_BAR, TARGET } from "./scale";
+export { FAINT_SHADOW, LEADING_WIDTH, RADIUS, SPACE, TAB_BAR, TARGET } from "./scale";
+
+export { useTextScale };
 
 export function textStyle(kind: TextKind): Pick<TextStyle, "fontFamily" | "fontSize"> {
 	const { font, size, growth } = TEXT_KINDS[kind];

@@ -82,7 +82,7 @@ const ACCENTS: Record<Area, Record<Scheme, Accent>> = {
 	plan: { light: vivid("#FF8C00", "#A85400"), dark: glowing("#FFB86C") },
 	health: { light: vivid("#FF6B8A", "#C42A56"), dark: glowing("#FF79C6") },
 	sleep: { light: deep("#6C6CE5", "#4F4CC9"), dark: glowing("#A5B4FF") },
-	activity: { light: vivid("#E5B000", "#7D6200"), dark: glowing("#F1DF7C") },
+	activity: { light: deep("#0E9AA7", "#086A74"), dark: glowing("#6FE3DA") },
 	weight: { light: deep("#AF52DE", "#8637B3"), dark: glowing("#E0AAFF") },
 	water: { light: vivid("#2BA8F0", "#0A67A3"), dark: glowing("#6CCBFF") },
 	fasting: { light: deep("#008B8B", "#007272"), dark: glowing("#BD93F9") },

@@ -5,6 +5,9 @@ export const RADIUS = { control: 12, card: 16 } as const;
 /** The smallest side of anything that can be tapped. */
 export const TARGET = 44;
 
+/** The column that a row's checkbox or icon stands in. */
+export const LEADING_WIDTH = 48;
+
 /** `rise` is the strip above the bar that the active tab's bubble stands in. */
 export const TAB_BAR = { height: 56, rise: 18 } as const;
 

@@ -9,6 +9,7 @@ export interface Routes {
 	Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 	Summary: { date?: Day };
 	Trends: undefined;
+	Search: undefined;
 	/** `date` is any day of the week to show. */
 	Week: { date?: Day };
 	Settings: undefined;

@@ -2,6 +2,7 @@ export type ProblemCode =
 	| "required"
 	| "unchosen"
 	| "tooLong"
+	| "tooMany"
 	| "pasteTooLong"
 	| "nameTaken"
 	| "wholeNumber"

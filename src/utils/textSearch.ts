@@ -56,3 +56,9 @@ export function searchFor(typed: string): { isIn: (text: string) => boolean; fin
 		},
 	};
 }
+
+/** The first of a record's other texts that a search matches, unless its title does. */
+export function matchBeside(title: string, others: (string | null)[], typed: string): string | undefined {
+	const { isIn } = searchFor(typed);
+	return isIn(title) ? undefined : others.find((text): text is string => text !== null && isIn(text));
+}

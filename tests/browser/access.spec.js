@@ -29,6 +29,18 @@ function findClippedText() {
 		.map((node) => node.textContent);
 }
 
+/** A chart's columns share its width, and the day stepper above it does the same job. A switch is the browser's own size. */
+function findSmallTargets() {
+	return [
+		...document.querySelectorAll(
+			"[role=button], [role=checkbox], [role=radio], [role=tab], button, input:not([role=switch])",
+		),
+	]
+		.filter((node) => node.checkVisibility() && !/^trend-day-/.test(node.dataset.testid))
+		.filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < 44)
+		.map((node) => `${node.dataset.testid} ${node.offsetWidth}×${node.offsetHeight}`);
+}
+
 /** A backup that adds, updates, joins, starts and leaves out something. */
 function otherPhone(file) {
 	const life = sampleLife(TODAY, 20, 3);
@@ -43,14 +55,14 @@ function otherPhone(file) {
 
 const LOOKS = [
 	{ name: "light-en", colorScheme: "light", locale: "en-US", width: 390, audits: true },
-	{ name: "dark-pt", colorScheme: "dark", locale: "pt-BR", width: 430, audits: true },
-	{ name: "large-pt", colorScheme: "light", locale: "pt-BR", width: 375, textScale: 3.5 },
-	{ name: "large-en", colorScheme: "dark", locale: "en-US", width: 375, textScale: 3.5 },
+	{ name: "dark-pt", colorScheme: "dark", locale: "pt-BR", width: 320, textScale: 1.2, audits: true },
+	{ name: "large-pt", colorScheme: "dark", locale: "pt-BR", width: 320, textScale: 3.5 },
+	{ name: "large-en", colorScheme: "light", locale: "en-US", width: 375, textScale: 3.5 },
 ];
 
 for (const { name, colorScheme, locale, width, textScale, audits } of LOOKS) {
 	test.describe(name, () => {
-		test.use({ colorScheme, locale, viewport: { width, height: width === 375 ? 667 : 844 }, reducedMotion: "reduce" });
+		test.use({ colorScheme, locale, viewport: { width, height: width < 390 ? 667 : 844 }, reducedMotion: "reduce" });
 
 		test(
 			audits ? "axe finds no serious fault on any screen" : "the largest text is clipped on no screen",
@@ -63,6 +75,7 @@ for (const { name, colorScheme, locale, width, textScale, audits } of LOOKS) {
 					if (process.env.SCREENSHOTS)
 						await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}/${stop}.png` });
 					expect.soft(await page.evaluate(findClippedText), stop).toEqual([]);
+					expect.soft(await page.evaluate(findSmallTargets), stop).toEqual([]);
 					if (!audits) return;
 					const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
 					const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");

@@ -1,38 +1,57 @@
 import { expect } from "@playwright/test";
 import { test } from "../support/browserUser";
+import { busyMorning, MORNING } from "../support/busyMorning";
 import { tapAll } from "../support/journey";
-import { activity, dayFrom, fast, mood, sleep, stamp, task, TODAY } from "../support/rows";
+import { activity, dayFrom, sleep, TODAY } from "../support/rows";
 
 const YESTERDAY = dayFrom(TODAY, -1);
 
-// The preview has no status bar or home bar, so the page is shorter by an iPhone's two insets.
-const INSETS = 59 + 34;
-
 for (const locale of ["en-US", "pt-BR"]) {
 	test.describe(locale, () => {
-		test.use({ locale, viewport: { width: 390, height: 844 - INSETS } });
+		// What an iPhone leaves between its status bar and its home bar.
+		test.use({ locale, viewport: { width: 390, height: 763 } });
 
-		test("a busy day's faces, water, compact row and first task are in sight without scrolling", async ({ launch }) => {
-			const tasks = [-3, -2, -1, 0, 0, 0].map((days, index) => task(`Task ${index}`, dayFrom(TODAY, days)));
-			const { page, ...user } = await launch({
-				records: {
-					tasks,
-					fasts: [fast(stamp(TODAY, "03:00"), null)],
-					moodEntries: [mood(TODAY, 4)],
-					sleepEntries: [sleep(TODAY, 450)],
-				},
-			});
-			await user.seesAll("task-row", ["Task 3", "Task 4", "Task 5"]);
-			await user.sees("quick-sleep", "7 h 30");
-			await user.sees("quick-fast", "68%");
+		test("on a busy morning, what matters is in sight without scrolling, and the page is short", async ({ launch }) => {
+			const { page, ...user } = await launch({ now: MORNING, records: busyMorning() });
+			await user.sees("summary-card");
+			await user.sees("due-reminder", "Vitamin D");
+			await user.sees("event-row", "Team meeting");
+
 			const faces = [1, 2, 3, 4, 5].map((score) => `quick-mood-${score}`);
-			const tiles = ["sleep", "activity", "weight", "fast"].map((name) => `quick-${name}`);
-			for (const id of [...faces, "water-total", "water-add-250", ...tiles, "overdue", "task-row"]) {
+			for (const id of [
+				...faces,
+				"due-reminder",
+				"event-row",
+				"water-total",
+				"water-add-250",
+				"fast-card",
+				"task-row",
+			]) {
 				await expect(page.getByTestId(id).first(), id).toBeInViewport({ ratio: 0.99 });
 			}
+			await expect(page.getByTestId("task-row").nth(1)).toBeInViewport({ ratio: 0.99 });
+			const length = await page.getByTestId("summary-card").evaluate((card) => card.parentElement.offsetHeight);
+			expect(length).toBeGreaterThan(763);
+			expect(length).toBeLessThanOrEqual(1300);
 		});
 	});
 }
+
+test("no checkbox moves as the rows of a busy morning are ticked", async ({ launch }) => {
+	const { page, ...user } = await launch({ now: MORNING, records: busyMorning() });
+	for (const [id, index] of [
+		["due-reminder-checkbox", 0],
+		["task-checkbox", 0],
+		["task-checkbox", 1],
+		["task-checkbox", 2],
+	]) {
+		const box = page.getByTestId(id).nth(index);
+		const before = [await box.getAttribute("aria-label"), await box.boundingBox()];
+		await user.tap(id, index);
+		await expect(box).toBeChecked();
+		expect([await box.getAttribute("aria-label"), await box.boundingBox()]).toEqual(before);
+	}
+});
 
 test("each everyday entry takes one or two taps from Today", async ({ launch }) => {
 	const { page, ...user } = await launch({

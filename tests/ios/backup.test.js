@@ -43,7 +43,7 @@ describe("saving", () => {
 	};
 	test.each([
 		["is cancelled", { cancels: true }, undefined],
-		["reads back differently", { onWrite: (bytes) => bytes.fill(7, -1) }, "didn't read back as written"],
+		["reads back differently", { onWrite: (bytes) => bytes.fill(7, -1) }, "didn't come out whole"],
 		["meets a full disk", { onWrite: refuse, freeSpace: 4096 }, "isn't enough free space"],
 		["is refused", { onWrite: refuse }, "choose another folder"],
 	])("that %s leaves no file and is not called saved", async (_, phone, message) => {

@@ -7,7 +7,7 @@ import { saveWith, tapAll } from "../support/journey";
 import { bindings, sqlite } from "../support/nodeSqlite";
 import { TODAY } from "../support/rows";
 import { sampleLife } from "../support/sampleLife";
-import { tour, fullTourRecords } from "../support/tour";
+import { fullTourRecords, tour } from "../support/tour";
 
 /** The statements whose work grows by more than a fifth from two years of records to eight. Both end in the same days. */
 function growing(statements) {
@@ -42,8 +42,8 @@ test("no statement behind a screen does more work as the years add up", async ()
 	await saveWith(user, { waterGoalMl: "2500" });
 	await tour(user, () => {});
 
-	// A search has to read every note. The benchmark times it.
-	const seen = [...statements].filter((sql) => !sql.includes("INDEXED BY moodNotes"));
+	// A search has to read every text. The benchmark times it.
+	const seen = [...statements].filter((sql) => !/INDEXED BY moodNotes|json_array\(place, series/.test(sql));
 	expect(seen.some((sql) => /endRank > julianday/.test(sql))).toBe(true);
 	expect(seen.length).toBeGreaterThan(40);
 

@@ -1,9 +1,11 @@
+import { stepsOf } from "../support/busyMorning";
 import { dump } from "../support/databaseFile";
 import { FAILED, testFailedWrites } from "../support/failedWrites";
 import { expectFaults } from "../support/faults";
 import { launch } from "../support/iosUser";
 import { saveWith, tapAll } from "../support/journey";
 import { sqlite } from "../support/nodeSqlite";
+import { task, TODAY } from "../support/rows";
 
 /** Each kind of write: the taps that lead to it, what is typed, and the taps that write. */
 const WRITES = {
@@ -21,6 +23,13 @@ const WRITES = {
 	water: [["open-water"], { ml: "330" }, ["save"]],
 	"deleting water": [["open-water", "entry-row"], {}, ["delete"]],
 	"a task": [["tab-plan", "new-in-plan"], { title: "Keep me" }, ["save"]],
+	"a task's steps": [["task-open"], { step: "Keep me" }, ["save"]],
+	"ticking a step": [
+		["open-steps"],
+		{},
+		["step-checkbox"],
+		{ tasks: [task("Shop", TODAY, { steps: stepsOf("Eggs") })] },
+	],
 	"deleting a task": [["task-open"], {}, ["delete", "yes"]],
 	"an event": [["event-row"], { title: "Keep me" }, ["save"]],
 	"deleting an event": [["event-row"], {}, ["delete", "yes"]],

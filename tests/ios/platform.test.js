@@ -8,12 +8,12 @@ import {
 	ScrollView,
 	StyleSheet,
 } from "react-native";
-import * as timer from "@/screens/modules/Fasting/utils/timer";
 import { device } from "../support/device";
 import { all, launch, one, settle, textOf } from "../support/iosUser";
 import { saveWith, tapAll } from "../support/journey";
 import { sqlite } from "../support/nodeSqlite";
 import { fast, stamp, TODAY } from "../support/rows";
+import * as timer from "@/screens/modules/Fasting/utils/timer";
 
 const styleOf = (node) => StyleSheet.flatten(node.props.style);
 const ancestor = (node, isWanted) => (!node || isWanted(node) ? node : ancestor(node.parent, isWanted));
@@ -174,14 +174,17 @@ test("a hidden tab does not redraw, and is current the moment it shows", async (
 	await settle();
 });
 
-test("with quick add's keyboard up, a filter takes the first tap and the toast stands above the keys", async () => {
+test("with quick add's keyboard up, a filter takes the first tap and the bar and its toast stand above the keys", async () => {
 	const user = await launch();
 	await user.tap("tab-plan");
 	await settle(() => DeviceEventEmitter.emit("keyboardWillShow", { endCoordinates: { height: 336 } }));
 	await user.type("quick-task", "Milk");
 	await user.tap("quick-task-add");
 	await user.sees("toast", "Saved: Today");
-	expect(styleOf(ancestor(one("toast"), ({ props }) => props.role === "status")).bottom).toBeGreaterThan(336);
+	await settle(() => one("foot").props.onLayout({ nativeEvent: { layout: { height: 54 } } }));
+	const tabBar = 34 + 56 + 18;
+	expect(styleOf(one("foot")).marginBottom + tabBar).toBeGreaterThan(336);
+	expect(styleOf(ancestor(one("toast"), ({ props }) => props.role === "status")).bottom).toBeGreaterThan(336 + 54);
 	expect(ancestor(one("filter-done"), ({ type }) => type === "RCTScrollView").props.keyboardShouldPersistTaps).toBe(
 		"handled",
 	);

@@ -37,7 +37,7 @@ test("a database of format 3 opens whole", async () => {
 	await user.sees("water-total", "500/2500 ml");
 	await user.seesAll("task-row", ["Pay rent", "Buy oat milk"]);
 	await user.sees("task-progress", "1/2");
-	await user.seesAll("event-row", ["Holiday", "Yoga"]);
+	await user.seesAll("event-row", ["Yoga", "Holiday"]);
 	await user.sees("fast-card", "06:00:00");
 	expect(device.notifier.pending().map(({ body }) => body)).toEqual(
 		expect.arrayContaining(["Garden: Water the ferns"]),
@@ -84,7 +84,7 @@ test("a database of format 8 opens whole", async () => {
 	await user.seesAll("event-row", [/Yoga outside.*6:00/]);
 	await user.seesAll("goal-row", ["1/3 times"]);
 	await user.sees("fast-card", "06:00:00");
-	await user.seesAll("due-reminder", ["Done 8:05 AM", "Snoozed until 2:05 PM"]);
+	await user.seesAll("due-reminder", ["Snoozed until 2:05 PM", "Done 8:05 AM"]);
 	expect(device.notifier.pending().map(({ body }) => body)).toEqual(
 		expect.arrayContaining(["Pills: Vitamin D", "Garden: Water the ferns"]),
 	);

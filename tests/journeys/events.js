@@ -91,10 +91,10 @@ export const events = [
 			await user.seesAll("event-row", ["ShiftYesterday, 10:00 PM – 6:00 AM", "At 10", "At 11", "At 12", "At 13"]);
 			await user.seesAll("event-cue", ["Now", /^In 8 h$/]);
 			await user.returnAt("2027-01-06T10:45:00-03:00");
-			await user.seesAll("event-row", ["At 10", "At 11", "At 12", "At 13", "Shift10:00 PM – Tomorrow, 6:00 AM"]);
+			await user.seesAll("event-row", ["At 11", "At 12", "At 13", "Shift10:00 PM – Tomorrow, 6:00 AM"]);
 			await user.seesAll("event-cue", ["In 15 min"]);
 			await user.tap("more-events");
-			await user.seesAll("event-row", ["Shift", "At 10", "At 11", "At 12", "At 13", "Shift"]);
+			await user.seesAll("event-row", ["At 11", "Shift", "At 10", "At 12", "At 13", "Shift"]);
 		},
 	),
 

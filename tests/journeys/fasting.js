@@ -41,7 +41,7 @@ export const fasting = [
 		await user.wait(6 * 60_000);
 		await user.isNotified("You have fasted for 16 h.");
 		await user.tap("tab-today");
-		await user.sees("fast-card", /\(100%\)16:0\d:\d\d/);
+		await user.sees("fast-card", /16:0\d:\d\d \(100%\)$/);
 		await user.misses("empty");
 	}),
 

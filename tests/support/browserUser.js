@@ -91,6 +91,10 @@ async function launch(page, options) {
 		},
 		tapText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).tap(),
 		type: (id, text) => one(id).fill(text),
+		pressReturn: (id) => one(id).press("Enter"),
+		isTicked: (id, states) =>
+			expect.poll(() => all(id).evaluateAll((boxes) => boxes.map((box) => box.ariaChecked === "true"))).toEqual(states),
+		showsNoWord: (words) => expect(page.getByText(words).filter({ visible: true })).toHaveCount(0),
 		toggle: (id) => one(id).getByRole("switch").click(),
 		back: () => one("back").tap(),
 		answer: (choice) => page.getByRole("dialog").getByTestId(choice).tap(),

@@ -128,6 +128,14 @@ const user = {
 		await fireEvent.changeText(one(id), text);
 		await settle();
 	},
+	pressReturn: (id) => settle(() => one(id).props.onSubmitEditing()),
+	isTicked: async (id, states) => expect(all(id).map(({ props }) => props.accessibilityState.checked)).toEqual(states),
+	showsNoWord: async (words) =>
+		expect(
+			inSight(({ type }) => type === "Text")
+				.map(textOf)
+				.filter((text) => words.test(text)),
+		).toEqual([]),
 	toggle: (id) => settle(() => one(id).props.onChange({ nativeEvent: { value: !one(id).props.value } })),
 	async back() {
 		const top = inSight(({ type }) => type === "RNSScreen").pop();

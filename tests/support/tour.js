@@ -1,3 +1,4 @@
+import { stepsOf } from "./busyMorning";
 import { tapAll } from "./journey";
 import { repeating, weekly } from "./routineRows";
 import { event, fast, mood, sleep, stamp, task, TODAY } from "./rows";
@@ -41,7 +42,7 @@ export function fullTourRecords() {
 		moodEntries: moods,
 		tasks: [
 			...records.tasks,
-			task("Renew the passport", "2026-12-30", { priority: "high" }),
+			task("Renew the passport", "2026-12-30", { priority: "high", steps: stepsOf("Photos✓", "Form", "Appointment") }),
 			repeating("Pay the cleaner", "2026-12-21", "weekly"),
 			repeating("Take the bins out", TODAY, "weekly", { dueTime: "19:00", alert: 10, priority: "high" }),
 		],
@@ -84,8 +85,13 @@ const STOPS = {
 	"trend-water": ["range-7", "metric-water"],
 	"trend-empty": ["range-30", "period-previous"],
 	"day-picker": ["back", "day-title"],
-	tasks: ["tab-plan"],
-	task: ["task-open"],
+	tasks: ["tab-plan", "open-steps"],
+	search: ["open-plan-search"],
+	found: [
+		["plan-search", "ro"],
+		["plan-search", "nt"],
+	],
+	task: ["back", "task-open"],
 	"task-repeat": ["open-repeat", "field-repeat-custom", "field-weekdays-2", "open-alert"],
 	confirmation: ["delete"],
 	calendar: ["no", "back", "yes", "plan-calendar"],

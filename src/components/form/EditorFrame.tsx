@@ -6,9 +6,9 @@ import { SPACE } from "@/theme";
 import ActionButton from "../ActionButton";
 import Afterwards from "../Afterwards";
 import AppText from "../AppText";
-import { ScreenScroller } from "../InSight";
 import Touchable from "../Touchable";
 import { useContentStyle } from "../useContentStyle";
+import { ScreenScroller } from "../useInSight";
 
 /** Where each field stands in the form, by name. */
 export const FieldTops = createContext(new Map<string, number>());
@@ -57,19 +57,21 @@ export default function EditorFrame({ form, onDelete, children, footer }: Props)
 			keyboardDismissMode="interactive"
 			contentContainerStyle={useContentStyle("normal")}
 		>
-			<FieldTops value={tops}>{children}</FieldTops>
-			<Afterwards>
-				{onDelete && (
-					<ActionButton
-						look="danger"
-						icon="trash-outline"
-						label={t("common.delete")}
-						onPress={() => form.finishWith(onDelete)}
-						testID="delete"
-					/>
-				)}
-				<ScreenScroller value={scroller}>{footer}</ScreenScroller>
-			</Afterwards>
+			<ScreenScroller value={scroller}>
+				<FieldTops value={tops}>{children}</FieldTops>
+				<Afterwards>
+					{onDelete && (
+						<ActionButton
+							look="danger"
+							icon="trash-outline"
+							label={t("common.delete")}
+							onPress={() => form.finishWith(onDelete)}
+							testID="delete"
+						/>
+					)}
+					{footer}
+				</Afterwards>
+			</ScreenScroller>
 		</ScrollView>
 	);
 }

@@ -34,7 +34,7 @@ export default function SwitchField({ name, label, detail, value, onChange }: Pr
 }
 
 const useSheet = themedSheet((colors) => ({
-	row: { minHeight: 52, paddingHorizontal: SPACE.normal, borderRadius: RADIUS.control, backgroundColor: colors.card },
+	row: { minHeight: 48, paddingHorizontal: SPACE.normal, borderRadius: RADIUS.control, backgroundColor: colors.card },
 	words: { paddingVertical: SPACE.tight },
 	control: { alignSelf: "center" },
 }));

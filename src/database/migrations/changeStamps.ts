@@ -54,7 +54,7 @@ export async function stampEarlierRows({ exec, rows }: Handle): Promise<void> {
 	if (!newest?.at) return;
 
 	await exec(`
-		INSERT INTO settingChanges (id) VALUES ('earlier');
-		${[...TABLES, "settingChanges", "chosenProtocol"].map((table) => `UPDATE ${table} SET changedAt = ${newest.at};`).join("")}
+		INSERT INTO settingChanges VALUES ('earlier', ${newest.at});
+		${[...TABLES, "chosenProtocol"].map((table) => `UPDATE ${table} SET changedAt = ${newest.at};`).join("")}
 	`);
 }

@@ -8,6 +8,7 @@ import { OWED_TASKS } from "./owedTasks";
 import { REMINDER_TICKS } from "./reminderTicks";
 import { REPEATING_EVENTS } from "./repeatingEvents";
 import { REPEATING_TASKS } from "./repeatingTasks";
+import { STEPS_AND_TRACKING } from "./stepsAndTracking";
 import { TRUE_FIGURES } from "./trueFigures";
 
 /**
@@ -26,4 +27,5 @@ export const MIGRATIONS: readonly string[] = [
 	EVENT_WALL_TIMES,
 	DOSE_HISTORY,
 	CHANGE_STAMPS,
+	STEPS_AND_TRACKING,
 ];

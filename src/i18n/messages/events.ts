@@ -12,7 +12,7 @@ export const events = bilingual(
 		backToToday: "Back to today",
 		startsIn: "In %{time}",
 		over: "Already over",
-		more: "Show more (%{count})",
+
 		empty: "No events",
 		emptyHint: "Tap + to add one on this day.",
 		gone: "This event was moved or deleted",
@@ -33,7 +33,7 @@ export const events = bilingual(
 		backToToday: "Voltar para hoje",
 		startsIn: "Em %{time}",
 		over: "Já terminou",
-		more: "Mostrar mais (%{count})",
+
 		empty: "Nenhum evento",
 		emptyHint: "Toque em + para adicionar um neste dia.",
 		gone: "Este evento foi remarcado ou apagado",

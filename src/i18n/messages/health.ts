@@ -19,7 +19,7 @@ export const entries = bilingual(
 		goal: "Meta %{amount}",
 		target: "Meta %{amount}",
 		reached: "Meta alcançada",
-		log: "Anotar",
+		log: "Registrar",
 		briefDuration: "%{hours} h %{minutes}",
 		backToToday: "Voltar para hoje",
 		countForYesterday: "Contar para ontem",
@@ -90,11 +90,11 @@ export const water = bilingual(
 	{
 		title: "Water",
 		field: "Amount (%{unit})",
-		other: "Other",
+		otherHint: "Adds another amount",
 	},
 	{
 		title: "Água",
 		field: "Quantidade (%{unit})",
-		other: "Outro",
+		otherHint: "Adiciona outra quantidade",
 	},
 );

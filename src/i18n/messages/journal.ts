@@ -11,11 +11,11 @@ export const journal = bilingual(
 		monthAverage: "Month's average",
 		yearAverage: "Year's average",
 		daysLogged: "Days logged",
-		spread: "How the moods were spread",
+		spread: "How often you felt each way",
 		search: "Search notes",
-		clearSearch: "Clear the search",
+
 		filters: "Filter by mood or tag",
-		nothingFound: "Nothing found",
+
 		nothingFoundHint: "Try another word, or fewer filters.",
 	},
 	{
@@ -28,18 +28,18 @@ export const journal = bilingual(
 		monthAverage: "Média do mês",
 		yearAverage: "Média do ano",
 		daysLogged: "Dias registrados",
-		spread: "Como o humor se distribuiu",
+		spread: "Quantas vezes você se sentiu assim",
 		search: "Buscar notas",
-		clearSearch: "Limpar a busca",
+
 		filters: "Filtrar por humor ou etiqueta",
-		nothingFound: "Nada encontrado",
+
 		nothingFoundHint: "Tente outra palavra ou menos filtros.",
 	},
 );
 
 export const patterns = bilingual(
 	{
-		basis: "Based on %{logged} logged in the last %{span}.",
+		basis: "You logged %{logged} in the last %{span}.",
 		empty: "No moods in the last %{span} days",
 		emptyHint: "Log your mood for a few weeks, and what goes with your better days shows up here.",
 		higher: "A better mood goes with %{subject}",
@@ -52,15 +52,14 @@ export const patterns = bilingual(
 		needsWithout: "Needs %{days} without this.",
 		needsBoth: "Needs %{days} with this and %{without} without.",
 		moreDays: { one: "%{count} more day", other: "%{count} more days" },
-		chance: "Could still be chance: %{meanWith} (%{daysWith}) with, %{meanWithout} (%{daysWithout}) without.",
-		explained: "A pattern above accounts for the difference: %{meanWith} with, %{meanWithout} without.",
+		chance: "Too early to tell: %{meanWith} (%{daysWith}) with, %{meanWithout} (%{daysWithout}) without.",
+		explained: "A pattern above explains the difference: %{meanWith} with, %{meanWithout} without.",
 		alike: "Much the same: %{meanWith} with, %{meanWithout} without.",
 		unusedTags: "Tags with no days yet",
 		byWeekday: "By weekday",
 		byTime: "By time of day",
 		part: { morning: "Morning", afternoon: "Afternoon", evening: "Evening", night: "Night" },
-		caution:
-			"A pattern shows what goes together in your own entries. It doesn't say why, and it isn't medical advice. Days with no sleep or water logged are left out of those comparisons.",
+		caution: "A pattern shows what goes together in your own entries. It doesn't say why, and it isn't medical advice.",
 		habit: {
 			sleep: { name: "Short nights", subject: "short nights", when: "After short nights" },
 			activity: {
@@ -68,7 +67,11 @@ export const patterns = bilingual(
 				subject: "being active",
 				when: "On days with 30 minutes of activity",
 			},
-			water: { name: "Water goal met", subject: "meeting your water goal", when: "On days you met your water goal" },
+			water: {
+				name: "Water goal reached",
+				subject: "reaching your water goal",
+				when: "On days you reached your water goal",
+			},
 			fast: { name: "A completed fast", subject: "completing a fast", when: "On days you completed a fast" },
 			tasks: { name: "All tasks done", subject: "finishing your tasks", when: "On days you finished all your tasks" },
 			weekend: { name: "Weekends", subject: "weekends", when: "On weekends" },
@@ -89,15 +92,14 @@ export const patterns = bilingual(
 		needsWithout: "%{days} sem isso.",
 		needsBoth: "%{days} com isso e %{without} sem.",
 		moreDays: { one: "Falta %{count} dia", other: "Faltam %{count} dias" },
-		chance: "Ainda pode ser acaso: %{meanWith} (%{daysWith}) com, %{meanWithout} (%{daysWithout}) sem.",
+		chance: "Ainda é cedo para dizer: %{meanWith} (%{daysWith}) com, %{meanWithout} (%{daysWithout}) sem.",
 		explained: "Um padrão acima explica a diferença: %{meanWith} com, %{meanWithout} sem.",
 		alike: "Quase igual: %{meanWith} com, %{meanWithout} sem.",
 		unusedTags: "Etiquetas ainda sem uso",
 		byWeekday: "Por dia da semana",
 		byTime: "Por período do dia",
 		part: { morning: "Manhã", afternoon: "Tarde", evening: "Noite", night: "Madrugada" },
-		caution:
-			"Um padrão mostra o que anda junto nos seus registros. Ele não diz o porquê e não é orientação médica. Dias sem registro de sono ou de água ficam fora dessas comparações.",
+		caution: "Um padrão mostra o que anda junto nos seus registros. Ele não diz o porquê e não é orientação médica.",
 		habit: {
 			sleep: { name: "Noites curtas", subject: "noites curtas", when: "Depois de noites curtas" },
 			activity: {
@@ -106,9 +108,9 @@ export const patterns = bilingual(
 				when: "Nos dias com 30 minutos de atividade",
 			},
 			water: {
-				name: "Meta de água atingida",
-				subject: "a meta de água atingida",
-				when: "Nos dias em que você atingiu a meta de água",
+				name: "Meta de água alcançada",
+				subject: "a meta de água alcançada",
+				when: "Nos dias em que você alcançou a meta de água",
 			},
 			fast: { name: "Jejum concluído", subject: "jejuns concluídos", when: "Nos dias em que você concluiu um jejum" },
 			tasks: {

@@ -5,8 +5,7 @@ export const reminders = bilingual(
 		title: "Reminders",
 		one: "Reminder",
 		add: "Add a reminder",
-		next: "Next reminders",
-		due: "Due reminders",
+
 		doneAt: "Done %{time}",
 		snoozedUntil: "Snoozed until %{time}",
 		unticked: "Unticked: %{title}",
@@ -35,8 +34,7 @@ export const reminders = bilingual(
 		title: "Lembretes",
 		one: "Lembrete",
 		add: "Adicionar lembrete",
-		next: "Próximos lembretes",
-		due: "Lembretes de agora",
+
 		doneAt: "Feito às %{time}",
 		snoozedUntil: "Adiado até %{time}",
 		unticked: "Desmarcado: %{title}",
@@ -114,7 +112,7 @@ export const notifications = bilingual(
 		},
 		pushedOut: {
 			one: "“%{title}” isn't scheduled for now: iPhone holds 64 notifications.",
-			other: "%{count} items, “%{title}” among them, aren't scheduled for now: iPhone holds 64 notifications.",
+			other: "%{count} notifications, “%{title}” among them, aren't scheduled for now: iPhone holds 64 notifications.",
 		},
 		actions: { open: "Open", done: "Done", snooze: "Snooze 10 minutes" },
 		gone: "That notification was about something that has been deleted.",
@@ -131,7 +129,7 @@ export const notifications = bilingual(
 		},
 		pushedOut: {
 			one: "“%{title}” ficou sem notificação por enquanto: o iPhone guarda só 64.",
-			other: "%{count} itens, entre eles “%{title}”, ficaram sem notificação por enquanto: o iPhone guarda só 64.",
+			other: "%{count} notificações, entre elas “%{title}”, não foram agendadas por enquanto: o iPhone guarda só 64.",
 		},
 		actions: { open: "Abrir", done: "Feito", snooze: "Adiar 10 minutos" },
 		gone: "Essa notificação era sobre algo que foi apagado.",

@@ -9,7 +9,7 @@ export const failure = bilingual(
 			hint: "Nothing was deleted. Check that the phone has free space and that the app is open only once.",
 		},
 		damaged: {
-			title: "Your data file is damaged",
+			title: "Your data is damaged",
 			hint: "It has been left as it is, so that it can still be recovered. Deleting the app would delete it.",
 		},
 		newer: {
@@ -26,8 +26,8 @@ export const failure = bilingual(
 			hint: "Nada foi apagado. Veja se há espaço livre no celular e se o app está aberto só uma vez.",
 		},
 		damaged: {
-			title: "Seu arquivo de dados está danificado",
-			hint: "Ele foi mantido como está, para que ainda possa ser recuperado. Apagar o app também apagaria o arquivo.",
+			title: "Seus dados estão danificados",
+			hint: "Eles foram mantidos como estão, para que ainda possam ser recuperados. Apagar o app também os apagaria.",
 		},
 		newer: {
 			title: "Seus dados são de uma versão mais nova",
@@ -43,8 +43,7 @@ export const backup = bilingual(
 	{
 		readable: "Whoever has the file can read it.",
 		prompt: {
-			title: "Keep your records safe",
-			hint: "Save a backup somewhere off this phone, such as iCloud Drive.",
+			hint: "Keep your records safe with a backup somewhere off this phone.",
 			later: "Later",
 		},
 		save: {
@@ -59,11 +58,11 @@ export const backup = bilingual(
 		restore: {
 			title: "Restore from a backup",
 			hint: "Joins a backup with what is on this phone. You see what changes first.",
-			hintIfUnusable: "This phone's data file is set aside, not erased.",
+			hintIfUnusable: "What is on this phone now is set aside, not erased.",
 			question: "Restore this backup?",
 			hasNothingNew: "This phone already has all that it would bring.",
 			promise: "What this phone lacks comes in. Where both have something, your later change wins.",
-			setsAside: "This phone's data file is set aside, not erased. What you saved after this backup stays in it.",
+			setsAside: "What is on this phone now is set aside, not erased. What you saved after this backup stays in it.",
 			action: "Restore",
 			will: {
 				added: "Will be added",
@@ -103,7 +102,7 @@ export const backup = bilingual(
 			newer: "This backup is from a newer version. Update the app, then try again.",
 			tooLarge: "This file is too large: a backup can have up to %{limit} MB.",
 			full: "There isn't enough free space. Free some, then try again.",
-			unverified: "The file didn't read back as written, so it was removed. Choose another folder.",
+			unverified: "The file didn't come out whole, so it was removed. Choose another folder.",
 		},
 		kinds: {
 			moodEntries: counted("mood", "moods"),
@@ -122,7 +121,7 @@ export const backup = bilingual(
 			moodDrafts: counted("mood draft", "mood drafts"),
 			fastProtocols: counted("protocol", "protocols"),
 			settings: counted("setting", "settings"),
-			other: counted("other detail", "other details"),
+			other: counted("other record", "other records"),
 		},
 		files: { moods: "routine-moods", days: "routine-days" },
 		columns: {
@@ -149,8 +148,7 @@ export const backup = bilingual(
 	{
 		readable: "Quem tiver o arquivo pode ler tudo.",
 		prompt: {
-			title: "Proteja seus registros",
-			hint: "Salve um backup fora deste celular, como no iCloud Drive.",
+			hint: "Proteja seus registros com um backup fora deste celular.",
 			later: "Depois",
 		},
 		save: {
@@ -165,11 +163,11 @@ export const backup = bilingual(
 		restore: {
 			title: "Restaurar um backup",
 			hint: "Junta um backup ao que há neste celular. Você vê antes o que muda.",
-			hintIfUnusable: "O arquivo de dados deste celular fica guardado à parte.",
+			hintIfUnusable: "O que há agora neste celular fica guardado à parte.",
 			question: "Restaurar este backup?",
 			hasNothingNew: "Este celular já tem tudo o que ele traria.",
 			promise: "Entra o que falta neste celular. No que existe nos dois, vale a sua alteração mais recente.",
-			setsAside: "O arquivo de dados deste celular fica guardado à parte, com o que você salvou depois deste backup.",
+			setsAside: "O que há agora neste celular fica guardado à parte, com o que você salvou depois deste backup.",
 			action: "Restaurar",
 			will: {
 				added: "Vai entrar",
@@ -209,7 +207,7 @@ export const backup = bilingual(
 			newer: "Este backup é de uma versão mais nova. Atualize o app e tente de novo.",
 			tooLarge: "Este arquivo é grande demais: um backup pode ter até %{limit} MB.",
 			full: "Não há espaço livre suficiente. Libere espaço e tente de novo.",
-			unverified: "O arquivo não ficou igual ao que foi gravado e foi removido. Escolha outra pasta.",
+			unverified: "O arquivo não saiu inteiro e foi removido. Escolha outra pasta.",
 		},
 		kinds: {
 			moodEntries: counted("registro de humor", "registros de humor"),
@@ -228,7 +226,7 @@ export const backup = bilingual(
 			moodDrafts: counted("rascunho de humor", "rascunhos de humor"),
 			fastProtocols: counted("protocolo", "protocolos"),
 			settings: counted("ajuste", "ajustes"),
-			other: counted("outro detalhe", "outros detalhes"),
+			other: counted("outro registro", "outros registros"),
 		},
 		files: { moods: "routine-humor", days: "routine-dias" },
 		columns: {

@@ -4,12 +4,14 @@ export const summary = bilingual(
 	{
 		title: "Daily Summary",
 		placeholder: "Log something to see your summary.",
-		placeholderHint: "Mood, sleep, water, activity and tasks all count.",
+		placeholderHint: "A mood or a task is enough to start.",
 		scoreOf: "Score %{score} of 100",
 		outOf: "of 100",
 		scored: "What makes the score",
 		moodNotes: "In your words",
 		unscored: "Not scored",
+		logged: "Your day",
+		alsoLogged: "Also",
 		lines: {
 			mood: "You felt %{word}",
 			sleep: "You slept %{amount}",
@@ -62,12 +64,14 @@ export const summary = bilingual(
 	{
 		title: "Resumo do dia",
 		placeholder: "Registre algo para ver seu resumo.",
-		placeholderHint: "Humor, sono, água, atividade e tarefas contam.",
+		placeholderHint: "Um humor ou uma tarefa já bastam.",
 		scoreOf: "Pontuação %{score} de 100",
 		outOf: "de 100",
 		scored: "O que forma a pontuação",
 		moodNotes: "Nas suas palavras",
 		unscored: "Não conta pontos",
+		logged: "Seu dia",
+		alsoLogged: "Além disso",
 		lines: {
 			mood: "Seu humor foi %{word}",
 			sleep: "Você dormiu %{amount}",
@@ -122,19 +126,19 @@ export const summary = bilingual(
 export const scoring = bilingual(
 	{
 		question: "How is this scored?",
-		rule: "Each part with data earns up to 100 points, and the score is their average.",
+		rule: "Each part that you logged earns up to 100 points, and the score is their average.",
 		points: "%{working} → %{points} points",
 		score: "Score",
 		rounded: "%{average}, rounded to %{score}",
-		moodRule: "A mood of 1 earns 0 and a mood of 5 earns 100. The score and the notes use the unrounded average.",
+		moodRule: "A mood of 1 earns 0 and a mood of 5 earns 100.",
 	},
 	{
 		question: "Como é calculado?",
-		rule: "Cada parte com dados vale até 100 pontos, e a pontuação é a média delas.",
+		rule: "Cada parte registrada vale até 100 pontos, e a pontuação é a média delas.",
 		points: "%{working} → %{points} pontos",
 		score: "Pontuação",
 		rounded: "%{average}, arredondado para %{score}",
-		moodRule: "Humor 1 vale 0 e humor 5 vale 100. A pontuação e as observações usam a média sem arredondar.",
+		moodRule: "Humor 1 vale 0 e humor 5 vale 100.",
 	},
 );
 
@@ -148,7 +152,7 @@ export const daySentence = bilingual(
 		met: {
 			sleep: "a full night's sleep",
 			activity: "%{amount} of activity",
-			water: "your water goal met",
+			water: "your water goal reached",
 			tasks: { one: "your task done", other: "all %{count} tasks done" },
 		},
 		logged: {
@@ -174,7 +178,7 @@ export const daySentence = bilingual(
 		met: {
 			sleep: "uma noite inteira de sono",
 			activity: "%{amount} de atividade",
-			water: "a meta de água cumprida",
+			water: "a meta de água alcançada",
 			tasks: { one: "sua tarefa concluída", other: "as %{count} tarefas concluídas" },
 		},
 		logged: {

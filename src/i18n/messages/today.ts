@@ -3,6 +3,7 @@ import { bilingual } from "../bilingual";
 export const today = bilingual(
 	{
 		add: "Add",
+		schedule: "Schedule",
 		healthEntry: "Health entry",
 		empty: "Nothing planned today",
 		emptyHint: "Start with something small.",
@@ -10,6 +11,7 @@ export const today = bilingual(
 	},
 	{
 		add: "Adicionar",
+		schedule: "Agenda",
 		healthEntry: "Registro de saúde",
 		empty: "Nada planejado para hoje",
 		emptyHint: "Comece com algo simples.",

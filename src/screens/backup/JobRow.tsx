@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { AppText, Icon, InSight, ListRow, Stack, type IconName } from "@/components";
+import { View } from "react-native";
+import { AppText, Icon, ListRow, useInSight, type IconName } from "@/components";
 import { t } from "@/i18n";
 import { RADIUS, SPACE, themedSheet } from "@/theme";
 import JobProgress from "./JobProgress";
@@ -19,6 +20,7 @@ type Props = {
 /** The row that starts a job, shows its progress, and has its report beneath. */
 export default function JobRow({ job, icon, hint, report, children, ...touch }: Props) {
 	const sheet = useSheet();
+	const [outcome, bringIntoSight] = useInSight();
 	const running = useJobs((jobs) => jobs.running?.job);
 	return (
 		<>
@@ -34,17 +36,15 @@ export default function JobRow({ job, icon, hint, report, children, ...touch }: 
 				<JobProgress job={job} />
 			</ListRow>
 			{report?.job === job && (
-				<InSight>
-					<Stack row gap="snug" role="alert" style={sheet.report} testID="backup-outcome">
-						<Icon
-							name={report.hasFailed ? "alert-circle" : "checkmark-circle"}
-							tone={report.hasFailed ? "danger" : "accent"}
-						/>
-						<AppText kind="secondary" style={sheet.message}>
-							{report.message}
-						</AppText>
-					</Stack>
-				</InSight>
+				<View ref={outcome} onLayout={bringIntoSight} role="alert" style={sheet.report} testID="backup-outcome">
+					<Icon
+						name={report.hasFailed ? "alert-circle" : "checkmark-circle"}
+						tone={report.hasFailed ? "danger" : "accent"}
+					/>
+					<AppText kind="secondary" style={sheet.message}>
+						{report.message}
+					</AppText>
+				</View>
 			)}
 		</>
 	);
@@ -52,6 +52,8 @@ export default function JobRow({ job, icon, hint, report, children, ...touch }: 
 
 const useSheet = themedSheet((colors) => ({
 	report: {
+		flexDirection: "row",
+		gap: SPACE.snug,
 		alignItems: "flex-start",
 		paddingHorizontal: SPACE.normal,
 		paddingVertical: SPACE.snug,

@@ -1,7 +1,7 @@
 import { t } from "@/i18n";
 import { factsBetween, factsOn } from "@/screens/daily/factsBetween";
 import { lastReachableDay, loggedDays } from "@/screens/daily/loggedDays";
-import type { DayFacts } from "@/screens/daily/utils/facts";
+import { wholeDay, type DayFacts } from "@/screens/daily/utils/facts";
 import { scoreDay } from "@/screens/daily/utils/score";
 import { allMoods, loadMoodTags, moodWord, tagNamesOf } from "@/screens/modules/Mood";
 import { SETTINGS } from "@/settings";
@@ -58,7 +58,7 @@ export async function dayRows(today: Day, onProgress: OnProgress): Promise<Cell[
 		onProgress(done / days.length);
 		const batch = days.slice(done, done + DAYS_PER_READ);
 		const log = await factsBetween(batch[0] ?? today, batch.at(-1) ?? today).load();
-		for (const facts of batch.map((day) => factsOn(day, log, settings))) {
+		for (const facts of batch.map((day) => wholeDay(factsOn(day, log, settings)))) {
 			const figures = columns.map(([, figureOf]) => figureOf(facts));
 			if (figures.some((figure) => typeof figure === "number")) rows.push([facts.date, ...figures]);
 		}

@@ -1,16 +1,30 @@
 import type { Outcome } from "@/database";
-import { showDay, t } from "@/i18n";
+import { showDay, t, type MessageKey } from "@/i18n";
 import { ALL_RECORDS } from "@/screens/records";
+import { currentSettings, isTracked } from "@/settings";
 import type { Day } from "@/types/time";
 import { hasAny } from "@/utils/changedFields";
+import { groupedBy } from "@/utils/copies";
 import { isDay } from "@/utils/days";
+import { sum } from "@/utils/sum";
 import type { Counts, DateRange, Report, Unreadable } from "./types";
 
 const OUTCOMES = ["added", "updated", "joined", "leftOut"] as const;
 
+/** What is switched off is counted, but not named. */
+function shownKind(kind: MessageKey): MessageKey {
+	const { trackedAs } = ALL_RECORDS.find(({ countedAs }) => countedAs === kind) ?? {};
+	return trackedAs && !isTracked(currentSettings(), trackedAs) ? "backup.kinds.other" : kind;
+}
+
 function listed(counts: Counts): string {
 	const kinds = [...ALL_RECORDS.flatMap(({ countedAs }) => countedAs ?? []), "backup.kinds.settings" as const];
-	return kinds.flatMap((kind) => (counts[kind] ? t(kind, { count: counts[kind] }) : [])).join(", ");
+	return [...groupedBy(kinds, shownKind)]
+		.flatMap(([shown, own]) => {
+			const count = sum(own.map((kind) => counts[kind] ?? 0));
+			return count > 0 ? t(shown, { count }) : [];
+		})
+		.join(", ");
 }
 
 // A day shows its year when it is of another year than the one given, and a backup's always should.
@@ -24,7 +38,7 @@ function showUnreadable({ kind, count, names }: Unreadable[number]): string {
 		...names.map((name) => (isDay(name) ? withYear(name) : `“${name}”`)),
 		...(count > names.length ? ["…"] : []),
 	];
-	return `${t(kind, { count })}${names.length > 0 ? ` (${shown.join(", ")})` : ""}`;
+	return `${t(shownKind(kind), { count })}${names.length > 0 ? ` (${shown.join(", ")})` : ""}`;
 }
 
 export type ReportLine = { name: Outcome | "unreadable"; records: string };

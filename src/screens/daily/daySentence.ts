@@ -17,11 +17,13 @@ function wordMention({ part, isMet }: Mention, facts: DayFacts, units: Units): s
 	return t(amount > 0 ? "daySentence.logged.tasks" : "daySentence.planned", { done: amount, count: goal });
 }
 
-/** One sentence about a day that has a score. Only the user's own mood calls it good or hard. */
+/** One sentence about a day, or the placeholder if it has nothing to tell of. Only the user's own mood calls it good or hard. */
 export function daySentence({ facts, isSoFar }: DaySummary, units: Units): string {
 	const { followsShortNight, mentions } = gistOf(facts);
 	const [first, second] = mentions.map((mention) => wordMention(mention, facts, units));
 	const things = first && second ? t("daySentence.both", { first, second }) : first;
+	if (!facts.mood && !things) return t("summary.placeholder");
+
 	const lead = facts.mood ? t(`daySentence.mood.${nearestScore(facts.mood.mean)}`) : (things ?? "");
 	const sentence = [
 		isSoFar ? t("daySentence.soFar", { lead }) : lead,

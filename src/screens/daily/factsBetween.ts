@@ -9,7 +9,7 @@ import { DAILY_WEIGHT } from "@/screens/modules/Weight";
 import { goalsOn, type SettingsHistory } from "@/settings";
 import type { Day } from "@/types/time";
 import { daysBetween, daysFrom, shiftDay } from "@/utils/days";
-import { WEIGHT_WINDOW_DAYS, type DayFacts } from "./utils/facts";
+import { asTracked, WEIGHT_WINDOW_DAYS, type DayFacts } from "./utils/facts";
 import { isOnTarget } from "./utils/progress";
 
 const SOURCES = {
@@ -35,7 +35,7 @@ export function factsOn(date: Day, log: FactsLog, settings: SettingsHistory): Da
 	const goals = goalsOn(settings, date);
 	const [water, weight] = [log.water[date], log.weight[date]];
 	const daysBefore = daysFrom(shiftDay(date, -WEIGHT_WINDOW_DAYS), WEIGHT_WINDOW_DAYS);
-	return {
+	const facts = {
 		date,
 		goals,
 		mood: dailyAverage(log.moods[date] ?? []),
@@ -48,6 +48,7 @@ export function factsOn(date: Day, log: FactsLog, settings: SettingsHistory): Da
 		kgBefore: daysBefore.flatMap((day) => log.weight[day]?.kg ?? []),
 		fasts: (log.fasts[date] ?? []).map(({ minutes, isCompleted }) => ({ minutes, isCompleted: isCompleted === 1 })),
 	};
+	return asTracked(facts, settings);
 }
 
 /** Each day of the range that `factsBetween` was given, oldest first. */

@@ -1,3 +1,5 @@
+import { isTracked, type Settings } from "@/settings";
+
 /** The route of each health metric's form. */
 export const EDITORS = {
 	mood: "MoodEditor",
@@ -9,6 +11,7 @@ export const EDITORS = {
 
 export type Metric = keyof typeof EDITORS;
 
-export const METRICS = Object.keys(EDITORS) as Metric[];
-
-export const PLAIN_METRICS = METRICS.filter((metric) => metric !== "mood");
+/** Those that the owner wants shown, mood first. */
+export function trackedMetrics(settings: Settings): Metric[] {
+	return (Object.keys(EDITORS) as Metric[]).filter((metric) => isTracked(settings, metric));
+}

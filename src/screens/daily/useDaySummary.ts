@@ -22,6 +22,9 @@ export function useDaySummary(wanted: Day): DaySummary | undefined {
 		if (!log) return undefined;
 		const facts = factsOn(date, log, settings);
 		const scored = scoreDay(facts);
-		return { ...scored, facts, notes: notesFor(facts, scored.score !== null, isLate), isSoFar: !isLate };
+		const notes = notesFor(facts, scored.score !== null, isLate).filter(
+			({ kind }) => kind !== "hydration" || settings.tracksWater,
+		);
+		return { ...scored, facts, notes, isSoFar: !isLate };
 	}, [date, log, settings, isLate]);
 }

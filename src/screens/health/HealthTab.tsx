@@ -5,7 +5,7 @@ import { t } from "@/i18n";
 import ReachedHaptic from "@/screens/daily/components/ReachedHaptic";
 import SummaryCard from "@/screens/daily/components/SummaryCard";
 import { lastReachableDay } from "@/screens/daily/loggedDays";
-import { EDITORS, PLAIN_METRICS } from "@/screens/daily/metrics";
+import { EDITORS, trackedMetrics } from "@/screens/daily/metrics";
 import { READINGS } from "@/screens/daily/readings";
 import { useDaySummary } from "@/screens/daily/useDaySummary";
 import { DraftLinks, MoodCard, MoodEntries } from "@/screens/modules/Mood";
@@ -64,14 +64,16 @@ export default function HealthTab() {
 					testID="open-mood-history"
 				/>
 				<Stack row wrap gap="snug">
-					{PLAIN_METRICS.map((metric) => (
-						<MetricCard
-							key={metric}
-							metric={metric}
-							{...(facts ? READINGS[metric](facts, settings) : { value: undefined })}
-							onOpen={openForm}
-						/>
-					))}
+					{trackedMetrics(settings)
+						.filter((metric) => metric !== "mood")
+						.map((metric) => (
+							<MetricCard
+								key={metric}
+								metric={metric}
+								{...(facts ? READINGS[metric](facts, settings) : { value: undefined })}
+								onOpen={openForm}
+							/>
+						))}
 				</Stack>
 				{summary && <SummaryCard summary={summary} testID="open-summary" />}
 				<MoodEntries date={wanted} />

@@ -1,12 +1,11 @@
 import { StyleSheet } from "react-native";
-import { EmptyNotice, PagedList, SectionTitle, Stack } from "@/components";
+import { EmptyNotice, PagedList, SearchBox, SectionTitle, Stack } from "@/components";
 import { useLoaded, usePages, useToday } from "@/hooks";
 import { showNearDay, t } from "@/i18n";
 import { DayHeading, MoodRow, moodsMatching, type MoodFilter } from "@/screens/modules/Mood";
 import { SPACE } from "@/theme";
 import { isBlank } from "@/utils/readNumber";
 import FilterChips from "./components/FilterChips";
-import SearchBox from "./components/SearchBox";
 
 const FIRST_PAGE = 12;
 const PAGE = 40;
@@ -22,7 +21,7 @@ function Matches({ filter }: { filter: MoodFilter }) {
 				isWhole ? (
 					<EmptyNotice emoji="📖" title={t("mood.historyEmpty")} hint={t("mood.historyEmptyHint")} />
 				) : (
-					<EmptyNotice emoji="🔍" title={t("journal.nothingFound")} hint={t("journal.nothingFoundHint")} />
+					<EmptyNotice emoji="🔍" title={t("common.nothingFound")} hint={t("journal.nothingFoundHint")} />
 				)
 			}
 			heading={({ date }, previous) =>
@@ -48,7 +47,12 @@ export default function NotesView({
 	return (
 		<>
 			<Stack gap="rows" style={sheet.controls}>
-				<SearchBox value={filter.text} onChange={(text) => onChange({ text })} />
+				<SearchBox
+					label={t("journal.search")}
+					testID="mood-search"
+					value={filter.text}
+					onChange={(text) => onChange({ text })}
+				/>
 				<FilterChips filter={filter} onChange={onChange} />
 			</Stack>
 			<Matches key={shown} filter={read(shown)} />

@@ -4,7 +4,7 @@ import { useQuery, useToday } from "@/hooks";
 import { showWeekday, t } from "@/i18n";
 import { dailyFacts, factsBetween } from "@/screens/daily/factsBetween";
 import { momentsBetween, useMoodTags } from "@/screens/modules/Mood";
-import { useSettings } from "@/settings";
+import { isTracked, useSettings } from "@/settings";
 import { SPACE } from "@/theme";
 import { shiftDay } from "@/utils/days";
 import MeanBar from "./components/MeanBar";
@@ -35,7 +35,7 @@ export default function PatternsView() {
 		);
 	}
 
-	const comparisons = compareHabits(days, tags);
+	const comparisons = compareHabits(days, tags, ({ kind }) => isTracked(settings, kind === "fast" ? "fasting" : kind));
 	return (
 		<Page testID="patterns">
 			<AppText kind="metaLine" tone="muted" style={sheet.aside}>

@@ -36,13 +36,22 @@ export default function PlanTab() {
 		<>
 			<Segmented label={t("tabs.Plan")} choices={choices} value={view} onChange={setView} testID="plan" />
 			{view === "tasks" && <TaskFilters value={filter} onChange={setFilter} />}
-			<QuickTask list={view === "tasks" ? filter : undefined} />
 		</>
 	);
 	return (
 		<TabFrame
 			title={t("tabs.Plan")}
-			actions={<IconButton look="filled" icon="add" testID="new-in-plan" {...add} />}
+			actions={
+				<>
+					<IconButton
+						icon="search"
+						label={t("plan.search")}
+						onPress={() => router.navigate("Search")}
+						testID="open-plan-search"
+					/>
+					<IconButton look="filled" icon="add" testID="new-in-plan" {...add} />
+				</>
+			}
 			controls={controls}
 		>
 			{view === "tasks" && <FilteredTasks key={filter} filter={filter} />}
@@ -54,6 +63,7 @@ export default function PlanTab() {
 				/>
 			)}
 			{view === "goals" && <WeekGoals day={goalDay} onChange={pickGoalDay} />}
+			<QuickTask list={view === "tasks" ? filter : undefined} />
 		</TabFrame>
 	);
 }

@@ -8,6 +8,7 @@ import { MASS, VOLUME } from "@/utils/units";
 import DataSection from "./DataSection";
 import DeviceFacts from "./DeviceFacts";
 import { amountText, checkSettings, settingsDraftOf, typedAmount, type Amount } from "./draft";
+import TrackingSwitches from "./TrackingSwitches";
 
 const FOOTER = (
 	<>
@@ -26,7 +27,7 @@ export default function SettingsScreen() {
 			await saveSettings(checked, settings, { today, firstLogged: await firstLoggedDay(today).load() });
 		},
 	});
-	const { units } = form.draft;
+	const { units, tracksWater, tracksSleep, tracksActivity, tracksWeight } = form.draft;
 	const amountField = (name: Amount) => ({
 		...form.field(name),
 		value: amountText(name, form.draft, settings),
@@ -34,6 +35,7 @@ export default function SettingsScreen() {
 	});
 	return (
 		<EditorFrame form={form} footer={FOOTER}>
+			<TrackingSwitches form={form} />
 			<ChoiceField
 				{...form.field("units")}
 				label={t("settings.units")}
@@ -42,19 +44,25 @@ export default function SettingsScreen() {
 					{ value: "imperial", label: t("settings.imperial") },
 				]}
 			/>
-			<TextField
-				{...amountField("waterGoalMl")}
-				label={t("settings.waterGoal", { unit: VOLUME[units].symbol })}
-				inputMode="decimal"
-			/>
-			<TextField {...form.field("sleepGoalH")} label={t("settings.sleepGoal")} inputMode="decimal" />
-			<TextField {...form.field("activityGoalMin")} label={t("settings.activityGoal")} inputMode="numeric" />
-			<TextField
-				{...amountField("targetKg")}
-				label={t("settings.targetWeight", { unit: MASS[units].symbol })}
-				inputMode="decimal"
-				optional
-			/>
+			{tracksWater && (
+				<TextField
+					{...amountField("waterGoalMl")}
+					label={t("settings.waterGoal", { unit: VOLUME[units].symbol })}
+					inputMode="decimal"
+				/>
+			)}
+			{tracksSleep && <TextField {...form.field("sleepGoalH")} label={t("settings.sleepGoal")} inputMode="decimal" />}
+			{tracksActivity && (
+				<TextField {...form.field("activityGoalMin")} label={t("settings.activityGoal")} inputMode="numeric" />
+			)}
+			{tracksWeight && (
+				<TextField
+					{...amountField("targetKg")}
+					label={t("settings.targetWeight", { unit: MASS[units].symbol })}
+					inputMode="decimal"
+					optional
+				/>
+			)}
 			<ChoiceField
 				{...form.field("weekStart")}
 				label={t("settings.weekStart")}

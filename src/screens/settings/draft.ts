@@ -1,5 +1,5 @@
 import { showFigure, showNumber } from "@/i18n";
-import type { Settings } from "@/settings";
+import type { DailyGoals, Settings, SettingsHistory } from "@/settings";
 import { checkAll, Problem, type Checked } from "@/utils/problems";
 import { isBlank, readNumber, type NumberRange } from "@/utils/readNumber";
 import { MASS, readAmount, VOLUME, WEIGHT_KG, type Units } from "@/utils/units";
@@ -12,18 +12,21 @@ type Typed = { text: string; units: Units } | null;
 export type Amount = "waterGoalMl" | "targetKg";
 
 /** Each field stands alone, so a change of units, here or by a restore, neither rounds an amount nor misreads it. */
-export type SettingsDraft = Pick<Settings, "id" | "weekStart" | "units"> &
+export type SettingsDraft = Omit<Settings, keyof DailyGoals> &
 	Record<"sleepGoalH" | "activityGoalMin", string> &
 	Record<Amount, Typed>;
 
 const MEASURES = { waterGoalMl: VOLUME, targetKg: MASS };
 const RANGES = { waterGoalMl: WATER_GOAL_ML, targetKg: WEIGHT_KG };
 
-export function settingsDraftOf({ id, weekStart, units, sleepGoalH, activityGoalMin }: Settings): SettingsDraft {
+export function settingsDraftOf({
+	sleepGoalH,
+	activityGoalMin,
+	pastGoals,
+	...choices
+}: SettingsHistory): SettingsDraft {
 	return {
-		id,
-		weekStart,
-		units,
+		...choices,
 		waterGoalMl: null,
 		sleepGoalH: showNumber(sleepGoalH),
 		activityGoalMin: String(activityGoalMin),
@@ -59,14 +62,14 @@ export function typedAmount(name: Amount, text: string, { units }: SettingsDraft
 }
 
 export function checkSettings(draft: SettingsDraft, saved: Settings): Checked<Settings> {
-	const { id, weekStart, units } = draft;
+	// A goal whose field is hidden cannot be corrected, so it stays as it was.
 	return checkAll({
-		id,
-		weekStart,
-		units,
-		waterGoalMl: amountOf("waterGoalMl", draft, saved) ?? saved.waterGoalMl,
-		targetKg: amountOf("targetKg", draft, saved),
-		sleepGoalH: readNumber(draft.sleepGoalH, { min: 1, max: 16, decimals: 1 }),
-		activityGoalMin: readNumber(draft.activityGoalMin, { min: 1, max: 600 }),
+		...draft,
+		waterGoalMl: (draft.tracksWater ? amountOf("waterGoalMl", draft, saved) : null) ?? saved.waterGoalMl,
+		targetKg: draft.tracksWeight ? amountOf("targetKg", draft, saved) : saved.targetKg,
+		sleepGoalH: draft.tracksSleep ? readNumber(draft.sleepGoalH, { min: 1, max: 16, decimals: 1 }) : saved.sleepGoalH,
+		activityGoalMin: draft.tracksActivity
+			? readNumber(draft.activityGoalMin, { min: 1, max: 600 })
+			: saved.activityGoalMin,
 	});
 }

@@ -3,7 +3,7 @@ import { ActionButton, AppText, Card, Stack } from "@/components";
 import { showNumber, t } from "@/i18n";
 import { scaleOf } from "@/screens/daily/scales";
 import type { DaySummary } from "@/screens/daily/useDaySummary";
-import type { DayFacts } from "@/screens/daily/utils/facts";
+import { wholeDay, type DayFacts } from "@/screens/daily/utils/facts";
 import { asJudged, progressOn } from "@/screens/daily/utils/progress";
 import { cutOff, PARTS, type Part } from "@/screens/daily/utils/score";
 import { useSettings } from "@/settings";
@@ -60,7 +60,7 @@ export default function ScoreWorking({ summary: { facts, shares, mean, score } }
 						<Step
 							key={part}
 							title={t(`${part}.title`)}
-							working={t("scoring.points", { working: workingOf(part, facts, units), points })}
+							working={t("scoring.points", { working: workingOf(part, wholeDay(facts), units), points })}
 							testID={`working-${part}`}
 						/>
 					))}

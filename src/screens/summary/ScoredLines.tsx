@@ -7,8 +7,8 @@ import type { DayFacts } from "@/screens/daily/utils/facts";
 import { goalOn, isMet, percentDone, progressOn, type GoalPart } from "@/screens/daily/utils/progress";
 import { PARTS } from "@/screens/daily/utils/score";
 import { describeAverage, faceOf, MoodFace, moodWord, nearestScore } from "@/screens/modules/Mood";
-import { useSettings } from "@/settings";
-import { AreaTheme, METRIC_EMOJI } from "@/theme";
+import { isTracked, useSettings } from "@/settings";
+import { METRIC_EMOJI } from "@/theme";
 
 function MoodLine({ facts: { mood } }: { facts: DayFacts }) {
 	if (!mood) {
@@ -49,20 +49,20 @@ function PartLine({ part, facts }: { part: GoalPart; facts: DayFacts }) {
 	}
 
 	return (
-		<AreaTheme area={isReached ? "reached" : part === "tasks" ? "plan" : part}>
-			<ListRow {...word()} leading={<Emoji symbol={METRIC_EMOJI[part]} />} testID={`line-${part}`}>
-				{progress && <ProgressBar percent={percent} label={t(`${part}.title`)} />}
-				{isReached && <ReachedLine label={t(part === "tasks" ? "summary.allDone" : "summary.reached")} />}
-			</ListRow>
-		</AreaTheme>
+		<ListRow {...word()} leading={<Emoji symbol={METRIC_EMOJI[part]} />} testID={`line-${part}`}>
+			{progress && <ProgressBar percent={percent} label={t(`${part}.title`)} />}
+			{isReached && <ReachedLine label={t(part === "tasks" ? "summary.allDone" : "summary.reached")} />}
+		</ListRow>
 	);
 }
 
 /** Each part of the score against its goal, in words. */
 export default function ScoredLines({ facts }: { facts: DayFacts }) {
+	const settings = useSettings();
+
 	return (
-		<Section title={t("summary.scored")}>
-			{PARTS.map((part) =>
+		<Section title={t(settings.tracksScore ? "summary.scored" : "summary.logged")}>
+			{PARTS.filter((part) => isTracked(settings, part)).map((part) =>
 				part === "mood" ? <MoodLine key={part} facts={facts} /> : <PartLine key={part} part={part} facts={facts} />,
 			)}
 		</Section>

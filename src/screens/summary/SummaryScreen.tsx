@@ -41,7 +41,7 @@ export default function SummaryScreen({ route: { params }, navigation }: ScreenP
 						<AppText kind="statValue" centered testID="summary-sentence">
 							{daySentence(summary, settings.units)}
 						</AppText>
-						<ScoreRing score={score} size="screen" testID="summary-score" />
+						{settings.tracksScore && <ScoreRing score={score} size="screen" testID="summary-score" />}
 					</>
 				)}
 				<ActionButton
@@ -63,7 +63,7 @@ export default function SummaryScreen({ route: { params }, navigation }: ScreenP
 				))}
 			</Section>
 			<ScoredLines facts={facts} />
-			<ScoreWorking summary={summary} />
+			{settings.tracksScore && <ScoreWorking summary={summary} />}
 			<UnscoredLines facts={facts} />
 			<MoodNotes date={date} title={t("summary.moodNotes")} />
 		</Page>

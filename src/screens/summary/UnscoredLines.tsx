@@ -13,22 +13,26 @@ import { MASS } from "@/utils/units";
 export default function UnscoredLines({ facts }: { facts: DayFacts }) {
 	const { date, kg, fasts } = facts;
 	const { targetKg } = facts.goals;
-	const { units } = useSettings();
+	const { units, tracksWeight, tracksScore } = useSettings();
 	const today = useToday();
 	const running = useQuery(activeFast());
 	const unit = MASS[units];
 	return (
-		<Section title={t("summary.unscored")}>
-			<ListRow
-				title={
-					kg === undefined ? t("summary.unlogged.weight") : t("summary.lines.weight", { amount: showAmount(kg, unit) })
-				}
-				detail={targetKg === null ? undefined : t("summary.target", { target: showAmount(targetKg, unit) })}
-				leading={<Emoji symbol={METRIC_EMOJI.weight} />}
-				testID="line-weight"
-			>
-				{facts.isOnTarget && <ReachedLine label={t("summary.targetReached")} />}
-			</ListRow>
+		<Section title={t(tracksScore ? "summary.unscored" : "summary.alsoLogged")}>
+			{tracksWeight && (
+				<ListRow
+					title={
+						kg === undefined
+							? t("summary.unlogged.weight")
+							: t("summary.lines.weight", { amount: showAmount(kg, unit) })
+					}
+					detail={targetKg === null ? undefined : t("summary.target", { target: showAmount(targetKg, unit) })}
+					leading={<Emoji symbol={METRIC_EMOJI.weight} />}
+					testID="line-weight"
+				>
+					{facts.isOnTarget && <ReachedLine label={t("summary.targetReached")} />}
+				</ListRow>
+			)}
 			{fasts.map(({ minutes, isCompleted }, index) => (
 				<ListRow
 					key={index}

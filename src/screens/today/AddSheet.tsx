@@ -11,8 +11,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText, Emoji, IconButton, ListRow, Stack } from "@/components";
 import { useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
-import { EDITORS, METRICS } from "@/screens/daily/metrics";
+import { EDITORS, trackedMetrics } from "@/screens/daily/metrics";
 import { FACES } from "@/screens/modules/Mood";
+import { useSettings } from "@/settings";
 import { METRIC_EMOJI, RADIUS, SPACE, themedSheet } from "@/theme";
 
 // The library's backdrop, handle and background carry English labels. VoiceOver has the Close button in their place.
@@ -34,6 +35,7 @@ export default function AddSheet({ onClose }: { onClose: () => void }) {
 	const sheet = useSheet();
 	const router = useRouter();
 	const date = useToday();
+	const settings = useSettings();
 	const insets = useSafeAreaInsets();
 	const { height } = useWindowDimensions();
 	const [isHealth, setIsHealth] = useState(false);
@@ -59,7 +61,7 @@ export default function AddSheet({ onClose }: { onClose: () => void }) {
 		},
 		{ id: "health", emoji: "❤️", title: t("today.healthEntry"), run: () => setIsHealth(true) },
 	];
-	const metrics = METRICS.map((metric) => ({
+	const metrics = trackedMetrics(settings).map((metric) => ({
 		id: metric,
 		emoji: metric === "mood" ? FACES[4] : METRIC_EMOJI[metric],
 		title: t(`${metric}.title`),

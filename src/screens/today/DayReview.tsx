@@ -1,11 +1,12 @@
-import { ActionButton } from "@/components";
+import { AppText, Icon, IconRow, RowGroup } from "@/components";
 import { useRouter } from "@/hooks";
 import { t } from "@/i18n";
 import SummaryCard from "@/screens/daily/components/SummaryCard";
+import { TodayGoals } from "@/screens/modules/Goals";
 import type { Day } from "@/types/time";
 import { useTodaySummary } from "./useTodaySummary";
 
-/** The foot of Today: its summary and the way to the week. */
+/** The foot of Today: its summary, the weekly goals and the way to the week. */
 export default function DayReview({ today }: { today: Day }) {
 	const router = useRouter();
 	const summary = useTodaySummary(today);
@@ -14,12 +15,17 @@ export default function DayReview({ today }: { today: Day }) {
 	return (
 		<>
 			<SummaryCard summary={summary} testID="summary-card" />
-			<ActionButton
-				icon="stats-chart-outline"
-				label={t("week.open")}
-				onPress={() => router.navigate("Week", {})}
-				testID="open-week"
-			/>
+			<RowGroup>
+				<TodayGoals today={today} />
+				<IconRow
+					icon="stats-chart-outline"
+					trailing={<Icon name="chevron-forward" size={18} tone="muted" />}
+					onPress={() => router.navigate("Week", {})}
+					testID="open-week"
+				>
+					<AppText>{t("week.open")}</AppText>
+				</IconRow>
+			</RowGroup>
 		</>
 	);
 }

@@ -5,10 +5,12 @@ import { useOccurrences } from "@/screens/modules/Events";
 import { activeFast } from "@/screens/modules/Fasting";
 import { useHasReminders } from "@/screens/modules/Reminders";
 import { useHasTasks } from "@/screens/modules/Tasks";
+import { useIsTracked } from "@/settings";
 import type { Day } from "@/types/time";
 
 function DayWithoutTasks({ today }: { today: Day }) {
 	const router = useRouter();
+	const tracksWater = useIsTracked("water");
 	const fast = useQuery(activeFast());
 	const occurrences = useOccurrences(today);
 	const hasReminders = useHasReminders(today);
@@ -21,11 +23,13 @@ function DayWithoutTasks({ today }: { today: Day }) {
 					onPress={() => router.navigate("TaskEditor", { dueDate: today })}
 					testID="empty-add-task"
 				/>
-				<ActionButton
-					label={t("today.logWater")}
-					onPress={() => router.navigate("WaterEditor", { date: today })}
-					testID="empty-log-water"
-				/>
+				{tracksWater && (
+					<ActionButton
+						label={t("today.logWater")}
+						onPress={() => router.navigate("WaterEditor", { date: today })}
+						testID="empty-log-water"
+					/>
+				)}
 			</Stack>
 		</EmptyNotice>
 	);

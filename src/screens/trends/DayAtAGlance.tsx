@@ -5,34 +5,33 @@ import { t } from "@/i18n";
 import { scaleOf } from "@/screens/daily/scales";
 import type { DayFacts } from "@/screens/daily/utils/facts";
 import { progressOn } from "@/screens/daily/utils/progress";
-import { useSettings } from "@/settings";
-import { AreaTheme, METRIC_EMOJI, useLargeText } from "@/theme";
+import { isTracked, useSettings } from "@/settings";
+import { METRIC_EMOJI, useLargeText } from "@/theme";
 
 const SHOWN = ["sleep", "activity", "water"] as const;
 
 /** What went with a day's mood. It leads to that day's summary. */
 export default function DayAtAGlance({ facts }: { facts: DayFacts }) {
 	const router = useRouter();
-	const { units } = useSettings();
+	const settings = useSettings();
+	const { units } = settings;
 	const isStacked = useLargeText();
 	const progress = progressOn(facts);
 
 	function drawPart(part: (typeof SHOWN)[number]) {
 		const logged = progress[part];
 		return (
-			<AreaTheme key={part} area={part}>
-				<Stack fill={!isStacked} gap="none" testID={`glance-${part}`}>
-					<Stack row gap="hair">
-						<Emoji symbol={METRIC_EMOJI[part]} size={13} />
-						<AppText kind="metaLine" tone="muted">
-							{t(`${part}.title`)}
-						</AppText>
-					</Stack>
-					<AppText kind={logged ? "buttonLabel" : "secondary"} tone={logged ? "accent" : "muted"}>
-						{logged ? scaleOf(part, units).show(logged.amount) : t("common.notLogged")}
+			<Stack key={part} fill={!isStacked} gap="none" testID={`glance-${part}`}>
+				<Stack row gap="hair">
+					<Emoji symbol={METRIC_EMOJI[part]} size={13} />
+					<AppText kind="metaLine" tone="muted">
+						{t(`${part}.title`)}
 					</AppText>
 				</Stack>
-			</AreaTheme>
+				<AppText kind={logged ? "buttonLabel" : "secondary"} tone={logged ? "text" : "muted"}>
+					{logged ? scaleOf(part, units).show(logged.amount) : t("common.notLogged")}
+				</AppText>
+			</Stack>
 		);
 	}
 
@@ -44,7 +43,7 @@ export default function DayAtAGlance({ facts }: { facts: DayFacts }) {
 				</AppText>
 				<Icon name="chevron-forward" size={18} tone="muted" />
 			</Stack>
-			<Stack row={!isStacked}>{SHOWN.map(drawPart)}</Stack>
+			<Stack row={!isStacked}>{SHOWN.filter((part) => isTracked(settings, part)).map(drawPart)}</Stack>
 		</Card>
 	);
 }

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { ChipGroup, Page, Segmented, Stepper } from "@/components";
 import { useToday } from "@/hooks";
 import { showDayRange, t } from "@/i18n";
-import { METRICS, type Metric } from "@/screens/daily/metrics";
+import { trackedMetrics, type Metric } from "@/screens/daily/metrics";
 import { scaleOf } from "@/screens/daily/scales";
 import { useSettings } from "@/settings";
 import { AreaTheme } from "@/theme";
@@ -14,7 +14,7 @@ const LENGTHS = [7, 30];
 
 export default function TrendsScreen() {
 	const today = useToday();
-	const { units } = useSettings();
+	const settings = useSettings();
 	const [metric, setMetric] = useState<Metric>("mood");
 	const [{ length, stepsBack }, setView] = useState({ length: 7, stepsBack: 0 });
 	const period = usePeriod(shiftDay(today, -length * stepsBack), length);
@@ -22,12 +22,12 @@ export default function TrendsScreen() {
 
 	const { first, last, days } = period;
 	return (
-		<AreaTheme area={scaleOf(metric, units).area}>
+		<AreaTheme area={scaleOf(metric, settings.units).area}>
 			<Page>
 				<ChipGroup
 					scrolls
 					label={t("trends.metric")}
-					choices={METRICS.map((value) => ({ value, label: t(`${value}.title`) }))}
+					choices={trackedMetrics(settings).map((value) => ({ value, label: t(`${value}.title`) }))}
 					value={metric}
 					onChange={setMetric}
 					testID="metric"

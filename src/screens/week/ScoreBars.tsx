@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { AppText, Touchable } from "@/components";
 import { useRouter, useToday } from "@/hooks";
 import { showDay, showWeekdayBriefly, t } from "@/i18n";
-import { AreaTheme, RADIUS, SPACE, themedSheet } from "@/theme";
+import { RADIUS, SPACE, themedSheet } from "@/theme";
 import { isoWeekday } from "@/utils/days";
 import type { WeekReview } from "./utils/review";
 
@@ -46,9 +46,7 @@ export default function ScoreBars({ scores }: Pick<WeekReview, "scores">) {
 	return (
 		<View style={sheet.days} testID="week-chart">
 			{scores.map((day) => (
-				<AreaTheme key={day.date} area={day.score === 100 ? "reached" : undefined}>
-					<ScoreBar {...day} />
-				</AreaTheme>
+				<ScoreBar key={day.date} {...day} />
 			))}
 		</View>
 	);

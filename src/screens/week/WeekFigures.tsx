@@ -1,9 +1,9 @@
 import { Emoji, Stack } from "@/components";
 import { showDuration, t } from "@/i18n";
 import { FAST_EMOJI, scaleOf } from "@/screens/daily/scales";
-import { faceOf, MoodFace, nearestScore, useMoodColors } from "@/screens/modules/Mood";
-import { useSettings } from "@/settings";
-import { AreaTheme, METRIC_EMOJI, useLook } from "@/theme";
+import { faceOf, MoodFace, nearestScore } from "@/screens/modules/Mood";
+import { isTracked, useSettings } from "@/settings";
+import { METRIC_EMOJI } from "@/theme";
 import { fraction } from "@/utils/fraction";
 import { compare, describeBasis, describeBefore, describeTotal } from "./statWording";
 import { isComplete, type Tally, type WeekReview } from "./utils/review";
@@ -12,9 +12,9 @@ import WeekTile from "./WeekTile";
 const MEASURED = ["mood", "sleep", "activity", "water", "weight"] as const;
 
 const COUNTED = [
-	{ kind: "tasks", area: undefined, emoji: METRIC_EMOJI.tasks },
-	{ kind: "goals", area: undefined, emoji: "🎯" },
-	{ kind: "fasts", area: "fasting", emoji: FAST_EMOJI },
+	{ kind: "tasks", emoji: METRIC_EMOJI.tasks },
+	{ kind: "goals", emoji: "🎯" },
+	{ kind: "fasts", emoji: FAST_EMOJI },
 ] as const;
 
 const drawEmoji = (symbol: string) => <Emoji symbol={symbol} size={18} />;
@@ -23,13 +23,11 @@ const showTally = (tally: Tally): string | undefined => (tally.of > 0 ? t("week.
 
 /** Each metric and each count of the week, beside the week before. */
 export default function WeekFigures({ review: { days, stats, totals, totalsBefore } }: { review: WeekReview }) {
-	const { units } = useSettings();
-	const moodColors = useMoodColors();
-	const { colors } = useLook();
+	const settings = useSettings();
 	const details = { length: showDuration(totals.fasts.averageMin), percent: totals.goals.percent };
 
 	function drawMetric(metric: (typeof MEASURED)[number]) {
-		const { area, show } = scaleOf(metric, units);
+		const { show } = scaleOf(metric, settings.units);
 		const { average, averageBefore, daysMet } = stats[metric];
 		// People count a week's activity as a total.
 		const isTotal = metric === "activity";
@@ -37,44 +35,42 @@ export default function WeekFigures({ review: { days, stats, totals, totalsBefor
 		const face = metric === "mood" && average !== undefined ? nearestScore(fraction(average, 10)) : undefined;
 		const emoji = metric === "mood" ? faceOf(null) : METRIC_EMOJI[metric];
 		return (
-			<AreaTheme key={metric} area={area}>
-				<WeekTile
-					picture={face ? <MoodFace score={face} size={24} /> : drawEmoji(emoji)}
-					color={face && moodColors[face].strong}
-					title={t(`${metric}.title`)}
-					value={figure === undefined ? undefined : show(figure)}
-					basis={isTotal ? describeTotal(stats[metric], show) : describeBasis(stats[metric], days.length).join("\n")}
-					reached={daysMet > 0 ? t("week.daysMet", { count: daysMet }) : undefined}
-					{...compare(figure, before, show)}
-					testID={`week-${metric}`}
-				/>
-			</AreaTheme>
+			<WeekTile
+				key={metric}
+				picture={face ? <MoodFace score={face} size={24} /> : drawEmoji(emoji)}
+
+				title={t(`${metric}.title`)}
+				value={figure === undefined ? undefined : show(figure)}
+				basis={isTotal ? describeTotal(stats[metric], show) : describeBasis(stats[metric], days.length).join("\n")}
+				reached={daysMet > 0 ? t("week.daysMet", { count: daysMet }) : undefined}
+				{...compare(figure, before, show)}
+				testID={`week-${metric}`}
+			/>
 		);
 	}
 
-	function drawCount({ kind, area, emoji }: (typeof COUNTED)[number]) {
+	function drawCount({ kind, emoji }: (typeof COUNTED)[number]) {
 		const [value, before] = [showTally(totals[kind]), showTally(totalsBefore[kind])];
 		const isReached = isComplete(totals[kind]);
 		return (
-			<AreaTheme key={kind} area={isReached ? "reached" : area}>
-				<WeekTile
-					picture={drawEmoji(emoji)}
-					title={t(`week.${kind}.title`)}
-					value={value}
-					color={isReached || area ? undefined : colors.text}
-					basis={t(`week.${kind}.${value ? "basis" : "none"}`, details)}
-					reached={isReached ? t(`week.${kind}.all`) : undefined}
-					before={describeBefore(before)}
-					testID={`week-${kind}`}
-				/>
-			</AreaTheme>
+			<WeekTile
+				key={kind}
+				picture={drawEmoji(emoji)}
+				title={t(`week.${kind}.title`)}
+				value={value}
+
+				basis={t(`week.${kind}.${value ? "basis" : "none"}`, details)}
+				reached={isReached ? t(`week.${kind}.all`) : undefined}
+				before={describeBefore(before)}
+				testID={`week-${kind}`}
+			/>
 		);
 	}
 
 	return (
 		<Stack row wrap>
-			{MEASURED.map(drawMetric)}
-			{COUNTED.map(drawCount)}
+			{MEASURED.filter((metric) => isTracked(settings, metric)).map(drawMetric)}
+			{COUNTED.filter(({ kind }) => kind !== "fasts" || settings.tracksFasting).map(drawCount)}
 		</Stack>
 	);
 }

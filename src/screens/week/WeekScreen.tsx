@@ -16,7 +16,7 @@ import WeekFigures from "./WeekFigures";
 /** Without a date it shows this week, and moves on with the clock. */
 export default function WeekScreen({ route: { params }, navigation }: ScreenProps<"Week">) {
 	const today = useToday();
-	const { weekStart, units } = useSettings();
+	const { weekStart, units, tracksScore } = useSettings();
 	const firstOf = (day: Day): Day => weekFirstDay(weekMonday(day, weekStart), weekStart);
 	const wanted = firstOf(params.date && params.date < today ? params.date : today);
 	const pick = (day: Day): void => navigation.setParams({ date: day < firstOf(today) ? day : undefined });
@@ -26,7 +26,9 @@ export default function WeekScreen({ route: { params }, navigation }: ScreenProp
 	const { first, days, scores } = review;
 	const { score } = review.stats;
 	const { before, change } = compare(score.average, score.averageBefore, showNumber);
-	const standouts = standoutsOf(review).map((standout) => standoutText(standout, units));
+	const standouts = standoutsOf(tracksScore ? review : { ...review, scores: [] }).map((standout) =>
+		standoutText(standout, units),
+	);
 	return (
 		<Page>
 			<Stepper
@@ -38,8 +40,8 @@ export default function WeekScreen({ route: { params }, navigation }: ScreenProp
 			/>
 			<Card>
 				<AppText testID="week-standout">{standouts.join("\n") || t("week.empty")}</AppText>
-				<ScoreBars scores={scores} />
-				{score.average === undefined ? (
+				{tracksScore && <ScoreBars scores={scores} />}
+				{!tracksScore ? null : score.average === undefined ? (
 					<AppText kind="metaLine" tone="muted">
 						{t("week.emptyHint")}
 					</AppText>

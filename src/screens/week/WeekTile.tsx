@@ -9,8 +9,7 @@ type Props = {
 	title: string;
 	/** Undefined when the week has nothing of this kind. */
 	value: string | undefined;
-	/** In place of the accent. */
-	color?: string;
+
 	/** What the value is made of, or why there is none. */
 	basis: string;
 	reached: string | undefined;
@@ -20,7 +19,7 @@ type Props = {
 };
 
 /** One figure of the week, over the same figure of the week before. */
-export default function WeekTile({ picture, title, value, color, basis, reached, before, change, testID }: Props) {
+export default function WeekTile({ picture, title, value, basis, reached, before, change, testID }: Props) {
 	const sheet = useSheet();
 	const isStacked = useLargeText();
 	return (
@@ -33,9 +32,7 @@ export default function WeekTile({ picture, title, value, color, basis, reached,
 			</Stack>
 			{value !== undefined && (
 				<Stack row wrap gap="none" style={sheet.figures}>
-					<AppText kind="statValue" tone="accent" style={color !== undefined && { color }}>
-						{value}
-					</AppText>
+					<AppText kind="statValue">{value}</AppText>
 					{change !== undefined && <AppText kind="metaLine">{change}</AppText>}
 				</Stack>
 			)}

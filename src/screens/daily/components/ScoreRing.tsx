@@ -1,6 +1,5 @@
 import { AppText, ProgressRing } from "@/components";
 import { t } from "@/i18n";
-import { AreaTheme } from "@/theme";
 
 const SIZES = { card: 56, screen: 124 };
 
@@ -8,21 +7,19 @@ type Props = { score: number; size: keyof typeof SIZES; testID: string };
 
 export default function ScoreRing({ score, size, testID }: Props) {
 	return (
-		<AreaTheme area={score === 100 ? "reached" : "plan"}>
-			<ProgressRing percent={score} size={SIZES[size]}>
-				<AppText
-					kind={size === "card" ? "ringScore" : "timer"}
-					accessibilityLabel={t("summary.scoreOf", { score })}
-					testID={testID}
-				>
-					{score}
+		<ProgressRing percent={score} size={SIZES[size]}>
+			<AppText
+				kind={size === "card" ? "ringScore" : "timer"}
+				accessibilityLabel={t("summary.scoreOf", { score })}
+				testID={testID}
+			>
+				{score}
+			</AppText>
+			{size === "screen" && (
+				<AppText aria-hidden kind="tileLabel" tone="muted">
+					{t("summary.outOf")}
 				</AppText>
-				{size === "screen" && (
-					<AppText aria-hidden kind="tileLabel" tone="muted">
-						{t("summary.outOf")}
-					</AppText>
-				)}
-			</ProgressRing>
-		</AreaTheme>
+			)}
+		</ProgressRing>
 	);
 }

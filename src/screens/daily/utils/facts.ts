@@ -1,7 +1,8 @@
 import type { DailyAverage } from "@/screens/modules/Mood";
 import type { WaterProgress } from "@/screens/modules/Water";
-import type { DailyGoals } from "@/settings";
+import type { DailyGoals, Settings } from "@/settings";
 import type { Day, Timestamp } from "@/types/time";
+import { hasAny } from "@/utils/changedFields";
 import { dayOf, timeOf } from "@/utils/timestamps";
 
 /** What was logged for one day, with the goals that held on it. A metric without an entry is unknown, never zero. */
@@ -19,7 +20,23 @@ export type DayFacts = {
 	kgBefore: number[];
 	/** Those that ended on this day. */
 	fasts: { minutes: number; isCompleted: boolean }[];
+	/** Set when something is switched off, and so missing above. The score and an export still count it. */
+	withUntracked?: DayFacts;
 };
+
+/** Takes out what the owner does not want shown, so that nothing that words a day can come upon it. */
+export function asTracked(facts: DayFacts, settings: Settings): DayFacts {
+	const hidden = {
+		...(!settings.tracksSleep && { sleep: undefined }),
+		...(!settings.tracksActivity && { activity: undefined }),
+		...(!settings.tracksWater && { water: undefined }),
+		...(!settings.tracksWeight && { kg: undefined, isOnTarget: false }),
+		...(!settings.tracksFasting && { fasts: [] }),
+	};
+	return hasAny(hidden) ? { ...facts, ...hidden, withUntracked: facts } : facts;
+}
+
+export const wholeDay = (facts: DayFacts): DayFacts => facts.withUntracked ?? facts;
 
 export const WEIGHT_WINDOW_DAYS = 7;
 

@@ -1,5 +1,5 @@
 import { fraction, meanOf, minus, rounded, times, type Fraction } from "@/utils/fraction";
-import type { DayFacts } from "./facts";
+import { wholeDay, type DayFacts } from "./facts";
 import { asJudged, progressOn, type GoalPart } from "./progress";
 
 export type Part = "mood" | GoalPart;
@@ -21,7 +21,7 @@ function pointsFor(part: Part, facts: DayFacts): Fraction | undefined {
 /** The mean of the parts that have data, each capped at 100, rounded once. */
 export function scoreDay(facts: DayFacts): Score {
 	const parts = PARTS.flatMap((part) => {
-		const points = pointsFor(part, facts);
+		const points = pointsFor(part, wholeDay(facts));
 		return points ? [[part, points] as const] : [];
 	});
 	const mean = meanOf(parts.map(([, points]) => points));

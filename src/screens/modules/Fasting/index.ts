@@ -6,3 +6,4 @@ export { default as FastHistory } from "./screens/FastHistory";
 export { default as FastingTab } from "./screens/FastingTab";
 export { default as ProtocolEditor } from "./screens/ProtocolEditor";
 export { adoptChosenProtocol } from "./writes";
+export { useShowsFasting } from "./useShowsFasting";

@@ -6,6 +6,7 @@ import { joinChoices, joinFasts, joinProtocols } from "./utils/joins";
 const FASTS = {
 	table: fastTable,
 	countedAs: "backup.kinds.fasts",
+	trackedAs: "fasting",
 	namedBy: "substr(start, 1, 10)",
 	shapes: { start: TIMESTAMP, end: TIMESTAMP },
 	writtenOn: "substr(start, 1, 10)",
@@ -30,7 +31,13 @@ async function join(joining: Joining): Promise<void> {
 
 export const FASTING_RECORDS: ModuleRecords = {
 	tables: [
-		{ table: protocolTable, countedAs: "backup.kinds.fastProtocols", namedBy: "name", hasCommonIds: true },
+		{
+			table: protocolTable,
+			countedAs: "backup.kinds.fastProtocols",
+			trackedAs: "fasting",
+			namedBy: "name",
+			hasCommonIds: true,
+		},
 		{ table: choiceTable, hasCommonIds: true },
 		FASTS,
 	],

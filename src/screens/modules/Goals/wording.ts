@@ -1,7 +1,7 @@
 import { showDayRange } from "@/i18n";
 import type { Day, WeekStart } from "@/types/time";
 import { shiftDay, weekFirstDay } from "@/utils/days";
-import type { Count } from "./utils/progress";
+import { percentReached, type Count } from "./utils/progress";
 
 export function showWeek(monday: Day, weekStart: WeekStart, today: Day): string {
 	const first = weekFirstDay(monday, weekStart);
@@ -10,3 +10,5 @@ export function showWeek(monday: Day, weekStart: WeekStart, today: Day): string 
 
 export const showCount = ({ progress, target, unit }: Count): string =>
 	`${progress}/${target}${unit ? ` ${unit}` : ""}`;
+
+export const showProgress = (count: Count): string => `${showCount(count)} (${percentReached(count)}%)`;

@@ -1,9 +1,9 @@
 import { commit, openDatabase } from "@/database";
+import { excerptOf } from "@/utils/excerpt";
 import { fc } from "../../../../tests/support/property";
 import { mood, TODAY } from "../../../../tests/support/rows";
 import { moodTable } from "./database";
 import { moodsMatching } from "./search";
-import { excerptOf } from "./utils/excerpt";
 
 const folded = (text) => text.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
 const SIGNS = [..."aAãÃcÇéErRřśSяЯ1%_'\"*?[]^-\\.($😀", "a\u0303"];

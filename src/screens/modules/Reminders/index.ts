@@ -1,7 +1,7 @@
 export { actOnReminder } from "./actions";
 export { answerCheckIn, forgetLostAnswers } from "./checkIn";
 export { default as CheckInOffer } from "./components/CheckInOffer";
-export { default as TodayReminders } from "./components/TodayReminders";
+
 export { REMINDER_TABLES, reminderTable } from "./database";
 export { reminderDestination } from "./destination";
 export { planReminderNotifications, planSnoozes } from "./notifications";
@@ -10,4 +10,5 @@ export { default as CategoryEditor } from "./screens/CategoryEditor";
 export { default as ReminderEditor } from "./screens/ReminderEditor";
 export { default as RemindersTab } from "./screens/RemindersTab";
 export { useHasReminders } from "./useHasReminders";
+export { useReminderAgenda } from "./useReminderAgenda";
 export { recordNotificationIds, ringSkippedReminders } from "./writes";

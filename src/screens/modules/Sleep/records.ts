@@ -4,6 +4,7 @@ import { sleepTable } from "./database";
 
 const ENTRIES = entryRecords(sleepTable, "backup.kinds.sleepEntries", {
 	shapes: { bedtime: TIMESTAMP, wakeTime: TIMESTAMP },
+	trackedAs: "sleep",
 	goal: "sleepGoalH",
 });
 

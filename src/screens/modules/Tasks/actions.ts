@@ -87,7 +87,7 @@ export function moveWithUndo(task?: Task): Promise<boolean> {
 
 /** Saves a form, and says where the task went unless it has kept its place. Resolves to false if the user calls it off. */
 export async function saveAndTell(edited: Task, from: Task, isNew: boolean): Promise<void | false> {
-	const { title, notes, alert, ...placing } = changedFields(edited, from);
+	const { title, notes, steps, alert, ...placing } = changedFields(edited, from);
 	const isMovingRepeat = isOccurrence(from) && isOpen(from) && "dueDate" in placing && !placing.repeat;
 	const question = { title: t("tasks.repeatTitle", { title: from.title }), message: t("tasks.moveWhich") };
 	const scope = isMovingRepeat ? await askScope(question) : "later";

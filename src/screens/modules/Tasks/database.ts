@@ -23,6 +23,7 @@ export const taskTable = defineTable<Task>("tasks", {
 	followsMiss: "flag",
 	isFolded: "flag",
 	owedBefore: "json",
+	steps: "json",
 });
 
 export const skipTable = defineTable<TaskSkip>("taskSkips", { id: "plain", seriesId: "plain", date: "plain" });
@@ -110,6 +111,19 @@ export const duePage = defineQuery([taskTable], (day: Day, limit: number, offset
 		day,
 		limit,
 		offset,
+	),
+);
+
+/** A day's first open tasks and its last ticked ones, up to `limit` of each. */
+export const dayTasks = defineQuery([taskTable], (day: Day, limit: number) =>
+	taskTable.select(
+		`WHERE rowid IN (
+			SELECT * FROM (SELECT rowid FROM tasks INDEXED BY tasksByDay WHERE dueDate = ?1 AND NOT done ${BY_DAY} LIMIT ?2)
+			UNION ALL
+			SELECT * FROM (SELECT rowid FROM tasks INDEXED BY tasksByDay WHERE dueDate = ?1 AND done ORDER BY doneAt DESC LIMIT ?2)
+		) ${BY_DAY}`,
+		day,
+		limit,
 	),
 );
 

@@ -9,5 +9,6 @@ export { taskDestination } from "./destination";
 export { default as TaskEditor } from "./screens/TaskEditor";
 export type { TaskFilter } from "./types";
 export { useHasTasks } from "./useHasTasks";
+export { useTaskSearch } from "./useTaskSearch";
 export { startingDay } from "./utils/lists";
 export { catchUpTasks } from "./writes";

@@ -1,7 +1,12 @@
 import type { ModuleRecords } from "@/database";
-import { DAY, DAY_LIST, TIME, TIMESTAMP } from "@/database/shapes";
+import { DAY, DAY_LIST, objectList, TIME, TIMESTAMP } from "@/database/shapes";
 import { moveTable, skipTable, taskTable } from "./database";
 import { joinTaskRecords } from "./restoring";
+
+const STEPS = objectList(
+	(step) => `json_type(${step}, '$.id') = 'integer' AND json_type(${step}, '$.text') = 'text'
+		AND json_type(${step}, '$.done') IN ('true', 'false')`,
+);
 
 export const TASK_RECORDS: ModuleRecords = {
 	tables: [
@@ -15,6 +20,7 @@ export const TASK_RECORDS: ModuleRecords = {
 				standsFor: DAY,
 				dueTime: TIME,
 				owedBefore: DAY_LIST,
+				steps: STEPS,
 				doneAt: TIMESTAMP,
 				lastTickAt: TIMESTAMP,
 				createdAt: TIMESTAMP,

@@ -6,10 +6,14 @@ export const PRIORITIES = ["high", "medium", "low"] as const;
 
 type Priority = (typeof PRIORITIES)[number];
 
+/** One line of a checklist. Its id is unique within its task. */
+export type Step = { id: number; text: string; done: boolean };
+
 export type Task = {
 	id: string;
 	title: string;
 	notes: string | null;
+	steps: Step[];
 	dueDate: Day | null;
 	dueTime: Time | null;
 	priority: Priority;
@@ -55,8 +59,8 @@ export const TASK_FILTERS = ["today", "upcoming", "undated", "done"] as const;
 
 export type TaskFilter = (typeof TASK_FILTERS)[number];
 
-/** Where a task's row stands: in one of Plan's filters, or under a day in Calendar. Undefined is Today. */
-export type TaskList = TaskFilter | Day | undefined;
+/** Where a task's row stands: in one of Plan's filters, among search results, or under a day in Calendar. Undefined is Today. */
+export type TaskList = TaskFilter | "search" | Day | undefined;
 
 declare module "@/types/routes" {
 	interface Routes {

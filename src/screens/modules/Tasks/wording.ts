@@ -14,8 +14,8 @@ function showDueDate(task: Task, today: Day, list: TaskList): string | null {
 		if (dueDate === list) return null;
 		return dueDate ? t("tasks.movedTo", { day: showDay(dueDate, "medium", today) }) : t("tasks.dateRemoved");
 	}
-	// Only Done mixes today's tasks with others under one heading.
-	return dueDate === null || isOverdue(task, today) || (dueDate === today && list !== "done")
+	// Only these two mix today's tasks with others under one heading.
+	return dueDate === null || isOverdue(task, today) || (dueDate === today && list !== "done" && list !== "search")
 		? null
 		: showNearDay(dueDate, today);
 }

@@ -9,6 +9,7 @@ import { listedOccurrence, seriesOf } from "./seriesReads";
 import type { Occurrence, Task } from "./types";
 import { editing, reopened, stopping, ticking, type Revision, type Settling } from "./utils/revisions";
 import { isOccurrence, isOpen, isOverdue, ONE_OFF, templateOf, ticked, unrecordedOn } from "./utils/series";
+import { unticked } from "./utils/steps";
 
 /** Takes a write back, as far as later ones have left it standing. */
 export type Undo = () => Promise<unknown>;
@@ -42,11 +43,29 @@ export async function tickTask(shown: Task, settling?: Settling): Promise<Undo> 
 	);
 	function takingBack({ task, isStored, series }: Subject, today: Day): Revision | false {
 		const stillLetGo = series.occurrences.filter(({ id, missed }) => missed && letGo.some((owed) => owed.id === id));
-		return (
-			isStored && { put: [...(task.done ? [task] : []), ...stillLetGo].map((each) => reopened(each, series, today)) }
+		const cleared = series.occurrences.flatMap((each) =>
+			letGo.flatMap(({ id, steps }) => (id === each.id && isOpen(each) ? { ...each, steps } : [])),
 		);
+		const reopening = [
+			...(task.done ? [{ ...task, steps: settling === "oldest" ? unticked(task.steps) : task.steps }] : []),
+			...stillLetGo,
+		];
+		return isStored && { put: [...reopening.map((each) => reopened(each, series, today)), ...cleared] };
 	}
 	return async () => done && revise(done, takingBack, letGo[0]?.dueDate ?? undefined);
+}
+
+/** It leaves `updatedAt` alone, since the task itself was not edited. */
+export function tickStep(taskId: string, stepId: number, done: boolean): Promise<void> {
+	return commit(async () => {
+		const task = await taskTable.byId(taskId).load();
+		return task
+			? taskTable.put(
+					{ ...task, steps: task.steps.map((step) => (step.id === stepId ? { ...step, done } : step)) },
+					task,
+				)
+			: [];
+	});
 }
 
 /** Ticks a repeat's date that has no record yet. */

@@ -3,5 +3,11 @@ import { TIMESTAMP } from "@/database/shapes";
 import { waterTable } from "./database";
 
 export const WATER_RECORDS: ModuleRecords = {
-	tables: [entryRecords(waterTable, "backup.kinds.waterEntries", { shapes: { at: TIMESTAMP }, goal: "waterGoalMl" })],
+	tables: [
+		entryRecords(waterTable, "backup.kinds.waterEntries", {
+			shapes: { at: TIMESTAMP },
+			trackedAs: "water",
+			goal: "waterGoalMl",
+		}),
+	],
 };

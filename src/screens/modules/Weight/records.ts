@@ -1,7 +1,7 @@
 import { entryRecords, joinOnePer, type ModuleRecords } from "@/database";
 import { weightTable } from "./database";
 
-const ENTRIES = entryRecords(weightTable, "backup.kinds.weightEntries", { goal: "targetKg" });
+const ENTRIES = entryRecords(weightTable, "backup.kinds.weightEntries", { trackedAs: "weight", goal: "targetKg" });
 
 export const WEIGHT_RECORDS: ModuleRecords = {
 	tables: [ENTRIES],

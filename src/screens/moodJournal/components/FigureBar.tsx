@@ -2,7 +2,10 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText, Stack } from "@/components";
 import { useMoodColors, type MoodScore } from "@/screens/modules/Mood";
-import { themedSheet, useLargeText } from "@/theme";
+import { themedSheet, useLargeText, useTextScale } from "@/theme";
+
+/** Holds "Madrugada" on one line. */
+const LABEL_WIDTH = 88;
 
 type Props = {
 	label: string;
@@ -21,6 +24,7 @@ export default function FigureBar({ label, leading, share, score, figure, detail
 	const sheet = useSheet();
 	const colors = useMoodColors();
 	const isStacked = useLargeText();
+	const width = LABEL_WIDTH * Math.max(useTextScale(), 1);
 	const bar = (
 		<View style={[sheet.track, isStacked && sheet.ownLine]}>
 			{score && <View style={[sheet.fill, { width: `${share * 100}%`, backgroundColor: colors[score].bright }]} />}
@@ -29,7 +33,7 @@ export default function FigureBar({ label, leading, share, score, figure, detail
 	return (
 		<Stack row wrap={isStacked} accessible role="img" aria-label={`${label}: ${spoken}`} testID={testID}>
 			{leading}
-			<AppText kind="secondary" style={isStacked ? sheet.growing : sheet.label}>
+			<AppText kind="secondary" style={isStacked ? sheet.growing : { width }}>
 				{label}
 			</AppText>
 			{!isStacked && bar}
@@ -47,11 +51,10 @@ export default function FigureBar({ label, leading, share, score, figure, detail
 }
 
 const useSheet = themedSheet((colors) => ({
-	label: { width: 86 },
 	growing: { flexGrow: 1, flexShrink: 1 },
 	track: { flexGrow: 1, height: 10, borderRadius: 5, backgroundColor: colors.track },
 	ownLine: { width: "100%" },
 	fill: { height: 10, borderRadius: 5 },
 	figure: { minWidth: 30, textAlign: "right" },
-	detail: { minWidth: 82 },
+	detail: { minWidth: 74 },
 }));

@@ -16,15 +16,21 @@ export const figureOf = (means: readonly Fraction[]): Figure => ({ mean: meanOf(
 export type Comparison = { habit: Habit; verdict: Verdict; withIt: Figure; without: Figure };
 
 /** `days` is every calendar day of the span, oldest first. */
-export function compareHabits(days: readonly JournalDay[], tags: readonly MoodTag[]): Comparison[] {
-	const tried = habitsWith(tags).map((habit) => ({
-		habit,
-		samples: days.flatMap((facts, day) => {
-			const holds = facts.mood ? habit.holdsOn(facts) : undefined;
-			if (!facts.mood || holds === undefined) return [];
-			return { day, holds, mood: facts.mood.total / facts.mood.count, mean: facts.mood.mean };
-		}),
-	}));
+export function compareHabits(
+	days: readonly JournalDay[],
+	tags: readonly MoodTag[],
+	isWanted: (habit: Habit) => boolean = () => true,
+): Comparison[] {
+	const tried = habitsWith(tags)
+		.filter(isWanted)
+		.map((habit) => ({
+			habit,
+			samples: days.flatMap((facts, day) => {
+				const holds = facts.mood ? habit.holdsOn(facts) : undefined;
+				if (!facts.mood || holds === undefined) return [];
+				return { day, holds, mood: facts.mood.total / facts.mood.count, mean: facts.mood.mean };
+			}),
+		}));
 	const verdicts = verdictsOn(tried.map(({ samples }) => samples));
 	return tried.map(({ habit, samples }, index) => {
 		const side = (wanted: boolean): Figure =>

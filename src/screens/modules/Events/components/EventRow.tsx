@@ -1,9 +1,11 @@
-import { View } from "react-native";
-import { AlertMark, AppText, Stack, Touchable } from "@/components";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AlertMark, AppText, IconRow, RowWords } from "@/components";
 import { useRouter, useToday } from "@/hooks";
-import { showDuration, showRepeat, t } from "@/i18n";
-import { RADIUS, SPACE, themedSheet } from "@/theme";
+import { showDuration, showNearDay, showRepeat, t } from "@/i18n";
+import { SPACE, useLargeText } from "@/theme";
 import type { Day } from "@/types/time";
+import { dayOf } from "@/utils/timestamps";
 import type { Occurrence } from "../types";
 import type { Standing } from "../utils/standing";
 import { showSpan } from "../wording";
@@ -14,61 +16,64 @@ function showStanding(standing: Standing | undefined): string | undefined {
 	return standing?.is === "on" ? t("events.now") : undefined;
 }
 
-type Props = { occurrence: Occurrence; listedOn: Day; standing?: Standing };
+type Props = {
+	occurrence: Occurrence;
+	/** The day whose heading it stands under. Without one, the row names its own. */
+	listedOn?: Day;
+	/** Given on Today, where the row is brief. */
+	standing?: Standing;
+	children?: ReactNode;
+};
 
-export default function EventRow({ occurrence, listedOn, standing }: Props) {
-	const sheet = useSheet();
+export default function EventRow({ occurrence, listedOn, standing, children }: Props) {
 	const router = useRouter();
 	const today = useToday();
-	const { event, day } = occurrence;
+	const { event, day, start } = occurrence;
 	const isOver = standing?.is === "over";
 	const cue = showStanding(standing);
-	const repeat = event.repeat === "none" ? "" : ` · ${showRepeat(event.repeat)}`;
+	const details = [
+		!listedOn && showNearDay(dayOf(start), today),
+		showSpan(occurrence, listedOn ?? dayOf(start), today),
+		!standing && event.repeat !== "none" && showRepeat(event.repeat),
+	];
+
+	const isStacked = useLargeText();
+	const cueText = cue !== undefined && (
+		<AppText kind="buttonLabel" tone="accent" style={!isStacked && sheet.cue} testID="event-cue">
+			{cue}
+		</AppText>
+	);
+	const trailing = (
+		<>
+			{event.alert !== null && !isOver && <AlertMark testID="event-alert" />}
+			{!isStacked && cueText}
+		</>
+	);
+
 	return (
-		<Touchable
+		<IconRow
+			icon="calendar-outline"
+			isMuted={isOver}
+			trailing={trailing}
 			onPress={() => router.navigate("EventEditor", { id: event.id, date: day })}
 			accessibilityHint={isOver ? t("events.over") : undefined}
-			style={[sheet.row, cue !== undefined && sheet.cued]}
+			style={!standing && sheet.roomy}
 			testID="event-row"
 		>
-			<View style={[sheet.stripe, isOver && sheet.faded]} />
-			<Stack fill gap="hair">
-				<AppText kind={cue ? "cardHeading" : "body"} tone={isOver ? "muted" : "text"}>
-					{event.title}
-				</AppText>
-				<View style={sheet.details}>
-					<AppText kind="metaLine" tone="muted" style={sheet.span}>
-						{showSpan(occurrence, listedOn, today) + repeat}
-					</AppText>
-					{cue !== undefined && (
-						<AppText kind="buttonLabel" tone="accent" testID="event-cue">
-							{cue}
-						</AppText>
-					)}
-				</View>
-				{event.alert !== null && <AlertWarning occurrence={occurrence} />}
-			</Stack>
-			{event.alert !== null && !isOver && <AlertMark testID="event-alert" />}
-		</Touchable>
+			<RowWords
+				title={event.title}
+				detail={details.filter(Boolean).join(" · ")}
+				isMuted={isOver}
+				isBrief={standing !== undefined && cue === undefined}
+			/>
+			{isStacked && cueText}
+			{event.alert !== null && <AlertWarning occurrence={occurrence} />}
+			{children}
+		</IconRow>
 	);
 }
 
-const useSheet = themedSheet((colors) => ({
-	row: {
-		flexDirection: "row",
-		alignItems: "center",
-		gap: SPACE.snug,
-		paddingLeft: SPACE.snug,
-		paddingRight: SPACE.normal,
-		paddingVertical: SPACE.tight,
-		borderWidth: 2,
-		borderColor: colors.card,
-		borderRadius: RADIUS.control,
-		backgroundColor: colors.card,
-	},
-	cued: { borderColor: colors.bright },
-	stripe: { alignSelf: "stretch", width: 4, borderRadius: 2, backgroundColor: colors.bright },
-	faded: { backgroundColor: colors.hairline },
-	details: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.tight },
-	span: { flexGrow: 1, flexShrink: 1 },
-}));
+const sheet = StyleSheet.create({
+	roomy: { paddingVertical: SPACE.hair },
+	cue: { maxWidth: "35%", marginLeft: SPACE.hair, textAlign: "right" },
+});

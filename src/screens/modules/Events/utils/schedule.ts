@@ -1,7 +1,7 @@
 import type { Day, Zone } from "@/types/time";
 import { A_DAY } from "@/utils/alerts";
 import { daysBetween, shiftDay } from "@/utils/days";
-import { scheduledOnOrAfter } from "@/utils/repeats";
+import { scheduledOnOrAfter, scheduledOnOrBefore } from "@/utils/repeats";
 import { dayOf, instantOf, MINUTE, stampAt, stampOn, timeOf } from "@/utils/timestamps";
 import type { CalendarEvent, Span, Timing } from "../types";
 
@@ -24,6 +24,15 @@ export function nextDay({ repeat, firstDay, anchor, lastDay, skipped }: Calendar
 	let day = scheduledOnOrAfter(repeat, anchor ?? firstDay, from < firstDay ? firstDay : from);
 	while (day && skipped.includes(day)) day = scheduledOnOrAfter(repeat, anchor ?? firstDay, shiftDay(day, 1));
 	return day && lastDay && day > lastDay ? null : day;
+}
+
+/** The day of the next occurrence, or of the last if they are all over. */
+export function nearestDay(event: CalendarEvent, today: Day): Day {
+	const { repeat, anchor, firstDay, lastDay, skipped } = event;
+	const upTo = (day: Day): Day | null => scheduledOnOrBefore(repeat, anchor ?? firstDay, day);
+	let day = nextDay(event, today) ?? upTo(lastDay ?? today);
+	while (day && skipped.includes(day)) day = upTo(shiftDay(day, -1));
+	return day ?? firstDay;
 }
 
 export function spanOn(timing: Timing, day: Day, zone: Zone): Span {

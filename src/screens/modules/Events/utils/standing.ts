@@ -14,7 +14,7 @@ export function standingOf(occurrence: Occurrence, among: readonly Occurrence[],
 }
 
 /** The `count` occurrences that a folded list shows. Those that are over give up their places first. */
-export function foldedTo(count: number, occurrences: readonly Occurrence[], now = -Infinity): Occurrence[] {
+export function foldedTo(count: number, occurrences: readonly Occurrence[], now: Instant): Occurrence[] {
 	const over = occurrences.filter(({ end }) => instantOf(end) <= now);
 	const hidden = new Set(over.slice(0, Math.max(occurrences.length - count, 0)));
 	return occurrences.filter((occurrence) => !hidden.has(occurrence)).slice(0, count);

@@ -4,6 +4,7 @@ import { t } from "@/i18n";
 import type { Fast, FastProtocol } from "../types";
 import { protocolChoices } from "../useProtocols";
 import { chooseProtocol, startFast } from "../writes";
+import EatingWindow from "./EatingWindow";
 import FastResult from "./FastResult";
 import LastFast from "./LastFast";
 import TimerRing from "./TimerRing";
@@ -18,6 +19,7 @@ export default function IdleFast({ offered, chosen, justEnded, last }: Props) {
 			) : (
 				<TimerRing elapsed={0} percent={0} targetHours={chosen.fastHours} />
 			)}
+			{last && <EatingWindow fast={last} />}
 			<ActionButton
 				look="filled"
 				label={t("fasting.start")}

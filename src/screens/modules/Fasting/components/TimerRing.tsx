@@ -2,10 +2,13 @@ import { AppText, Icon, ProgressRing, Stack } from "@/components";
 import { showHours, t } from "@/i18n";
 import { AreaTheme } from "@/theme";
 import { timerText } from "../utils/timer";
+import { showTimeLeft } from "../wording";
 
-type Props = { elapsed: number; percent: number; targetHours: number; isReached?: boolean };
+type Props = { elapsed: number; percent: number; targetHours: number; minutesLeft?: number };
 
-export default function TimerRing({ elapsed, percent, targetHours, isReached }: Props) {
+export default function TimerRing({ elapsed, percent, targetHours, minutesLeft }: Props) {
+	const isReached = minutesLeft === 0;
+
 	return (
 		<AreaTheme area={isReached ? "reached" : undefined}>
 			<ProgressRing size={264} percent={percent}>
@@ -17,6 +20,11 @@ export default function TimerRing({ elapsed, percent, targetHours, isReached }: 
 						{timerText(elapsed)}
 					</AppText>
 					<AppText kind="gridLabel" tone="accent" centered testID="fast-percent">{`${percent}%`}</AppText>
+					{!!minutesLeft && (
+						<AppText kind="gridLabel" centered testID="fast-left">
+							{showTimeLeft(minutesLeft)}
+						</AppText>
+					)}
 					{isReached && (
 						<Stack row centered gap="hair" testID="fast-reached">
 							<Icon name="checkmark-circle" size={18} />

@@ -14,6 +14,16 @@ export const elapsedAt = (fast: Span, now: Instant): number => Math.max(now - in
 
 export const percentAt = (fast: Span, now: Instant): number => percentOf(elapsedAt(fast, now), targetMs(fast));
 
+/** Rounded up, so that it is 0 only once the target is reached. */
+export const minutesLeftAt = (fast: Span, now: Instant): number =>
+	Math.max(Math.ceil((targetMs(fast) - elapsedAt(fast, now)) / MINUTE), 0);
+
+/** A protocol of under a day leaves the rest of that day for eating, counted from the fast's real end. */
+export function eatingWindowEnd(fast: Fast): Instant | null {
+	const length = 24 * HOUR - targetMs(fast);
+	return fast.end && length > 0 ? instantOf(fast.end) + length : null;
+}
+
 /** Beyond this, it is likelier that End was forgotten than that the fast went on. */
 const FAR_PAST_MS = 4 * HOUR;
 

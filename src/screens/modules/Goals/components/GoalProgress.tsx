@@ -2,19 +2,17 @@ import { StyleSheet } from "react-native";
 import { AppText, Icon, ProgressBar, Stack } from "@/components";
 import { t } from "@/i18n";
 import { AreaTheme } from "@/theme";
-import { percentOf } from "@/utils/percent";
-import { isReached, type Count } from "../utils/progress";
-import { showCount } from "../wording";
+import { isReached, percentReached, type Count } from "../utils/progress";
+import { showProgress } from "../wording";
 
 export default function GoalProgress(count: Count) {
-	const percent = Math.min(percentOf(count.progress, count.target), 100);
 	return (
 		<AreaTheme area={isReached(count) ? "reached" : undefined}>
 			<Stack gap="rows">
-				<ProgressBar percent={percent} label={t("goals.progress")} />
+				<ProgressBar percent={percentReached(count)} label={t("goals.progress")} />
 				<Stack row wrap gap="hair">
 					<AppText kind="secondary" tone="muted" style={sheet.figure} testID="goal-progress">
-						{`${showCount(count)} (${percent}%)`}
+						{showProgress(count)}
 					</AppText>
 					{isReached(count) && (
 						<Stack row gap="hair" testID="goal-reached">

@@ -1,14 +1,12 @@
 import { memo } from "react";
-import { View } from "react-native";
-import { ActionButton, AppText, Touchable } from "@/components";
+import { StyleSheet } from "react-native";
+import { ActionButton, AppText, ProgressRow } from "@/components";
 import { attempt, feelReached, feelTap, offerUndo, useRouter } from "@/hooks";
 import { t } from "@/i18n";
-import { AreaTheme, RADIUS, SPACE, themedSheet } from "@/theme";
 import type { WeeklyGoal } from "../types";
-import { isReached } from "../utils/progress";
-import { showCount } from "../wording";
+import { isReached, percentReached } from "../utils/progress";
+import { showCount, showProgress } from "../wording";
 import { countGoal } from "../writes";
-import GoalProgress from "./GoalProgress";
 
 async function addOne(id: string): Promise<void> {
 	const goal = await countGoal(id, 1);
@@ -23,41 +21,43 @@ async function addOne(id: string): Promise<void> {
 }
 
 function GoalRow({ goal }: { goal: WeeklyGoal }) {
-	const sheet = useSheet();
 	const router = useRouter();
 	const { id, title, weekStart } = goal;
+	const plus = (
+		<ActionButton
+			repeats
+			label="+1"
+			aria-label={t("goals.addOne", { title })}
+			onPress={() => attempt(() => addOne(id))}
+			testID="goal-row-plus"
+		/>
+	);
+
 	return (
-		<View style={sheet.row}>
-			<Touchable
-				onPress={() => router.navigate("GoalEditor", { date: weekStart, id })}
-				style={sheet.body}
-				testID="goal-row"
-			>
-				<AppText>{title}</AppText>
-				<GoalProgress {...goal} />
-			</Touchable>
-			<AreaTheme area={isReached(goal) ? "reached" : undefined}>
-				<ActionButton
-					repeats
-					label="+1"
-					aria-label={t("goals.addOne", { title })}
-					onPress={() => attempt(() => addOne(id))}
-					testID="goal-row-plus"
-				/>
-			</AreaTheme>
-		</View>
+		<ProgressRow
+			emoji="🎯"
+			label={t("goals.progress")}
+			percent={percentReached(goal)}
+			buttons={plus}
+			onPress={() => router.navigate("GoalEditor", { date: weekStart, id })}
+			testID="goal-row"
+		>
+			<AppText style={sheet.title}>{title}</AppText>
+			<AppText kind="metaLine" tone="muted" style={sheet.figure} testID="goal-progress">
+				{showProgress(goal)}
+			</AppText>
+			{isReached(goal) && (
+				<AppText kind="metaLine" testID="goal-reached">
+					{t("goals.reached")}
+				</AppText>
+			)}
+		</ProgressRow>
 	);
 }
 
 export default memo(GoalRow);
 
-const useSheet = themedSheet((colors) => ({
-	row: {
-		flexDirection: "row",
-		alignItems: "center",
-		paddingRight: SPACE.snug,
-		borderRadius: RADIUS.control,
-		backgroundColor: colors.card,
-	},
-	body: { flex: 1, gap: SPACE.rows, paddingHorizontal: SPACE.normal, paddingVertical: 10 },
-}));
+const sheet = StyleSheet.create({
+	title: { flexGrow: 1, flexShrink: 1 },
+	figure: { flexShrink: 1 },
+});

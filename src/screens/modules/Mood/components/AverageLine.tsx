@@ -1,6 +1,5 @@
 import { StyleSheet } from "react-native";
 import { AppText, Stack } from "@/components";
-import { useMoodColors } from "../colors";
 import { nearestScore, type DailyAverage } from "../utils/average";
 import { describeAverage } from "../wording";
 import MoodFace from "./MoodFace";
@@ -9,11 +8,11 @@ type Props = { average: DailyAverage; testID: string };
 
 export default function AverageLine({ average, testID }: Props) {
 	const score = nearestScore(average.mean);
-	const color = useMoodColors()[score].strong;
+
 	return (
 		<Stack row gap="rows" style={sheet.shrinks} testID={testID}>
 			<MoodFace score={score} size={20} />
-			<AppText kind="buttonLabel" style={[sheet.shrinks, { color }]}>
+			<AppText kind="buttonLabel" style={sheet.shrinks}>
 				{describeAverage(average)}
 			</AppText>
 		</Stack>

@@ -1,15 +1,22 @@
-import { ActionButton } from "@/components";
+import { useState } from "react";
+import { ActionButton, ShowMore } from "@/components";
 import { useQuery, useRouter, useToday } from "@/hooks";
 import { showMoment, t } from "@/i18n";
 import type { Day } from "@/types/time";
 import { UNSAVED_MOODS } from "../database";
 import { stampOfDraft } from "../utils/draft";
 
+/** A restore can leave many. */
+const FIRST_SHOWN = 2;
+
 /** The way back to what was being written when the app was closed. `date` is the screen's own. */
 export default function DraftLinks({ date }: { date: Day }) {
 	const router = useRouter();
 	const today = useToday();
-	return useQuery(UNSAVED_MOODS)?.map(({ draft, isCorrection }) => {
+	const [count, setCount] = useState(FIRST_SHOWN);
+	const unsaved = useQuery(UNSAVED_MOODS) ?? [];
+
+	const links = unsaved.slice(0, count).map(({ draft, isCorrection }) => {
 		const stamp = stampOfDraft(draft);
 		const params = { date, ...(isCorrection ? { id: draft.id } : { draftId: draft.id }) };
 		return (
@@ -22,4 +29,13 @@ export default function DraftLinks({ date }: { date: Day }) {
 			/>
 		);
 	});
+
+	return (
+		<>
+			{links}
+			{unsaved.length > count && (
+				<ShowMore count={unsaved.length - count} onPress={() => setCount(count + 10)} testID="more-drafts" />
+			)}
+		</>
+	);
 }

@@ -3,7 +3,6 @@ import { useRouter } from "@/hooks";
 import { t } from "@/i18n";
 import type { Day } from "@/types/time";
 import { useMoodTags } from "../tags";
-import { useMoodColors } from "../colors";
 import { nearestScore, type DailyAverage } from "../utils/average";
 import { moodWord, showMean } from "../wording";
 import MoodFace from "./MoodFace";
@@ -15,7 +14,7 @@ export default function MoodCard({ date, average }: Props) {
 	const router = useRouter();
 	// With the tags loaded, the form opens without waiting for the database.
 	useMoodTags();
-	const colors = useMoodColors();
+
 	const score = average ? nearestScore(average.mean) : undefined;
 	return (
 		<Card onPress={() => router.navigate("MoodEditor", { date })} testID="card-mood">
@@ -25,9 +24,7 @@ export default function MoodCard({ date, average }: Props) {
 					<AppText kind="buttonLabel">{t("mood.title")}</AppText>
 					{average && score ? (
 						<Stack row wrap gap="none" testID="mood-average">
-							<AppText kind="heroFigure" style={{ color: colors[score].strong }}>
-								{`${showMean(average.mean)} `}
-							</AppText>
+							<AppText kind="heroFigure">{`${showMean(average.mean)} `}</AppText>
 							<AppText kind="secondary">{`${moodWord(score)} · ${t("mood.entries", { count: average.count })}`}</AppText>
 						</Stack>
 					) : (

@@ -1,11 +1,9 @@
 import { View } from "react-native";
-import { AppText, Touchable } from "@/components";
+import { AppText, Emoji, Touchable } from "@/components";
 import { t } from "@/i18n";
-import { FONT, RADIUS, SPACE, themedSheet, useLargeText } from "@/theme";
-import { useMoodColors } from "../colors";
+import { RADIUS, SPACE, themedSheet, useLargeText } from "@/theme";
 import type { MoodScore } from "../types";
-import { MOOD_SCORES, moodWord } from "../wording";
-import MoodFace from "./MoodFace";
+import { FACES, MOOD_SCORES, moodWord } from "../wording";
 
 type Props = {
 	/** The choice so far in a form. Without it each face is a button that acts at once. */
@@ -16,7 +14,7 @@ type Props = {
 
 export default function MoodScale({ value, onPick, testID }: Props) {
 	const sheet = useSheet();
-	const colors = useMoodColors();
+
 	const isChoice = value !== undefined;
 	// Today keeps its one row at any text size, so that it stays in sight; the form has room to stack.
 	const isStacked = useLargeText() && isChoice;
@@ -34,18 +32,11 @@ export default function MoodScale({ value, onPick, testID }: Props) {
 					aria-label={t("mood.step", { word: moodWord(score), score })}
 					accessibilityHint={isChoice ? undefined : t("mood.quickHint")}
 					onPress={() => onPick(score)}
-					style={[
-						isStacked ? sheet.line : sheet.square,
-						isChoice && sheet.tile,
-						score === value && { borderColor: colors[score].strong, backgroundColor: colors[score].tint },
-					]}
+					style={[isStacked ? sheet.line : sheet.square, sheet.tile, score === value && sheet.chosen]}
 					testID={`${testID}-${score}`}
 				>
-					<MoodFace score={score} size={44} />
-					<AppText
-						kind={isStacked ? "body" : "tileLabel"}
-						style={score === value && { color: colors[score].strong, fontFamily: FONT.semibold }}
-					>
+					<Emoji symbol={FACES[score]} size={isChoice ? 34 : 28} />
+					<AppText kind={isStacked ? "body" : "tileLabel"} tone={score === value ? "accent" : "text"}>
 						{moodWord(score)}
 					</AppText>
 				</Touchable>
@@ -58,12 +49,13 @@ const useSheet = themedSheet((colors) => ({
 	row: { flexDirection: "row", gap: SPACE.rows },
 	list: { gap: SPACE.rows },
 	tile: {
-		paddingVertical: SPACE.tight,
+		paddingVertical: SPACE.hair,
 		borderRadius: RADIUS.control,
-		borderWidth: 2,
+		borderWidth: 1.5,
 		borderColor: colors.card,
 		backgroundColor: colors.card,
 	},
-	square: { flex: 1, alignItems: "center", gap: 2 },
+	chosen: { borderColor: colors.bright, backgroundColor: colors.tint },
+	square: { flex: 1, alignItems: "center" },
 	line: { flexDirection: "row", alignItems: "center", gap: SPACE.snug, paddingHorizontal: SPACE.normal },
 }));

@@ -1,9 +1,9 @@
-import { StyleSheet } from "react-native";
-import { AppText, Card } from "@/components";
+import { StyleSheet, View } from "react-native";
+import { AppText, Icon, Stack, Touchable } from "@/components";
 import { newId } from "@/database";
 import { attempt, feelTap, useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
-import { SPACE } from "@/theme";
+import { SPACE, TARGET } from "@/theme";
 import { dayOf, stampNow } from "@/utils/timestamps";
 import type { MoodScore } from "../types";
 import { useMoodAverage } from "../useMoodAverage";
@@ -13,13 +13,29 @@ import AverageLine from "./AverageLine";
 import DraftLinks from "./DraftLinks";
 import MoodScale from "./MoodScale";
 
-function TodayAverage() {
+/** The question, until it has been answered. */
+function Heading() {
+	const router = useRouter();
 	const average = useMoodAverage(useToday());
-	if (average) return <AverageLine average={average} testID="today-mood-average" />;
+	if (!average) {
+		return (
+			<View style={sheet.heading}>
+				<AppText role="heading" kind="barTitle">
+					{t("mood.question")}
+				</AppText>
+			</View>
+		);
+	}
 	return (
-		<AppText kind="secondary" tone="muted">
-			{average === null ? t("mood.quickPrompt") : " "}
-		</AppText>
+		<Touchable
+			accessibilityHint={t("mood.opensJournal")}
+			onPress={() => router.navigate("MoodHistory")}
+			style={sheet.heading}
+			testID="open-journal"
+		>
+			<AverageLine average={average} testID="today-mood-average" />
+			<Icon name="chevron-forward" size={18} tone="muted" />
+		</Touchable>
 	);
 }
 
@@ -45,17 +61,22 @@ export default function QuickMood() {
 	}
 
 	return (
-		<Card style={sheet.card}>
-			<AppText role="heading" kind="barTitle">
-				{t("mood.question")}
-			</AppText>
-			<MoodScale onPick={(score) => attempt(() => log(score))} testID="quick-mood" />
-			<TodayAverage />
+		<Stack gap="rows">
+			<View>
+				<Heading />
+				<MoodScale onPick={(score) => attempt(() => log(score))} testID="quick-mood" />
+			</View>
 			<DraftLinks date={today} />
-		</Card>
+		</Stack>
 	);
 }
 
 const sheet = StyleSheet.create({
-	card: { paddingVertical: SPACE.snug },
+	heading: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACE.hair,
+		minHeight: TARGET,
+		paddingHorizontal: SPACE.hair,
+	},
 });

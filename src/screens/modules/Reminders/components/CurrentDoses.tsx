@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { AppText, CheckRow, Stack } from "@/components";
 import { useClock, useQuery } from "@/hooks";
 import { showNearDay, showTime, t } from "@/i18n";
-import { AreaTheme, SPACE } from "@/theme";
+import { SPACE } from "@/theme";
 import { dayOf } from "@/utils/timestamps";
 import { toggleDose } from "../actions";
 import { currentTicks } from "../database";
@@ -40,11 +40,7 @@ export default function CurrentDoses({ reminder }: { reminder: Reminder }) {
 		);
 	}
 
-	return (
-		<AreaTheme area="reached">
-			<Stack gap="rows">{doses.map(drawDose)}</Stack>
-		</AreaTheme>
-	);
+	return <Stack gap="rows">{doses.map(drawDose)}</Stack>;
 }
 
 const sheet = StyleSheet.create({

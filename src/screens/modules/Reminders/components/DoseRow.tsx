@@ -1,18 +1,18 @@
 import { StyleSheet } from "react-native";
-import { AppText, CheckRow, ScheduleWarning, Touchable } from "@/components";
+import { CheckRow, RowWords, ScheduleWarning, Touchable } from "@/components";
 import { useClock, useRouter, useToday } from "@/hooks";
 import { showNearDay } from "@/i18n";
-import { AreaTheme, SPACE } from "@/theme";
+import { SPACE } from "@/theme";
 import { instantOf } from "@/utils/timestamps";
 import { toggleDose } from "../actions";
 import type { Dose } from "../types";
 import { nextDue } from "../utils/firings";
 import { showTick } from "../wording";
 
-/** `detail` stands under the title until it is ticked. In the list of all reminders, it `isListed`. */
-type Props = { dose: Dose; detail: string; isListed?: boolean };
+/** On Today, `detail` gives way to the tick. In the list of all reminders, it `isListed`. */
+type Props = { dose: Dose; detail: string; isListed?: boolean; onToggle?: () => void };
 
-export default function DoseRow({ dose, detail, isListed }: Props) {
+export default function DoseRow({ dose, detail, isListed, onToggle }: Props) {
 	const router = useRouter();
 	const today = useToday();
 	const { reminder, date, tick } = dose;
@@ -27,26 +27,36 @@ export default function DoseRow({ dose, detail, isListed }: Props) {
 			: router.navigate("ReminderEditor", { id });
 
 	return (
-		<AreaTheme area="reached">
-			<CheckRow
-				title={title}
-				isChecked={tick !== undefined}
-				onToggle={() => toggleDose(dose)}
-				testID={testID}
-				checkboxTestID="due-reminder-checkbox"
-			>
-				<Touchable onPress={open} style={sheet.body} testID={`${testID}-open`}>
-					<AppText tone={tick ? "muted" : "text"}>{title}</AppText>
-					<AppText kind="metaLine" tone={tick ? "accent" : "muted"}>
-						{words.filter(Boolean).join(" · ")}
-					</AppText>
-					{isAhead && <ScheduleWarning id={id} testID="reminder-warning" />}
-				</Touchable>
-			</CheckRow>
-		</AreaTheme>
+		<CheckRow
+			title={title}
+			isChecked={tick !== undefined}
+			onToggle={() => {
+				onToggle?.();
+				return toggleDose(dose);
+			}}
+			testID={testID}
+			checkboxTestID="due-reminder-checkbox"
+		>
+			<Touchable onPress={open} style={[sheet.body, isListed && sheet.roomy]} testID={`${testID}-open`}>
+				<RowWords
+					title={title}
+					detail={words.filter(Boolean).join(" · ")}
+					isMuted={tick !== undefined}
+					isBrief={!isListed}
+				/>
+				{isAhead && <ScheduleWarning id={id} testID="reminder-warning" />}
+			</Touchable>
+		</CheckRow>
 	);
 }
 
 const sheet = StyleSheet.create({
-	body: { flex: 1, gap: SPACE.hair, paddingVertical: 10, paddingRight: SPACE.normal },
+	body: {
+		flex: 1,
+		justifyContent: "center",
+		gap: 2,
+		paddingVertical: SPACE.rows,
+		paddingRight: SPACE.normal + SPACE.hair,
+	},
+	roomy: { paddingVertical: 10 },
 });

@@ -1,28 +1,29 @@
-import { Icon, ListRow, ScheduleWarning } from "@/components";
+import { StyleSheet } from "react-native";
+import { IconRow, RowWords, ScheduleWarning } from "@/components";
 import { useRouter } from "@/hooks";
+import { SPACE } from "@/theme";
 import type { Reminder } from "../types";
 
 /** One that `isSilent` is off or past: it needs no notification, so it gets no warning. */
-type Props = { reminder: Reminder; detail: string; isSilent?: boolean; testID: string };
+type Props = { reminder: Reminder; detail: string; isSilent?: boolean; isBrief?: boolean; testID: string };
 
 /** A reminder that has nothing to tick today. */
-export default function ReminderRow({ reminder: { id, title }, detail, isSilent, testID }: Props) {
+export default function ReminderRow({ reminder: { id, title }, detail, isSilent, isBrief, testID }: Props) {
 	const router = useRouter();
 	return (
-		<ListRow
-			title={title}
-			detail={detail}
-			leading={
-				<Icon
-					name={isSilent ? "notifications-off-outline" : "notifications-outline"}
-					size={24}
-					tone={isSilent ? "muted" : "accent"}
-				/>
-			}
+		<IconRow
+			icon={isSilent ? "notifications-off-outline" : "notifications-outline"}
+			isMuted={isSilent}
 			onPress={() => router.navigate("ReminderEditor", { id })}
+			style={!isBrief && sheet.roomy}
 			testID={testID}
 		>
+			<RowWords title={title} detail={detail} isBrief={isBrief} />
 			{!isSilent && <ScheduleWarning id={id} testID="reminder-warning" />}
-		</ListRow>
+		</IconRow>
 	);
 }
+
+const sheet = StyleSheet.create({
+	roomy: { paddingVertical: SPACE.hair },
+});

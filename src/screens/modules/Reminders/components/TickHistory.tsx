@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText, Card, Icon, Section, Stack } from "@/components";
 import { useClock, useQuery } from "@/hooks";
 import { showWeekdayBriefly, t } from "@/i18n";
-import { AreaTheme, SPACE } from "@/theme";
+import { SPACE } from "@/theme";
 import type { Day } from "@/types/time";
 import { isoWeekday } from "@/utils/days";
 import { dayOf, stampOn } from "@/utils/timestamps";
@@ -44,40 +44,39 @@ export default function TickHistory({ reminder }: { reminder: Reminder }) {
 	);
 	return (
 		<Section title={t("reminders.lastDays", { days: HISTORY_DAYS })} aside={count}>
-			<AreaTheme area="reached">
-				<Card style={sheet.card} testID="tick-history">
-					<View aria-hidden style={sheet.week}>
-						{days.slice(0, 7).map((day) => (
-							<AppText key={day} kind="axisLabel" tone="muted" centered style={sheet.weekday}>
-								{showWeekdayBriefly(isoWeekday(day))}
-							</AppText>
+			<Card style={sheet.card} testID="tick-history">
+				<View aria-hidden style={sheet.week}>
+					{days.slice(0, 7).map((day) => (
+						<AppText key={day} kind="axisLabel" tone="muted" centered style={sheet.weekday}>
+							{showWeekdayBriefly(isoWeekday(day))}
+						</AppText>
+					))}
+				</View>
+				{[0, 7].map((start) => (
+					<View key={start} style={sheet.week}>
+						{entries.slice(start, start + 7).map(({ dose, isDue }) => (
+							<TickDay
+								key={dose.date}
+								dose={dose}
+								isDue={isDue}
+								isPicked={dose === picked && dose.tick !== undefined}
+								onPress={() => pick(dose)}
+							/>
 						))}
 					</View>
-					{[0, 7].map((start) => (
-						<View key={start} style={sheet.week}>
-							{entries.slice(start, start + 7).map(({ dose, isDue }) => (
-								<TickDay
-									key={dose.date}
-									dose={dose}
-									isDue={isDue}
-									isPicked={dose === picked && dose.tick !== undefined}
-									onPress={() => pick(dose)}
-								/>
-							))}
-						</View>
+				))}
+				<Stack row wrap centered gap="snug" aria-hidden>
+					{(["ticked", "unticked", "notDue"] as const).map((state) => (
+						<Stack key={state} row gap="hair">
+							<Icon {...DAY_MARKS[state]} size={14} />
+							<AppText kind="axisLabel" tone="muted">
+								{t(`reminders.states.${state}`)}
+							</AppText>
+						</Stack>
 					))}
-					<Stack row wrap centered gap="snug" aria-hidden>
-						{(["ticked", "unticked", "notDue"] as const).map((state) => (
-							<Stack key={state} row gap="hair">
-								<Icon {...DAY_MARKS[state]} size={14} />
-								<AppText kind="axisLabel" tone="muted">
-									{t(`reminders.states.${state}`)}
-								</AppText>
-							</Stack>
-						))}
-					</Stack>
-				</Card>
-			</AreaTheme>
+				</Stack>
+			</Card>
+
 			{picked?.tick && <TickCorrection key={picked.tick.id} dose={picked} tick={picked.tick} />}
 		</Section>
 	);

@@ -10,11 +10,11 @@ type Props = { count: number; isExpanded: boolean; onToggle: () => void };
 /** Several overdue tasks, folded into one line. */
 export default function OverdueLine({ count, isExpanded, onToggle }: Props) {
 	const sheet = useSheet();
-	const tone = count > 0 ? "danger" : "muted";
+	const tone = count > 0 ? "text" : "muted";
 	return (
 		<Stack row wrap gap="none" style={sheet.line}>
 			<Touchable aria-expanded={isExpanded} onPress={onToggle} style={sheet.toggle} testID="overdue">
-				<Icon name={isExpanded ? "chevron-down" : "chevron-forward"} size={18} tone={tone} />
+				<Icon name={isExpanded ? "chevron-down" : "chevron-forward"} size={18} tone="muted" />
 				<AppText kind="buttonLabel" tone={tone} style={sheet.label}>
 					{count > 0 ? t("tasks.overdueCount", { count, shown: showCount(count) }) : t("tasks.overdueDone")}
 				</AppText>
@@ -31,6 +31,6 @@ const useSheet = themedSheet((colors) => ({
 		borderRadius: RADIUS.control,
 		backgroundColor: colors.card,
 	},
-	toggle: { flexGrow: 1, flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 17, paddingLeft: 17 },
+	toggle: { flexGrow: 1, flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 15, paddingLeft: 15 },
 	label: { flexShrink: 1 },
 }));

@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 import { Keyboard, type TextInputInstance } from "react-native";
-import { AppText, IconButton, InputBar, Stack } from "@/components";
+import { AppText, IconButton, InputBar, TabFoot } from "@/components";
 import { newId } from "@/database";
 import { attempt, speak } from "@/hooks";
 import { t } from "@/i18n";
@@ -19,7 +19,7 @@ function addTask(title: string, list: TaskFilter): Promise<void | false> {
 	return saveAndTell({ ...blank, title }, blank, true);
 }
 
-/** It stands above the list, where no keyboard or toast reaches. Without a `list` it hides, and keeps its text. */
+/** Without a `list` it hides, and keeps its text. */
 export default function QuickTask({ list }: { list: TaskFilter | undefined }) {
 	const input = useRef<TextInputInstance>(null);
 	const [text, setText] = useState("");
@@ -51,7 +51,7 @@ export default function QuickTask({ list }: { list: TaskFilter | undefined }) {
 	};
 
 	return (
-		<Stack gap="hair">
+		<TabFoot>
 			<InputBar
 				icon="add-circle-outline"
 				ref={input}
@@ -81,6 +81,6 @@ export default function QuickTask({ list }: { list: TaskFilter | undefined }) {
 					{refusal}
 				</AppText>
 			)}
-		</Stack>
+		</TabFoot>
 	);
 }

@@ -11,8 +11,7 @@ export default function TaskFilters({ value, onChange }: Props) {
 	const counts = useQuery(taskCounts(useToday()));
 	const choices = TASK_FILTERS.map((filter) => {
 		const count = counts?.[filter] ?? 0;
-		const badge = count > 0 ? showCount(count) : "";
-		return { value: filter, label: `${t(`tasks.filters.${filter}`)} ${badge}`.trim() };
+		return { value: filter, label: t(`tasks.filters.${filter}`), badge: count > 0 ? showCount(count) : undefined };
 	});
 	return (
 		<ChipGroup scrolls label={t("tasks.title")} choices={choices} value={value} onChange={onChange} testID="filter" />

@@ -18,6 +18,7 @@ import type { RepeatDraft } from "@/utils/readRepeat";
 import { NOTE_LIMIT, TITLE_LIMIT } from "@/utils/readText";
 import { deleteWithUndo, saveAndTell, saveApart, skipWithUndo } from "../actions";
 import NextOccurrence from "../components/NextOccurrence";
+import StepsField from "../components/StepsField";
 import { taskTable } from "../database";
 import { PRIORITIES, type Task } from "../types";
 import { blankTask, checkTask, taskDraftOf, type TaskDraft } from "../utils/draft";
@@ -60,6 +61,7 @@ function TaskEditor({ dueDate, saved }: EditorProps<Routes["TaskEditor"], Task>)
 	return (
 		<EditorFrame form={form} onDelete={saved && remove}>
 			<TextField {...form.field("title")} label={t("form.title")} limit={TITLE_LIMIT} autoFocus={!saved} />
+			<StepsField {...form.field("steps")} />
 			{saved && <SwitchField {...form.field("done")} label={t("tasks.done")} />}
 			<ChoiceField {...form.field("priority")} label={t("tasks.priority")} choices={priorities} />
 			<PickerField {...form.field("dueDate")} onChange={changeDate} mode="date" label={t("tasks.dueDate")} optional />

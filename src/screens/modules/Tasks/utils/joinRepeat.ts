@@ -5,6 +5,7 @@ import { datesKey } from "@/utils/repeats";
 import { dayOf, instantOf } from "@/utils/timestamps";
 import type { Occurrence, TaskSkip } from "../types";
 import { freeDateAfter, hasLapsed, isForeseen, isMoved, isOpen, occurrenceOn, takenDates, templateOf } from "./series";
+import { bothLists, unticked, withTicksOf } from "./steps";
 
 type Row = Stamped<Occurrence>;
 
@@ -39,6 +40,7 @@ function underLaterEdit(
 	const winner = editedLater(ours, theirs);
 	const winners = winner === ours ? sides.ours : sides.theirs;
 	const notes = isTwin ? bothNotes(ours.notes, theirs.notes) : winner.notes;
+	const steps = isTwin ? bothLists(winner.steps, (winner === ours ? theirs : ours).steps) : winner.steps;
 	const { title, dueTime, priority, alert, updatedAt, repeat, anchor } = winner;
 	const isRescheduled = datesKey(ours.repeat, ours.anchor) !== datesKey(theirs.repeat, theirs.anchor);
 
@@ -47,14 +49,30 @@ function underLaterEdit(
 		// A date that only the backup had waiting, and that has passed since, was never before the user.
 		if (!sides.ours.some(({ id }) => id === row.id) && hasLapsed(row, today)) return [];
 		if (winners.some((own) => isAt(own) && own.updatedAt === row.updatedAt && own.changedAt === row.changedAt)) {
-			return [row.notes === winner.notes ? { ...row, notes } : row];
+			return [
+				isTwin
+					? {
+							...row,
+							notes: row.notes === winner.notes ? notes : row.notes,
+							steps: bothLists(row.steps, unticked(steps)),
+						}
+					: row,
+			];
 		}
 		if (isRescheduled && !winners.some(isAt) && isForeseen(row, dayOf(updatedAt))) return [];
 
-		const details = !isMoved(row) && { title, notes, dueTime, priority, alert, updatedAt };
+		const details = !isMoved(row) && {
+			title,
+			notes,
+			dueTime,
+			priority,
+			alert,
+			updatedAt,
+			steps: withTicksOf(row.steps, steps),
+		};
 		return [{ ...row, ...details, ...(isRescheduled && { repeat, anchor }) }];
 	}
-	return { open: open.flatMap(edited), template: { ...winner, notes } };
+	return { open: open.flatMap(edited), template: { ...winner, notes, steps } };
 }
 
 /** A repeat's rows once it is settled how it goes on. It runs if it did on either side. */

@@ -13,6 +13,7 @@ import { instantOf } from "@/utils/timestamps";
 import { likeness, type TwinRule } from "@/utils/twins";
 import type { Task, TaskMove, TaskSkip } from "../types";
 import { isOccurrence } from "./series";
+import { bothLists } from "./steps";
 
 type Row = Stamped<Task>;
 
@@ -33,10 +34,12 @@ export const SINGLE_TASK_TWINS: TwinRule<Task> = {
 function joinTask(ours: Row, theirs: Row): Row {
 	const [winner, loser] = latestFirst(ours, theirs);
 	const { title, priority, lastTickAt, changedAt } = winner;
-	const notes = ours.id === theirs.id || isOccurrence(winner) ? winner.notes : bothNotes(ours.notes, theirs.notes);
+	const wasTypedTwice = ours.id !== theirs.id && !isOccurrence(winner);
+	const notes = wasTypedTwice ? bothNotes(ours.notes, theirs.notes) : winner.notes;
+	const steps = wasTypedTwice ? bothLists(winner.steps, loser.steps) : winner.steps;
 	const keepsTick =
 		!winner.done && loser.doneAt !== null && (lastTickAt === null || instantOf(lastTickAt) < instantOf(loser.doneAt));
-	return { ...(keepsTick ? loser : winner), id: ours.id, title, notes, priority, changedAt };
+	return { ...(keepsTick ? loser : winner), id: ours.id, title, notes, steps, priority, changedAt };
 }
 
 const placeOf = ({ seriesId, standsFor }: Task): string | null => seriesId && `${seriesId} ${standsFor}`;

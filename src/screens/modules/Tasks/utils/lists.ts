@@ -15,3 +15,10 @@ export function startingDay(list: TaskFilter, today: Day): Day | undefined {
 }
 
 export const isDayList = (list: TaskList): list is Day => list !== undefined && isDay(list);
+
+/** The first `room` open tasks, in their order. Ticked ones fill what room is left, and one that `isHeld` shows in any case. */
+export function shownAmong(tasks: readonly Task[], room: number, isHeld: (task: Task) => boolean): Task[] {
+	const shown = new Set([...tasks.filter(({ done }) => !done).slice(0, room), ...tasks.filter(isHeld)]);
+	for (const task of tasks) if (shown.size < room) shown.add(task);
+	return tasks.filter((task) => shown.has(task));
+}

@@ -15,6 +15,7 @@ import {
 	templateOf,
 	ticked,
 } from "./series";
+import { unticked, withTicksOf } from "./steps";
 
 /** What the user did, as the tasks that it puts and drops. A repeat keeps its `template` unless given another, or null to stop. */
 export type Revision = { put?: Task[]; drop?: Task[]; skip?: Day | null; unskip?: Day | null; template?: Task | null };
@@ -31,9 +32,13 @@ export function ticking(task: Task, settling: Settling | undefined, series: Seri
 					open.findIndex(({ id }) => id === task.id),
 				)
 			: [];
-	const [oldest = task] = earlier;
-	const done = ticked(settling === "oldest" ? oldest : task, now);
-	return { put: settling === "latest" ? [done, ...earlier.map((owed) => ({ ...owed, ...MISSED }))] : [done] };
+	const [oldest] = earlier;
+	if (settling !== "oldest" || !oldest)
+		return { put: [ticked(task, now), ...earlier.map((owed) => ({ ...owed, ...MISSED }))] };
+
+	// The steps that were ticked in the row were those of the one that is now done.
+	const cleared = task.steps.some(({ done }) => done) ? [{ ...task, steps: unticked(task.steps) }] : [];
+	return { put: [ticked({ ...oldest, steps: task.steps }, now), ...cleared] };
 }
 
 /** A finished or deleted task, unfinished again. It starts no repeat that was stopped, and brings back no earlier rule. */
@@ -86,7 +91,9 @@ function withFields(before: Task, { edits, scope, newSeriesId, now }: TaskEdit, 
 
 	const others = series.occurrences
 		.filter((other) => isOpen(other) && other.id !== before.id)
-		.map((other) => ({ ...other, ...shared }) as Occurrence);
+		.map(
+			(other) => ({ ...other, ...shared, steps: withTicksOf(other.steps, edits.steps ?? other.steps) }) as Occurrence,
+		);
 	if (!isRescheduled) {
 		const occurrences = [task as Occurrence, ...others];
 		return { put: occurrences, template: templateOf({ ...series, occurrences }) };

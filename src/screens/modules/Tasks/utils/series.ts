@@ -3,6 +3,7 @@ import { daysBetween, shiftDay } from "@/utils/days";
 import { occurrenceId } from "@/utils/occurrenceId";
 import { scheduledOnOrAfter, shortestGap } from "@/utils/repeats";
 import type { Occurrence, Series, Task } from "../types";
+import { unticked } from "./steps";
 
 const UNFOLDED: Pick<Task, "isFolded" | "owedBefore"> = { isFolded: false, owedBefore: [] };
 
@@ -75,7 +76,16 @@ export function freeDateAfter({ repeat, anchor }: Occurrence, day: Day, taken: R
 /** It keeps `createdAt`, so that a routine stands in the same order each day. */
 export function occurrenceOn(date: Day, template: Occurrence): Occurrence {
 	const id = occurrenceId(template.seriesId, date);
-	return { ...template, ...OPEN, id, dueDate: date, standsFor: date, followsMiss: false, lastTickAt: null };
+	return {
+		...template,
+		...OPEN,
+		id,
+		dueDate: date,
+		standsFor: date,
+		followsMiss: false,
+		lastTickAt: null,
+		steps: unticked(template.steps),
+	};
 }
 
 /** The occurrence that a repeat has on a day without a record of it: one that is to come, or yesterday's if it passed unseen. */

@@ -1,11 +1,10 @@
 import { memo } from "react";
-import { StyleSheet } from "react-native";
-import { ActionButton, Card, Stack, TitledProgress } from "@/components";
+import { AppText, ProgressRow, Touchable } from "@/components";
 import { newId } from "@/database";
 import { attempt, useRouter } from "@/hooks";
 import { showAmount, showFigure, showNumber, t } from "@/i18n";
 import { goalsOn, useSettings } from "@/settings";
-import { METRIC_EMOJI, SPACE } from "@/theme";
+import { METRIC_EMOJI, RADIUS, SPACE, themedSheet } from "@/theme";
 import type { Day } from "@/types/time";
 import { dayOf, stampNow } from "@/utils/timestamps";
 import { inUnit, VOLUME, type Units } from "@/utils/units";
@@ -23,12 +22,13 @@ type Props = {
 	/** The day's total and its share of the goal; undefined until they have loaded. */
 	ml: number | undefined;
 	percent: number | undefined;
-	/** Inside the water form, which adds in its own way and has no need of a button that leads to it. */
+	/** Inside the water form, which adds in its own way and needs no way to itself. */
 	form?: { title: string; onAdd: (drink: Drink) => unknown };
 };
 
-/** A day's bar and the two quick buttons. */
+/** A day's bar, which leads to the form, and the two quick buttons. */
 function Hydration({ date, ml: total, percent = 0, form }: Props) {
+	const sheet = useSheet();
 	const router = useRouter();
 	const settings = useSettings();
 	const { units } = settings;
@@ -40,41 +40,50 @@ function Hydration({ date, ml: total, percent = 0, form }: Props) {
 		return attempt(() => addWater({ ...drink, id: newId(), date: dayOf(at), at }, date));
 	}
 
+	const buttons = SERVINGS.map((serving) => (
+		<Touchable
+			key={serving.metric}
+			repeats
+			onPress={() => (form?.onAdd ?? addNow)({ ml: serving[units], units })}
+			style={sheet.serving}
+			testID={`water-add-${serving.metric}`}
+		>
+			<AppText kind="buttonLabel">{`+${showNumber(inUnit(serving[units], unit))} `}</AppText>
+			<AppText kind="statCaption">{unit.symbol}</AppText>
+		</Touchable>
+	));
+	const figure = total === undefined ? "" : `${showFigure(total, unit)}/${showAmount(waterGoalMl, unit)} (${percent}%)`;
+	const opener = !form && {
+		"aria-label": `${t("water.title")}, ${figure}`,
+		accessibilityHint: t("water.otherHint"),
+		onPress: () => router.navigate("WaterEditor", { date }),
+		testID: "open-water",
+	};
+
 	return (
-		<Card style={sheet.card}>
-			<TitledProgress
-				emoji={METRIC_EMOJI.water}
-				title={form?.title ?? t("water.title")}
-				figure={total === undefined ? "" : `${showFigure(total, unit)}/${showAmount(waterGoalMl, unit)} (${percent}%)`}
-				percent={percent}
-				testID="water-total"
-			/>
-			<Stack row wrap centered gap="rows">
-				{SERVINGS.map((serving) => (
-					<ActionButton
-						key={serving.metric}
-						repeats
-						grow
-						label={`+${showNumber(inUnit(serving[units], unit))} ${unit.symbol}`}
-						onPress={() => (form?.onAdd ?? addNow)({ ml: serving[units], units })}
-						testID={`water-add-${serving.metric}`}
-					/>
-				))}
-				{!form && (
-					<ActionButton
-						look="bare"
-						label={t("water.other")}
-						onPress={() => router.navigate("WaterEditor", { date })}
-						testID="open-water"
-					/>
-				)}
-			</Stack>
-		</Card>
+		<ProgressRow emoji={METRIC_EMOJI.water} label={t("water.title")} percent={percent} buttons={buttons} {...opener}>
+			{form && (
+				<AppText kind="metaLine" tone="muted">
+					{form.title}
+				</AppText>
+			)}
+			<AppText kind="buttonLabel" style={sheet.figure} testID="water-total">
+				{figure}
+			</AppText>
+		</ProgressRow>
 	);
 }
 
 export default memo(Hydration);
 
-const sheet = StyleSheet.create({
-	card: { padding: SPACE.snug },
-});
+const useSheet = themedSheet((colors) => ({
+	figure: { flexShrink: 1 },
+	serving: {
+		alignItems: "center",
+		justifyContent: "center",
+		minWidth: 56,
+		paddingHorizontal: SPACE.rows,
+		borderRadius: RADIUS.control - 2,
+		backgroundColor: colors.tint,
+	},
+}));

@@ -2,28 +2,28 @@ import { IconButton, InputBar } from "@/components";
 import { t } from "@/i18n";
 import { TITLE_LIMIT } from "@/utils/readText";
 
-type Props = { value: string; onChange: (text: string) => void };
+type Props = { label: string; autoFocus?: boolean; testID: string; value: string; onChange: (text: string) => void };
 
-export default function SearchBox({ value, onChange }: Props) {
+export default function SearchBox({ label, value, onChange, ...input }: Props) {
 	return (
 		<InputBar
 			icon="search"
 			role="searchbox"
-			aria-label={t("journal.search")}
-			placeholder={t("journal.search")}
+			aria-label={label}
+			placeholder={label}
 			value={value}
 			onChangeText={onChange}
 			maxLength={TITLE_LIMIT}
 			autoCapitalize="none"
 			autoCorrect={false}
 			enterKeyHint="search"
-			testID="mood-search"
+			{...input}
 		>
 			{value !== "" && (
 				<IconButton
 					look="bare"
 					icon="close-circle"
-					label={t("journal.clearSearch")}
+					label={t("common.clearSearch")}
 					onPress={() => onChange("")}
 					testID="clear-search"
 				/>

@@ -1,0 +1,33 @@
+import type { Ref } from "react";
+import { TextInput, type TextInputInstance, type TextInputProps } from "react-native";
+import { FONT, SPACE, TARGET, TEXT_KINDS, textStyle, themedSheet, useLook } from "@/theme";
+
+export type BareInputProps = Omit<TextInputProps, "style"> & { ref?: Ref<TextInputInstance> };
+
+/** One line of text to type, which fills what is left of its row. */
+export default function BareInput(props: BareInputProps) {
+	const { colors } = useLook();
+	return (
+		<TextInput
+			placeholderTextColor={colors.muted}
+			selectionColor={colors.strong}
+			maxFontSizeMultiplier={TEXT_KINDS.barTitle.growth}
+			style={useSheet().input}
+			{...props}
+		/>
+	);
+}
+
+const useSheet = themedSheet((colors) => ({
+	input: {
+		...textStyle("barTitle"),
+		fontFamily: FONT.regular,
+		flex: 1,
+		minWidth: 0,
+		minHeight: TARGET,
+		paddingHorizontal: SPACE.rows,
+		color: colors.text,
+		outlineStyle: "solid",
+		outlineWidth: 0,
+	},
+}));
