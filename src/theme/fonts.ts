@@ -14,7 +14,7 @@ export const FONT = {
 
 /** Each role of text: its font, its size, and how many times larger the system's text size may make it. */
 export const TEXT_KINDS = {
-	screenTitle: { font: FONT.bold, size: 34, growth: 1.2 },
+	screenTitle: { font: FONT.bold, size: 34, growth: 1 },
 	sheetTitle: { font: FONT.bold, size: 22, growth: 1.5 },
 	statValue: { font: FONT.bold, size: 20, growth: 1.6 },
 	cardHeading: { font: FONT.semibold, size: 17, growth: 2 },

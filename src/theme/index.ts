@@ -1,4 +1,4 @@
-import type { TextStyle } from "react-native";
+import { Dimensions, type TextStyle } from "react-native";
 import { TEXT_KINDS, type TextKind } from "./fonts";
 import { styledSize, useTextScale } from "./textScale";
 
@@ -15,7 +15,7 @@ export function textStyle(kind: TextKind): Pick<TextStyle, "fontFamily" | "fontS
 	return { fontFamily: font, fontSize: styledSize(size, growth) };
 }
 
-/** True when text is so large that things side by side must stack. */
+/** True when text is so large, for the phone's width, that things side by side must stack. */
 export function useLargeText(): boolean {
-	return useTextScale() > 1.2;
+	return useTextScale() > (Dimensions.get("window").width < 360 ? 1.05 : 1.2);
 }

@@ -55,7 +55,7 @@ function otherPhone(file) {
 
 const LOOKS = [
 	{ name: "light-en", colorScheme: "light", locale: "en-US", width: 390, audits: true },
-	{ name: "dark-pt", colorScheme: "dark", locale: "pt-BR", width: 320, textScale: 1.2, audits: true },
+	{ name: "dark-pt", colorScheme: "dark", locale: "pt-BR", width: 320, textScale: 19 / 16, audits: true },
 	{ name: "large-pt", colorScheme: "dark", locale: "pt-BR", width: 320, textScale: 3.5 },
 	{ name: "large-en", colorScheme: "light", locale: "en-US", width: 375, textScale: 3.5 },
 ];

@@ -55,7 +55,7 @@ test.each(cases.map((one) => [one.name, one]))("%s", async (_, expected) => {
 		await user.sees(id, `Before: ${before}`);
 		const text = textOf(all(id)[0]);
 		const countIn = (phrase) => Number(text.match(phrase)?.[1] ?? 0);
-		expect([metric, countIn(/(\d) not logged/), countIn(/reached on (\d)/)]).toEqual([metric, unlogged, met]);
+		expect([metric, countIn(/(\d) not logged/), countIn(/Reached on (\d)/)]).toEqual([metric, unlogged, met]);
 	}
 	for (const [kind, [count, before]] of Object.entries(expected.counts)) {
 		await user.sees(`week-${kind}`, new RegExp(`${count}.*Before: ${before}$`));

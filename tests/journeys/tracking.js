@@ -31,7 +31,7 @@ const SCREENS = [
 ];
 
 const WORDS = {
-	sleep: /sleep|slept|nights/i,
+	sleep: /sleep|slept|short night/i,
 	activity: /activ/i,
 	weight: /weigh|\bkg\b/i,
 	water: /water|\bml\b/i,

@@ -56,7 +56,7 @@ export const week = bilingual(
 		averageOf: { one: "From %{count} day", other: "Average of %{count} days" },
 		totalOf: { one: "Total of %{count} day", other: "Total of %{count} days\nAverage %{average}" },
 		unlogged: "%{days} not logged",
-		daysMet: { one: "Goal reached on %{count} day", other: "Goal reached on %{count} days" },
+		daysMet: { one: "Reached on %{count} day", other: "Reached on %{count} days" },
 		before: "Before: %{value}",
 		nothingBefore: "Nothing to compare",
 		tally: "%{done} of %{of}",

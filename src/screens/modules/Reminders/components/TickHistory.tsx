@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText, Card, Icon, Section, Stack } from "@/components";
 import { useClock, useQuery } from "@/hooks";
 import { showWeekdayBriefly, t } from "@/i18n";
-import { SPACE } from "@/theme";
+import { SPACE, TARGET } from "@/theme";
 import type { Day } from "@/types/time";
 import { isoWeekday } from "@/utils/days";
 import { dayOf, stampOn } from "@/utils/timestamps";
@@ -83,7 +83,8 @@ export default function TickHistory({ reminder }: { reminder: Reminder }) {
 }
 
 const sheet = StyleSheet.create({
-	card: { paddingHorizontal: SPACE.tight },
+	// On a narrow phone it reaches into the margins, so that each day stays large enough for a finger.
+	card: { alignSelf: "center", width: "100%", minWidth: 7 * TARGET + 2 * SPACE.hair, paddingHorizontal: SPACE.hair },
 	week: { flexDirection: "row" },
 	weekday: { flex: 1, textTransform: "uppercase" },
 });

@@ -90,7 +90,7 @@ function TaskRow({ task, list, templateId, onDelete, onToggle, children }: Props
 				{priority !== "medium" && <Dot color={colors.priority[priority]} size={8} testID="task-priority" />}
 			</Touchable>
 			{(hasSteps || canMove) && (
-				<View style={[sheet.buttons, isLargeText && sheet.ownLine]}>
+				<View style={[sheet.buttons, (isLargeText || (hasSteps && canMove)) && sheet.ownLine]}>
 					{hasSteps && (
 						<Touchable
 							aria-label={t("tasks.stepsDone", { done: stepsDone, count: steps.length })}
