@@ -7,7 +7,7 @@ module.exports = {
 	// Metro takes the sheet from its source too.
 	moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src", "^@/(.*)$": "<rootDir>/src/$1" },
 	transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-		pattern.replace("(?!(", "(?!(gifted-charts-core|@gorhom|"),
+		pattern.replace("(?!(", "(?!(gifted-charts-core|@gorhom|htmlparser2|entities|dom|"),
 	),
 	setupFiles: ["react-native-gesture-handler/jestSetup"],
 	setupFilesAfterEnv: ["<rootDir>/tests/support/jestSetup.js"],

@@ -34,6 +34,7 @@ export { default as WallPicker } from "./form/WallPicker";
 export { default as WeekdaysField } from "./form/WeekdaysField";
 export { default as withEntry, type EntryProps } from "./form/withEntry";
 export { default as withRecord, type EditorProps } from "./form/withRecord";
+export { default as HeaderButton } from "./HeaderButton";
 export { default as Icon, type IconName } from "./Icon";
 export { default as IconButton } from "./IconButton";
 export { default as IconRow } from "./IconRow";

@@ -28,10 +28,13 @@ export async function announce(hasChanged: HasChanged): Promise<void> {
 /** Runs a job with no other write between its start and its end. */
 export const betweenWrites = createQueue();
 
-function write(changes: readonly Change[]): Promise<void> {
+function write(changes: readonly Change[], onProgress: Options["onProgress"]): Promise<void> {
 	return withConnection((connection) => {
 		const runAll = async (): Promise<void> => {
-			for (const { sql, params } of changes) await connection.rows(sql, params);
+			for (const [index, { sql, params }] of changes.entries()) {
+				await connection.rows(sql, params);
+				onProgress?.((index + 1) / changes.length);
+			}
 		};
 		return changes.length > 1 ? inTransaction(connection, runAll) : runAll();
 	});
@@ -40,18 +43,18 @@ function write(changes: readonly Change[]): Promise<void> {
 /** What a planner gives when its caller needs to know what it found or decided. */
 type Planned<Result> = { changes: Changes; result: Result };
 
-type Options = { quiet?: boolean };
+type Options = { quiet?: boolean; onProgress?: (fraction: number) => void };
 
 /**
  * Writes all the changes or none, and resolves once they are on disk and their readers have reloaded.
  * Changes that depend on what is stored are given by a planner: no other write comes between its reads and them.
  * A `quiet` write tells no listener.
  */
-export function commit<Result>(planner: () => Promise<Planned<Result>>): Promise<Result>;
+export function commit<Result>(planner: () => Promise<Planned<Result>>, options?: Options): Promise<Result>;
 export function commit(plan: Changes | (() => Promise<Changes>), options?: Options): Promise<void>;
 export async function commit(
 	plan: Changes | (() => Promise<Changes | Planned<unknown>>),
-	{ quiet }: Options = {},
+	{ quiet, onProgress }: Options = {},
 ): Promise<unknown> {
 	let tried: readonly Change[] = [];
 	try {
@@ -59,7 +62,7 @@ export async function commit(
 			const planned = typeof plan === "function" ? await plan() : plan;
 			const { changes, result } = "changes" in planned ? planned : { changes: planned, result: undefined };
 			tried = [changes].flat();
-			if (tried.length > 0) await write(tried);
+			if (tried.length > 0) await write(tried, onProgress);
 			return result;
 		});
 	} finally {

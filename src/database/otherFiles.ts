@@ -37,8 +37,15 @@ export function promoteSpare(): void {
 /** For when every file is erased. Only in the browser does the live file's name ever change. */
 export function resetLiveName(): void {}
 
-/** iOS hands a picked file over as a copy in tmp/…-Inbox, where a kill could leave it. */
-export async function erasePickedCopies(): Promise<void> {
+/** expo-print writes each PDF there. */
+export function erasePrinted(): void {
+	const printed = new Directory(Paths.cache, "Print");
+	if (printed.exists) printed.delete();
+}
+
+/** iOS hands a picked file over as a copy in tmp/…-Inbox, where a kill could leave it, as it could a report. */
+export async function eraseTemporaryCopies(): Promise<void> {
+	erasePrinted();
 	const temporary = new Directory(Paths.document.parentDirectory, "tmp");
 	if (!temporary.exists) return;
 	for (const entry of temporary.list()) if (entry.name.endsWith("-Inbox")) entry.delete();

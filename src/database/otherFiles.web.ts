@@ -19,4 +19,4 @@ export const promoteSpare = (): void => setLiveNumber(liveNumber() + 1);
 export const resetLiveName = (): void => setLiveNumber(0);
 
 /** A browser reads a picked file where it is. */
-export async function erasePickedCopies(): Promise<void> {}
+export async function eraseTemporaryCopies(): Promise<void> {}

@@ -5,6 +5,7 @@ type DeviceLocale = {
 	language: "en" | "pt";
 	/** The app's language with the device's region, so that dates are in its order but never in a third language. */
 	dateTag: string;
+	region: string | null;
 	timeTag: string;
 	hourCycle: "h12" | "h23";
 	decimalMark: string;
@@ -22,6 +23,7 @@ function readDevice(): DeviceLocale {
 	return {
 		language,
 		dateTag: regionCode ? `${language}-${regionCode}` : language,
+		region: regionCode,
 		timeTag: languageTag,
 		hourCycle: is24Hour ? "h23" : "h12",
 		decimalMark: decimalSeparator ?? ".",

@@ -10,8 +10,10 @@ import { SleepEditor } from "@/screens/modules/Sleep";
 import { TaskEditor } from "@/screens/modules/Tasks";
 import { WaterEditor } from "@/screens/modules/Water";
 import { WeightEditor } from "@/screens/modules/Weight";
+import ImportScreen from "@/screens/moodImport/ImportScreen";
 import MoodJournal from "@/screens/moodJournal/MoodJournal";
 import SearchScreen from "@/screens/plan/SearchScreen";
+import ReportScreen from "@/screens/report/ReportScreen";
 import DeleteAllScreen from "@/screens/settings/DeleteAllScreen";
 import SettingsScreen from "@/screens/settings/SettingsScreen";
 import SummaryScreen from "@/screens/summary/SummaryScreen";
@@ -30,6 +32,8 @@ type Pushed = {
 export const PUSHED_SCREENS: Pushed = {
 	MoodEditor: { title: "mood.title", area: "health", screen: () => MoodEditor },
 	MoodHistory: { title: "mood.history", area: "health", screen: () => MoodJournal },
+	MoodImport: { title: "backup.import.title", area: "health", screen: () => ImportScreen },
+	Report: { title: "report.title", area: "health", screen: () => ReportScreen },
 	MoodTags: { title: "moodTags.title", area: "health", screen: () => MoodTags },
 	MoodTagEditor: { title: "moodTags.one", area: "health", screen: () => MoodTagEditor },
 	SleepEditor: { title: "sleep.title", area: "sleep", screen: () => SleepEditor },

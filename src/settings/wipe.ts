@@ -1,5 +1,5 @@
 import { betweenWrites, eraseDatabase } from "@/database";
-import { erasePickedCopies, eraseSetAside } from "@/database/otherFiles";
+import { eraseSetAside, eraseTemporaryCopies } from "@/database/otherFiles";
 import { withDeadline } from "@/utils/deadline";
 import { reportFault } from "@/utils/faults";
 import { forgetChoices, remember } from "./preferences";
@@ -9,7 +9,7 @@ export type Leftover = "choices" | "notifications" | "files";
 
 const cleaners = new Map<Leftover, () => Promise<void>>([
 	["choices", forgetChoices],
-	["files", erasePickedCopies],
+	["files", eraseTemporaryCopies],
 ]);
 
 /** A cleaner may also run at a later launch, so it must do no harm to records made since. */

@@ -10,6 +10,7 @@ export interface Routes {
 	Summary: { date?: Day };
 	Trends: undefined;
 	Search: undefined;
+	Report: undefined;
 	/** `date` is any day of the week to show. */
 	Week: { date?: Day };
 	Settings: undefined;

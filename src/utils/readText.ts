@@ -2,6 +2,7 @@ import { Problem } from "./problems";
 
 export const TITLE_LIMIT = 120;
 export const NOTE_LIMIT = 2000;
+export const MOOD_NOTE_LIMIT = 20_000;
 export const NAME_LIMIT = 30;
 
 // iOS would end the stored text at a NUL, losing all that follows it.

@@ -95,6 +95,17 @@ for (const { name, colorScheme, locale, width, textScale, audits } of LOOKS) {
 				await user.answer("confirm");
 				await expect(page.getByTestId("backup-outcome")).toBeInViewport();
 				await inspect("restore-result");
+
+				const moods =
+					'Date,Time,Mood,Tags,Note,Weather\n03/04/2026,08:10,7,"praia, Work",Pão de queijo,sun\n05/04/2026,,Exausta,,,\n06/04/2026,,,,Rain,';
+				await chooseFile(page, { name: "moods.csv", mimeType: "text/csv", buffer: Buffer.from(moods) }, "import-moods");
+				await tapAll(user, "import-order-dayFirst", "import-scale-1-10");
+				await inspect("import-questions");
+				await user.tap("import-score-2");
+				await page.getByTestId("import-tags").scrollIntoViewIfNeeded();
+				await inspect("import-preview");
+				await user.tap("import-confirm");
+				await user.sees("take-back-import");
 			},
 		);
 	});

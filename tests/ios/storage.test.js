@@ -2,8 +2,8 @@ import fs from "node:fs";
 import path from "node:path";
 import { DatabaseSync } from "node:sqlite";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { MIGRATIONS } from "@/database/migrations";
 import { useQueryResults } from "@/database";
+import { MIGRATIONS } from "@/database/migrations";
 import { damageTable, dump, overwrite, writeDatabase } from "../support/databaseFile";
 import { device } from "../support/device";
 import { expectFaults } from "../support/faults";
@@ -71,7 +71,7 @@ test.each([...MIGRATIONS.keys()].slice(1))("format %i is migrated with its entri
 
 test.each([
 	["moodEntries", [mood(TODAY, 6)]],
-	["moodEntries", [mood(TODAY, 3, "a".repeat(2001))]],
+	["moodEntries", [mood(TODAY, 3, "a".repeat(20_001))]],
 	["moodEntries", [{ ...mood(TODAY, 3), date: "6/1/2027" }]],
 	["sleepEntries", [sleep(TODAY, 961)]],
 	["waterEntries", [water(TODAY, 49)]],

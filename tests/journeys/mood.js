@@ -107,18 +107,18 @@ export const mood = [
 		await user.seesAll("mood-row", ["Bad · 9:00 AM"]);
 	}),
 
-	journey("a note holds 2,000 characters, counted in code points, and is never cut", {}, async (user) => {
+	journey("a note holds 20,000 characters, counted in code points, and is never cut", {}, async (user) => {
 		await tapAll(user, "tab-health", "card-mood", "field-score-3");
 		await user.type("field-note", "a".repeat(1700));
 		await user.misses("counter");
-		await saveWith(user, { note: "😀".repeat(2001) });
-		await user.sees("counter", "2001 of 2000");
-		await user.sees("problem-note", "Note: up to 2000 characters fit, and this has 2001.");
-		await user.holds("field-note", "😀".repeat(2001));
-		await saveWith(user, { note: "😀".repeat(2000) });
+		await saveWith(user, { note: "😀".repeat(20_001) });
+		await user.sees("counter", "20,001 of 20,000");
+		await user.sees("problem-note", "Note: up to 20,000 characters fit, and this has 20,001.");
+		await user.holds("field-note", "😀".repeat(20_001));
+		await saveWith(user, { note: "😀".repeat(20_000) });
 		await user.sees("mood-average", "3.0");
 		await user.tap("mood-row");
-		await user.holds("field-note", "😀".repeat(2000));
+		await user.holds("field-note", "😀".repeat(20_000));
 	}),
 
 	journey("leaving with unsaved changes asks first", {}, async (user) => {

@@ -4,7 +4,11 @@ import { dayWith } from "../support/journalDay";
 
 const PEOPLE = Number(process.env.PEOPLE ?? 2000);
 const SEED = Number(process.env.SEED ?? 50_000_000);
-const TAGS = [..."abcdef"].map((id) => ({ id, name: id }));
+const [way, dayCount, links, tagCount = 6] = JSON.parse(process.argv[2]);
+const TAGS = Array.from({ length: tagCount }, (_, index) => "abcdef"[index] ?? `tag ${index}`).map((id) => ({
+	id,
+	name: id,
+}));
 /** How much of a day's mood is left on the next, and how often a habit simply goes on as it was. */
 const LIKENESS = Number(process.env.LIKENESS ?? 0.5);
 
@@ -19,7 +23,7 @@ function generator(seed) {
 }
 
 const HABITS = ["sleep", "activity", "water", "fast", "tasks", ...TAGS.map(({ id }) => id)];
-const SHARES = [0.35, 0.45, 0.5, 0.35, 0.5, ...TAGS.map(() => 0.25)];
+const SHARES = [0.35, 0.45, 0.5, 0.35, 0.5, ...TAGS.map((_, index) => (index < 6 ? 0.25 : 0.05 + 0.02 * (index % 10)))];
 const apart = (draws) => draws.map((draw, habit) => draw < SHARES[habit]);
 const oneTagOf = (count) => (draws) =>
 	apart(draws).map((held, habit) => (habit < 5 ? held : habit - 5 === Math.floor(draws[5] * count)));
@@ -61,7 +65,6 @@ function lifeOf(seed, dayCount, way, links) {
 	});
 }
 
-const [way, dayCount, links] = JSON.parse(process.argv[2]);
 const seen = Array.from({ length: PEOPLE }, (_, person) =>
 	compareHabits(lifeOf(SEED + dayCount * 100_000 + person, dayCount, way, links), TAGS).flatMap(({ habit, verdict }) =>
 		verdict === "clear" ? habit.id : [],

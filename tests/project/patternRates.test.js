@@ -24,8 +24,11 @@ test.each([
 	["one tag of four", 90, { a: -2, b: 1 }],
 	["together", 60, { sleep: -2 }],
 	["together", 60, { sleep: -1 }],
-])("%s, after %i days with %j: at most 6 in 100 see a false link, and 75 each true one", (way, dayCount, links) => {
-	const trial = JSON.stringify([way, dayCount, links]);
+	["apart", 30, {}, 100],
+	["apart", 90, {}, 100],
+	["apart", 90, { sleep: -2 }, 100],
+])("%s, after %i days with %j: at most 6 in 100 see a false link, and 75 each true one", (...person) => {
+	const trial = JSON.stringify(person);
 	const rates = execFileSync(process.execPath, [script, trial], { env: process.env });
 	if (process.env.PEOPLE) process.stdout.write(`${trial} ${rates}`);
 	const { falsely, found } = JSON.parse(rates);

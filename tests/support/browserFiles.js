@@ -11,10 +11,10 @@ export async function download(page, id, count = 1) {
 	return Promise.all(downloads.map((file) => file.path()));
 }
 
-/** Taps Restore, and picks a file. */
-export async function chooseFile(page, file) {
+/** Taps a row that asks for a file, and picks one. */
+export async function chooseFile(page, file, id = "restore-backup") {
 	const chooser = page.waitForEvent("filechooser");
 	// A second tap on one spot within a moment would be taken for a double tap.
-	await page.getByTestId("restore-backup").click({ delay: 450 });
+	await page.getByTestId(id).filter({ visible: true }).click({ delay: 450 });
 	await (await chooser).setFiles(file);
 }

@@ -165,6 +165,13 @@ const UNSTAMPED = {
 	}),
 	reminderTicks: record({ id, reminderId: id, date: day, at: moment, moodId: maybe(id) }),
 	reminderSnoozes: record({ id, date: day, until: oneOf(1_799_254_800_000) }),
+	moodImports: record({
+		id,
+		at: moment,
+		count: oneOf(1),
+		tagIds: tagIds.map(JSON.stringify),
+		entryIds: id.map((one) => JSON.stringify([one])),
+	}),
 	settingChanges: record({ id: oneOf("waterGoalMl", "units") }),
 	chosenProtocol: record({ id: oneOf("chosen"), protocolId: oneOf(SIXTEEN_EIGHT) }),
 	twins: shaped({ oneId: oneOf(uuid(0)), otherId: oneOf(uuid(1), uuid(2)) }, ({ oneId, otherId }) => ({

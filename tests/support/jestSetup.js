@@ -11,6 +11,8 @@ jest.mock("../../node_modules/expo-file-system/src/ExpoFileSystem", () => requir
 jest.mock("../../node_modules/expo-file-system/build/ExpoFileSystem", () => require("./nodeFiles").fileSystem);
 jest.mock("../../node_modules/expo-document-picker/src/ExpoDocumentPicker", () => require("./nodeFiles").picker);
 jest.mock("../../node_modules/expo-document-picker/build/ExpoDocumentPicker", () => require("./nodeFiles").picker);
+jest.mock("../../node_modules/expo-print/src/ExponentPrint", () => require("./nodeFiles").print);
+jest.mock("../../node_modules/expo-print/build/ExponentPrint", () => require("./nodeFiles").print);
 jest.mock("expo-crypto", () => ({
 	...jest.requireActual("../../node_modules/expo-crypto/build/Crypto.types"),
 	randomUUID: require("node:crypto").randomUUID,

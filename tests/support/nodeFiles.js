@@ -1,4 +1,4 @@
-// Stands in for the native modules of expo-file-system and expo-document-picker, as their Swift sources behave.
+// Stands in for the native modules of expo-file-system, expo-document-picker and expo-print, as their Swift sources behave.
 const { hash } = require("node:crypto");
 const fs = require("node:fs");
 const { basename, dirname } = require("node:path");
@@ -19,6 +19,10 @@ const fresh = () => ({
 	/** Gives what lands on the disk in place of the bytes written. It may throw. */
 	onWrite: (bytes) => bytes,
 	freeSpace: 2 ** 36,
+	/** What each PDF was asked for with. */
+	printed: [],
+	/** Whether printing draws nothing. */
+	printsNothing: false,
 });
 const files = fresh();
 
@@ -109,6 +113,7 @@ module.exports = {
 		FileSystemUploadTask: class {},
 		FileSystemDownloadTask: class {},
 		documentDirectory: "file:///Documents/",
+		cacheDirectory: "file:///Library/Caches/",
 		get availableDiskSpace() {
 			return files.freeSpace;
 		},
@@ -116,6 +121,15 @@ module.exports = {
 			files.calls.push("pickDirectoryAsync");
 			if (files.cancels) throw failure("ERR_FILE_PICKING_CANCELLED", "File picking was cancelled by the user");
 			return new FileSystemDirectory(uriOf(`${FOLDER}/`));
+		},
+	}),
+	print: asModule({
+		async printToFileAsync(options) {
+			files.printed.push(options);
+			if (files.printsNothing) return {};
+			const path = "/Library/Caches/Print/page.pdf";
+			files.stored.set(path, new TextEncoder().encode(`%PDF ${options.html}`));
+			return { uri: uriOf(path), numberOfPages: 1 };
 		},
 	}),
 	picker: asModule({

@@ -1,12 +1,11 @@
 import { createContext, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from "react";
-import { ScrollView, StyleSheet, type ScrollViewInstance } from "react-native";
+import { ScrollView, type ScrollViewInstance } from "react-native";
 import { useRouter, type FormActions } from "@/hooks";
 import { t } from "@/i18n";
 import { SPACE } from "@/theme";
 import ActionButton from "../ActionButton";
 import Afterwards from "../Afterwards";
-import AppText from "../AppText";
-import Touchable from "../Touchable";
+import HeaderButton from "../HeaderButton";
 import { useContentStyle } from "../useContentStyle";
 import { ScreenScroller } from "../useInSight";
 
@@ -35,11 +34,12 @@ export default function EditorFrame({ form, onDelete, children, footer }: Props)
 	useLayoutEffect(() => {
 		router.setOptions({
 			headerRight: ({ tintColor }) => (
-				<Touchable onPress={() => latest.current.submit()} style={sheet.save} testID="save">
-					<AppText kind="barTitle" style={{ color: tintColor }}>
-						{t("common.save")}
-					</AppText>
-				</Touchable>
+				<HeaderButton
+					label={t("common.save")}
+					color={tintColor}
+					onPress={() => latest.current.submit()}
+					testID="save"
+				/>
 			),
 		});
 	}, [router]);
@@ -75,7 +75,3 @@ export default function EditorFrame({ form, onDelete, children, footer }: Props)
 		</ScrollView>
 	);
 }
-
-const sheet = StyleSheet.create({
-	save: { justifyContent: "center", paddingHorizontal: SPACE.normal },
-});

@@ -10,7 +10,7 @@ import Field, { type Labelled } from "./Field";
 
 const COUNTER_FROM = 0.9;
 
-/** A little too much can be shortened in place. Text this long would make every key slow, so it is not taken at all. */
+/** A little too much can be shortened in place. Text this long, or three times a longer limit, would make every key slow, so it is not taken at all. */
 const PASTE_LIMIT = 12_000;
 const PASTE_REFUSED = new Problem("pasteTooLong");
 
@@ -39,7 +39,7 @@ export default function TextField({ name, label, optional, problem, value, onCha
 	const length = typedLength(value);
 
 	function change(text: string): void {
-		const isTooLong = text.length > Math.max(PASTE_LIMIT, value.length);
+		const isTooLong = text.length > Math.max(PASTE_LIMIT, 3 * (limit ?? 0), value.length);
 		setIsPasteRefused(isTooLong);
 		if (!isTooLong) onChange(text);
 	}

@@ -3,6 +3,7 @@ import { DOSE_HISTORY } from "./doseHistory";
 import { EVENT_WALL_TIMES } from "./eventWallTimes";
 import { FIRST_RELEASE } from "./firstRelease";
 import { KEPT_HISTORY } from "./keptHistory";
+import { MOOD_IMPORTS } from "./moodImports";
 import { MOOD_TAGS } from "./moodTags";
 import { OWED_TASKS } from "./owedTasks";
 import { REMINDER_TICKS } from "./reminderTicks";
@@ -28,4 +29,5 @@ export const MIGRATIONS: readonly string[] = [
 	DOSE_HISTORY,
 	CHANGE_STAMPS,
 	STEPS_AND_TRACKING,
+	MOOD_IMPORTS,
 ];

@@ -4,6 +4,7 @@ import * as forms from "./forms";
 import * as health from "./health";
 import * as journal from "./journal";
 import * as mood from "./mood";
+import * as moodFiles from "./moodFiles";
 import * as plan from "./plan";
 import * as reminders from "./reminders";
 import * as repeats from "./repeats";
@@ -22,6 +23,7 @@ export const MESSAGES = {
 	...health,
 	...journal,
 	...mood,
+	...moodFiles,
 	...plan,
 	...reminders,
 	...repeats,

@@ -5,15 +5,15 @@ import { usePreferences } from "@/settings";
 import type { Day } from "@/types/time";
 import { exportSpreadsheets } from "./exportSpreadsheets";
 import JobRow from "./JobRow";
+import type { JobReport } from "./jobs";
 import { restoreBackup } from "./restoreBackup";
 import SaveRow from "./SaveRow";
-import { useJobReport } from "./useJobReport";
 
 // Each job is named inside a function, so that its code loads when it is first run.
-export default function BackupRows() {
+export default function BackupRows({ report }: { report: JobReport | undefined }) {
 	const today = useToday();
 	const savedOn = usePreferences(({ backupSavedOn }) => backupSavedOn as Day | undefined);
-	const report = useJobReport();
+
 	return (
 		<>
 			<SaveRow report={report}>

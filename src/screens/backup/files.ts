@@ -2,8 +2,7 @@ import { CryptoDigestAlgorithm, digest } from "expo-crypto";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import type { SaveFile } from "./types";
-import { refuseSize } from "./utils/header";
-import { Trouble } from "./utils/trouble";
+import { refuseSize, Trouble, type SizeLimit } from "./utils/trouble";
 
 function unusedFile(folder: Directory, stem: string, extension: string): File {
 	for (let number = 1; ; number++) {
@@ -40,14 +39,14 @@ export async function pickFolder(): Promise<SaveFile | null> {
 	};
 }
 
-/** Null if the user cancels. Any kind of file can be picked, since a backup may have been renamed. */
-export async function pickFile(): Promise<Uint8Array | null> {
+/** Null if the user cancels. Any kind of file can be picked, since it may have been renamed. */
+export async function pickFile(limit: SizeLimit): Promise<Uint8Array | null> {
 	const [picked] = (await getDocumentAsync({ copyToCacheDirectory: false })).assets ?? [];
 	if (!picked) return null;
 	// The picker gives the app a copy of its own, never the user's file.
 	const copy = new File(picked.uri);
 	try {
-		refuseSize(picked.size ?? copy.size);
+		refuseSize(picked.size ?? copy.size, limit);
 		return await copy.bytes();
 	} finally {
 		copy.delete();

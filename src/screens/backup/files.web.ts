@@ -1,6 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 import type { SaveFile } from "./types";
-import { refuseSize } from "./utils/header";
+import { refuseSize, type SizeLimit } from "./utils/trouble";
 
 /** The browser numbers a download whose name is taken, and lets no page read it back. */
 export async function pickFolder(): Promise<SaveFile | null> {
@@ -13,10 +13,10 @@ export async function pickFolder(): Promise<SaveFile | null> {
 	};
 }
 
-export async function pickFile(): Promise<Uint8Array | null> {
+export async function pickFile(limit: SizeLimit): Promise<Uint8Array | null> {
 	const [picked] = (await getDocumentAsync({ base64: false })).assets ?? [];
 	if (!picked?.file) return null;
 	URL.revokeObjectURL(picked.uri);
-	refuseSize(picked.file.size);
+	refuseSize(picked.file.size, limit);
 	return new Uint8Array(await picked.file.arrayBuffer());
 }

@@ -3,8 +3,7 @@ import { showToast, speak } from "@/hooks";
 import { t } from "@/i18n";
 import { reportFault } from "@/utils/faults";
 import type { Job, OnProgress } from "./types";
-import { MOST_MEGABYTES } from "./utils/header";
-import { causeOf } from "./utils/trouble";
+import { causeOf, Trouble } from "./utils/trouble";
 
 export type JobReport = { job: Job; message: string; hasFailed: boolean };
 
@@ -20,7 +19,7 @@ export const useJobs = create<Jobs>(() => ({}));
 function failureOf(job: Job, error: unknown): string {
 	const cause = causeOf(error);
 	if (!cause) reportFault(error);
-	return `${t(`backup.${job}.failed`)} ${t(cause ? `backup.causes.${cause}` : `backup.${job}.advice`, { limit: MOST_MEGABYTES })}`;
+	return `${t(`backup.${job}.failed`)} ${t(cause ? `backup.causes.${cause}` : `backup.${job}.advice`, error instanceof Trouble ? error.figures : undefined)}`;
 }
 
 /** Runs one job at a time and says how it ended. `work` gives the words for that, or null if the user called it off. */

@@ -15,11 +15,12 @@ import type { Choices } from "./restore/plan";
 import { readBackup, type Backup } from "./restore/readBackup";
 import { replaceUnusable, tryOnNew } from "./restore/replaceUnusable";
 import type { OnProgress, Report, Switches } from "./types";
+import { BACKUP_LIMIT } from "./utils/header";
 import { describeRestored } from "./wording";
 
 // Apart from the rest, so that the file's bytes are let go before the question.
 async function pickAndRead(onProgress: OnProgress): Promise<Backup | null> {
-	const bytes = await pickFile();
+	const bytes = await pickFile(BACKUP_LIMIT);
 	if (!bytes) return null;
 	onProgress(0);
 	return readBackup(bytes, onProgress);

@@ -11,7 +11,7 @@ import { sum } from "@/utils/sum";
 import { timeOf } from "@/utils/timestamps";
 import { inUnit, MASS, VOLUME, type Units } from "@/utils/units";
 import type { OnProgress } from "./types";
-import type { Cell } from "./utils/csv";
+import { joinNamesInCell, type Cell } from "./utils/csv";
 
 const DAYS_PER_READ = 730;
 
@@ -20,9 +20,9 @@ export async function moodRows(): Promise<Cell[][]> {
 	const moods = await allMoods();
 	return [
 		(["date", "time", "moodScore", "moodWord", "tags", "note"] as const).map((name) => t(`backup.columns.${name}`)),
-		...moods.map(({ date, at, score, note, tagIds }) => {
+		...moods.map(({ date, at, isTimeKnown, score, note, tagIds }) => {
 			const names = tagNamesOf(tagIds, tags);
-			return [date, timeOf(at), score, moodWord(score), names.join(", "), note];
+			return [date, isTimeKnown ? timeOf(at) : null, score, moodWord(score), joinNamesInCell(names), note];
 		}),
 	];
 }

@@ -2,7 +2,7 @@ import type { Outcome, Start } from "@/database";
 import type { MessageKey } from "@/i18n";
 import type { Day } from "@/types/time";
 
-export type Job = "save" | "restore" | "export";
+export type Job = "save" | "restore" | "export" | "import" | "report";
 
 /** Told how far a job is, from 0 to 1. */
 export type OnProgress = (fraction: number) => void;

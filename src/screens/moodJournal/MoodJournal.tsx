@@ -1,9 +1,10 @@
-import { useState } from "react";
+import { useLayoutEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Segmented, Stack } from "@/components";
-import { usePickedDay } from "@/hooks";
+import { ActionButton, HeaderButton, Segmented, Stack } from "@/components";
+import { usePickedDay, useQuery, useRouter } from "@/hooks";
 import { t } from "@/i18n";
-import type { MoodFilter } from "@/screens/modules/Mood";
+import { HAS_MOODS, type MoodFilter } from "@/screens/modules/Mood";
+import { pickMoodFile } from "@/screens/moodImport/actions";
 import { SPACE } from "@/theme";
 import CalendarView from "./CalendarView";
 import NotesView from "./NotesView";
@@ -15,6 +16,22 @@ export default function MoodJournal() {
 	const [view, setView] = useState<(typeof VIEWS)[number]>("calendar");
 	const [day, pickDay] = usePickedDay();
 	const [filter, setFilter] = useState<MoodFilter>({ text: "", scores: [], tagId: null });
+	const router = useRouter();
+	const hasMoods = useQuery(HAS_MOODS);
+
+	useLayoutEffect(() => {
+		router.setOptions({
+			headerRight: ({ tintColor }) => (
+				<HeaderButton
+					label={t("report.open")}
+					color={tintColor}
+					onPress={() => router.navigate("Report")}
+					testID="open-report"
+				/>
+			),
+		});
+	}, [router]);
+
 	return (
 		<Stack fill gap="none">
 			<View style={sheet.controls}>
@@ -25,6 +42,14 @@ export default function MoodJournal() {
 					onChange={setView}
 					testID="mood-view"
 				/>
+				{hasMoods === false && (
+					<ActionButton
+						icon="download-outline"
+						label={t("moodImport.offer")}
+						onPress={() => pickMoodFile(() => router.navigate("MoodImport"))}
+						testID="import-moods"
+					/>
+				)}
 			</View>
 			{view === "calendar" && <CalendarView day={day} onPick={pickDay} />}
 			{view === "notes" && (
@@ -36,5 +61,5 @@ export default function MoodJournal() {
 }
 
 const sheet = StyleSheet.create({
-	controls: { paddingHorizontal: SPACE.normal, paddingBottom: SPACE.hair },
+	controls: { gap: SPACE.tight, paddingHorizontal: SPACE.normal, paddingBottom: SPACE.hair },
 });

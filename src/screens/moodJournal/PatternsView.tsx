@@ -4,14 +4,15 @@ import { useQuery, useToday } from "@/hooks";
 import { showWeekday, t } from "@/i18n";
 import { dailyFacts, factsBetween } from "@/screens/daily/factsBetween";
 import { momentsBetween, useMoodTags } from "@/screens/modules/Mood";
-import { isTracked, useSettings } from "@/settings";
+import { useSettings } from "@/settings";
 import { SPACE } from "@/theme";
 import { shiftDay } from "@/utils/days";
+import { compareTracked } from "./comparisons";
 import MeanBar from "./components/MeanBar";
 import PatternCard from "./components/PatternCard";
 import UnclearList from "./components/UnclearList";
 import { journalDays } from "./utils/journalDays";
-import { compareHabits, DAY_PARTS, moodInPart, moodOnWeekday, PATTERN_DAYS } from "./utils/patterns";
+import { DAY_PARTS, moodInPart, moodOnWeekday, PATTERN_DAYS } from "./utils/patterns";
 import { showDays } from "./wording";
 
 const WEEKDAYS = { mon: [1, 2, 3, 4, 5, 6, 7], sun: [7, 1, 2, 3, 4, 5, 6] };
@@ -35,7 +36,7 @@ export default function PatternsView() {
 		);
 	}
 
-	const comparisons = compareHabits(days, tags, ({ kind }) => isTracked(settings, kind === "fast" ? "fasting" : kind));
+	const comparisons = compareTracked(days, tags, settings);
 	return (
 		<Page testID="patterns">
 			<AppText kind="metaLine" tone="muted" style={sheet.aside}>

@@ -25,7 +25,7 @@ export const speakMean = (mean: Fraction | null): string =>
 export const habitWords = ({ kind, tag }: Habit, part: "name" | "subject" | "when"): string =>
 	t(`patterns.habit.${kind}.${part}`, { tag });
 
-const figuresOf = ({ withIt, without }: Comparison): Record<string, string> => ({
+export const figuresOf = ({ withIt, without }: Comparison): Record<string, string> => ({
 	meanWith: showFigure(withIt),
 	daysWith: showDays(withIt.count),
 	meanWithout: showFigure(without),

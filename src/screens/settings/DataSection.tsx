@@ -3,17 +3,21 @@ import { AppText, Section } from "@/components";
 import { useBackupExcluded } from "@/database/backupExclusion";
 import { t } from "@/i18n";
 import BackupRows from "@/screens/backup/BackupRows";
+import { useJobReport } from "@/screens/backup/useJobReport";
+import ImportRows from "@/screens/moodImport/ImportRows";
 import { SPACE } from "@/theme";
 
-/** Where the data is, with the ways to keep it and to take it out. */
+/** Where the data is, with the ways to keep it, take it out and bring more in. */
 export default function DataSection() {
+	const report = useJobReport();
 	const isExcluded = useBackupExcluded();
 	return (
 		<Section title={t("settings.privacy")}>
 			<AppText kind="metaLine" tone="muted" style={sheet.status} testID="backup-status">
 				{t(isExcluded ? "settings.backupExcluded" : "settings.backupNotExcluded")}
 			</AppText>
-			<BackupRows />
+			<BackupRows report={report} />
+			<ImportRows report={report} />
 		</Section>
 	);
 }

@@ -29,7 +29,7 @@ export default function WeekFigures({ review: { days, stats, totals, totalsBefor
 	function drawMetric(metric: (typeof MEASURED)[number]) {
 		const { show } = scaleOf(metric, settings.units);
 		const { average, averageBefore, daysMet } = stats[metric];
-		// People count a week's activity as a total.
+
 		const isTotal = metric === "activity";
 		const [figure, before] = isTotal ? [totals.activeMin, totalsBefore.activeMin] : [average, averageBefore];
 		const face = metric === "mood" && average !== undefined ? nearestScore(fraction(average, 10)) : undefined;

@@ -1,4 +1,4 @@
-import { Trouble } from "./trouble";
+import { refuseSize, Trouble, type SizeLimit } from "./trouble";
 
 // The offsets are those of sqlite.org/fileformat.html.
 const MAGIC = [..."SQLite format 3\0"].map((letter) => letter.charCodeAt(0));
@@ -6,16 +6,11 @@ const HEADER_SIZE = 100;
 const UTF_8 = 1;
 
 /** About one and a half times a hundred years of records. A restore needs over three times a file's size in memory. */
-export const MOST_MEGABYTES = 230;
-
-export function refuseSize(size: number): void {
-	if (size === 0) throw new Trouble("empty");
-	if (size > MOST_MEGABYTES * 1e6) throw new Trouble("tooLarge");
-}
+export const BACKUP_LIMIT: SizeLimit = { megabytes: 230, cause: "tooLarge" };
 
 /** The format version of a whole SQLite file. */
 export function formatOf(bytes: Uint8Array): number {
-	refuseSize(bytes.length);
+	refuseSize(bytes.length, BACKUP_LIMIT);
 	if (MAGIC.slice(0, bytes.length).some((byte, index) => bytes[index] !== byte)) throw new Trouble("foreign");
 	if (bytes.length < HEADER_SIZE) throw new Trouble("cutOff");
 

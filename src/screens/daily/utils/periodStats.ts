@@ -1,4 +1,5 @@
 import { fraction, meanOf, rounded, times, type Fraction } from "@/utils/fraction";
+import { sum } from "@/utils/sum";
 import { inSteps, MASS, type Units } from "@/utils/units";
 import type { Metric } from "../metrics";
 import type { DayFacts } from "./facts";
@@ -58,3 +59,7 @@ export function periodStats(measure: Measure, { days, before }: Compared, units:
 	const daysMet = days.filter((facts) => meetsGoal(measure, facts)).length;
 	return { average, averageBefore, change, daysLogged, daysLoggedBefore, daysMet };
 }
+
+/** People count a week's activity as a total. Undefined if none was logged. */
+export const activeMinutes = (days: DayFacts[]): number | undefined =>
+	sum(days.map(({ activity }) => activity?.minutes ?? 0)) || undefined;

@@ -1,7 +1,7 @@
 import { entryRecords, type Joining, type ModuleRecords } from "@/database";
 import { json, TEXT_LIST, TIMESTAMP } from "@/database/shapes";
 import { onBothSides, type Sides } from "@/utils/copies";
-import { draftTable, moodTable, tagTable } from "./database";
+import { draftTable, importTable, moodTable, tagTable } from "./database";
 import { starterWord } from "./tags";
 import { joinMoods, joinTags } from "./utils/joins";
 import { isStarter } from "./utils/tags";
@@ -45,6 +45,7 @@ export const MOOD_RECORDS: ModuleRecords = {
 		entryRecords(moodTable, "backup.kinds.moodEntries", { shapes: { at: TIMESTAMP, tagIds: TEXT_LIST } }),
 		{ table: tagTable, countedAs: "backup.kinds.moodTags", namedBy: "name", hasCommonIds: true },
 		{ table: draftTable, countedAs: "backup.kinds.moodDrafts", shapes: { draft: DRAFT } },
+		{ table: importTable, shapes: { at: TIMESTAMP, tagIds: TEXT_LIST, entryIds: TEXT_LIST } },
 	],
 	join,
 };

@@ -9,7 +9,7 @@ export type MoodEntry = {
 	/** The day that it counts for: that of `at`, or the one before. */
 	date: Day;
 	at: Timestamp;
-	/** False for a day that was filled in without choosing a time. */
+	/** False for a day that was filled in or imported without a time. */
 	isTimeKnown: boolean;
 	score: MoodScore;
 	note: string | null;
@@ -18,6 +18,9 @@ export type MoodEntry = {
 
 /** What patterns need of an entry, which leaves out its note. `at` is null if its time is not known. */
 export type MoodMoment = Pick<MoodEntry, "score" | "tagIds"> & { at: Timestamp | null };
+
+/** `entryIds` outlast their entries, so that one that was deleted here is not imported again. `tagIds` are the tags that it made. */
+export type MoodImport = { id: string; at: Timestamp; count: number; tagIds: string[]; entryIds: string[] };
 
 export type MoodTag = { id: string; name: string };
 

@@ -1,6 +1,7 @@
-import { showNumber, t } from "@/i18n";
+import { showNumber, showTime, t } from "@/i18n";
 import { rounded, type Fraction } from "@/utils/fraction";
-import type { MoodScore } from "./types";
+import { timeOf } from "@/utils/timestamps";
+import type { MoodEntry, MoodScore } from "./types";
 import { nearestScore, type DailyAverage } from "./utils/average";
 
 export const MOOD_SCORES = [1, 2, 3, 4, 5] as const;
@@ -18,4 +19,8 @@ export const showMean = (mean: Fraction): string => showNumber(rounded(mean, 1),
 
 export function describeAverage({ mean, count }: DailyAverage): string {
 	return `${showMean(mean)} · ${moodWord(nearestScore(mean))} · ${t("mood.entries", { count })}`;
+}
+
+export function describeMood({ score, at, isTimeKnown }: MoodEntry): string {
+	return isTimeKnown ? `${moodWord(score)} · ${showTime(timeOf(at))}` : moodWord(score);
 }

@@ -1,5 +1,5 @@
 import type { DayFacts } from "@/screens/daily/utils/facts";
-import { periodStats, type Measure, type PeriodStats } from "@/screens/daily/utils/periodStats";
+import { activeMinutes, periodStats, type Measure, type PeriodStats } from "@/screens/daily/utils/periodStats";
 import { scoreDay } from "@/screens/daily/utils/score";
 import type { Day } from "@/types/time";
 import { percentOf } from "@/utils/percent";
@@ -36,7 +36,7 @@ function totalsOf(days: DayFacts[], goals: Goal[]): Totals {
 	const fasts = days.flatMap((facts) => facts.fasts);
 	const percents = goals.map(({ progress, target }) => Math.min(percentOf(progress, target), 100));
 	return {
-		activeMin: sum(days.map(({ activity }) => activity?.minutes ?? 0)) || undefined,
+		activeMin: activeMinutes(days),
 		tasks: { done: sum(days.map(({ tasks }) => tasks.done)), of: sum(days.map(({ tasks }) => tasks.due)) },
 		goals: {
 			done: goals.filter(({ progress, target }) => progress >= target).length,

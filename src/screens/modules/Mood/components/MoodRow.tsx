@@ -1,12 +1,9 @@
 import { memo } from "react";
-import { Excerpt, ListRow } from "@/components";
 import { useRouter } from "@/hooks";
-import { showTime } from "@/i18n";
-import { timeOf } from "@/utils/timestamps";
+import { useMoodTags } from "../tags";
 import type { MoodEntry } from "../types";
-import { moodWord } from "../wording";
-import MoodFace from "./MoodFace";
-import TagPills from "./TagPills";
+import { tagNamesOf } from "../utils/tags";
+import MoodLine from "./MoodLine";
 
 type Props = {
 	entry: MoodEntry;
@@ -16,21 +13,19 @@ type Props = {
 	onOpen?: (entry: MoodEntry) => unknown;
 };
 
-function MoodRow({ entry, search = "", onOpen }: Props) {
+function MoodRow({ entry, search, onOpen }: Props) {
 	const router = useRouter();
-
-	const { id, date, at, score, note, tagIds } = entry;
+	const { id, date, tagIds } = entry;
+	const tagNames = tagNamesOf(tagIds, useMoodTags() ?? []);
 
 	return (
-		<ListRow
-			title={`${moodWord(score)} · ${showTime(timeOf(at))}`}
-			leading={<MoodFace score={score} size={38} />}
+		<MoodLine
+			entry={entry}
+			tagNames={tagNames}
+			search={search}
 			onPress={() => (onOpen ? onOpen(entry) : router.navigate("MoodEditor", { date, id }))}
 			testID="mood-row"
-		>
-			{note !== null && <Excerpt text={note} search={search} />}
-			{tagIds.length > 0 && <TagPills tagIds={tagIds} score={score} />}
-		</ListRow>
+		/>
 	);
 }
 

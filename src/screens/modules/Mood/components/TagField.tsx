@@ -1,14 +1,24 @@
-import { useEffect, useRef } from "react";
-import { ActionButton, Chip, Field, Stack } from "@/components";
+import { useEffect, useRef, useState } from "react";
+import { ActionButton, Chip, Field, ShowMore, Stack } from "@/components";
 import { newId } from "@/database";
-import { useRouter, type FieldProps } from "@/hooks";
+import { useQueries, useRouter, type FieldProps } from "@/hooks";
 import { t } from "@/i18n";
 import { toggled } from "@/utils/toggled";
+import { USUAL_TAG_IDS } from "../database";
 import { useMoodTags } from "../tags";
+import { SHORT_LIST, shortListOf } from "../utils/tags";
 
 export default function TagField({ name, value, onChange }: FieldProps<string[]>) {
 	const tags = useMoodTags() ?? [];
 	const router = useRouter();
+	const [showsAll, setShowsAll] = useState(false);
+	const [usualIds] = useQueries(tags.length > SHORT_LIST ? [USUAL_TAG_IDS] : []);
+
+	// One that has been on stays in sight, so that no chip goes from under a finger.
+	const [chosen, setChosen] = useState(value);
+	if (value.some((id) => !chosen.includes(id))) setChosen([...chosen, ...value]);
+	const isLoading = tags.length > SHORT_LIST && !usualIds;
+	const shown = showsAll ? tags : isLoading ? [] : shortListOf(tags, usualIds ?? [], ({ id }) => chosen.includes(id));
 
 	// A tag that is made from here is meant for this mood, so it is chosen as soon as it exists.
 	const awaited = useRef<string>(undefined);
@@ -27,7 +37,7 @@ export default function TagField({ name, value, onChange }: FieldProps<string[]>
 	return (
 		<Field name={name} label={t("moodTags.title")} optional>
 			<Stack row wrap gap="rows" role="group" aria-label={t("moodTags.title")}>
-				{tags.map((tag) => (
+				{shown.map((tag) => (
 					<Chip
 						key={tag.id}
 						role="checkbox"
@@ -37,6 +47,9 @@ export default function TagField({ name, value, onChange }: FieldProps<string[]>
 						testID={`field-tags-${tag.id}`}
 					/>
 				))}
+				{!isLoading && shown.length < tags.length && (
+					<ShowMore count={tags.length - shown.length} onPress={() => setShowsAll(true)} testID="more-tags" />
+				)}
 			</Stack>
 			<Stack row wrap gap="none">
 				<ActionButton look="bare" icon="add" label={t("moodTags.add")} onPress={makeTag} testID="add-tag" />

@@ -2,14 +2,11 @@ import { StyleSheet, View } from "react-native";
 import { AppText, Stack } from "@/components";
 import { RADIUS, SPACE } from "@/theme";
 import { useMoodColors } from "../colors";
-import { useMoodTags } from "../tags";
-import type { MoodEntry } from "../types";
-import { tagNamesOf } from "../utils/tags";
+import type { MoodScore } from "../types";
 
-export default function TagPills({ tagIds, score }: Pick<MoodEntry, "tagIds" | "score">) {
+export default function TagPills({ names, score }: { names: string[]; score: MoodScore }) {
 	const { strong, tint } = useMoodColors()[score];
-	const names = tagNamesOf(tagIds, useMoodTags() ?? []);
-	if (names.length === 0) return null;
+
 	return (
 		<Stack row wrap gap="hair">
 			{names.map((name, index) => (

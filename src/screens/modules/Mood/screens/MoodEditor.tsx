@@ -15,7 +15,7 @@ import { feelTap, placeOfEntry, useForm, useOpenInPlace, useQuery, useZone } fro
 import { t } from "@/i18n";
 import type { Routes } from "@/types/routes";
 import { afterPicking, dayPickedIn } from "@/utils/readMoment";
-import { NOTE_LIMIT } from "@/utils/readText";
+import { MOOD_NOTE_LIMIT } from "@/utils/readText";
 import MoodEntries from "../components/MoodEntries";
 import MoodScale from "../components/MoodScale";
 import TagField from "../components/TagField";
@@ -97,7 +97,7 @@ function MoodForm({
 				placeholder={t("mood.notePrompt")}
 				optional
 				multiline
-				limit={NOTE_LIMIT}
+				limit={MOOD_NOTE_LIMIT}
 				autoFocus={startsInNote}
 			/>
 			<Afterwards>

@@ -2,7 +2,7 @@ import type { Day, Timestamp, Zone } from "@/types/time";
 import { shiftDay } from "@/utils/days";
 import { andThen, checkAll, Problem, type Checked } from "@/utils/problems";
 import { countedDay, dayPickedIn, entryMomentOf, readMoment, readPastMoment, type Moment } from "@/utils/readMoment";
-import { NOTE_LIMIT, readOptionalText } from "@/utils/readText";
+import { MOOD_NOTE_LIMIT, readOptionalText } from "@/utils/readText";
 import { dayOf, instantOf, openingStamp, stampAt, timeOf } from "@/utils/timestamps";
 import type { KeptDraft, MoodDraft, MoodEntry, UnsavedMood } from "../types";
 
@@ -25,7 +25,7 @@ export function checkMood(draft: MoodDraft, now: Timestamp, isNew: boolean): Che
 	const fields = checkAll({
 		id: draft.id,
 		score: draft.score ?? new Problem("unchosen"),
-		note: readOptionalText(draft.note, NOTE_LIMIT),
+		note: readOptionalText(draft.note, MOOD_NOTE_LIMIT),
 		tagIds: draft.tagIds,
 		at: readPastMoment(draft.at, now),
 		// The time that a form opened at says nothing of another day.

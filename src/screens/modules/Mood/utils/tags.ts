@@ -23,3 +23,17 @@ export function checkTag({ id, name }: MoodTag, tags: readonly MoodTag[]): Check
 	const isTaken = tags.some((other) => other.id !== id && isSameText(other.name, name));
 	return checkAll({ id, name: isTaken ? new Problem("nameTaken") : readText(name, NAME_LIMIT) });
 }
+
+/** A form shows this many tags at first. */
+export const SHORT_LIST = 12;
+
+/** The most used, and any that `isKept`, in their usual order. */
+export function shortListOf(
+	tags: readonly MoodTag[],
+	usualIds: readonly string[],
+	isKept: (tag: MoodTag) => boolean,
+): MoodTag[] {
+	const known = new Set(tags.map(({ id }) => id));
+	const first = [...new Set([...usualIds.filter((id) => known.has(id)), ...known])].slice(0, SHORT_LIST);
+	return tags.filter((tag) => first.includes(tag.id) || isKept(tag));
+}
