@@ -142,6 +142,7 @@ test.each([
 	["7 de março de 2026 21h10", "21:10"],
 	["07-Mar-26", null],
 	["20260307", null],
+	["46088", null],
 	["2026.3.7 12 a.m.", "00:00"],
 ])("%s is 7 March at %s", (cell, time) => {
 	expect(readMoodFile(bytesOf(`Humor,Data\n4,${cell}`)).rows).toMatchObject([

@@ -22,6 +22,7 @@ export const moodImport = bilingual(
 		firstEntries: "How they will look",
 		newTags: { one: "%{count} new tag", other: "%{count} new tags" },
 		leftOut: "Left out",
+		leftOutCount: { one: "%{count} line is left out.", other: "%{count} lines are left out." },
 		line: "Line %{line}: %{cause}",
 		causes: {
 			broken: "its commas or quotation marks don't match the headings",
@@ -67,6 +68,7 @@ export const moodImport = bilingual(
 		firstEntries: "Como vão ficar",
 		newTags: { one: "%{count} etiqueta nova", other: "%{count} etiquetas novas" },
 		leftOut: "Fica de fora",
+		leftOutCount: { one: "%{count} linha fica de fora.", other: "%{count} linhas ficam de fora." },
 		line: "Linha %{line}: %{cause}",
 		causes: {
 			broken: "as vírgulas ou aspas não batem com os títulos das colunas",
@@ -96,6 +98,7 @@ export const moodImport = bilingual(
 export const report = bilingual(
 	{
 		open: "Report",
+		openBriefly: "PDF",
 		title: "Mood report",
 		hint: "One page about your mood, as a PDF to show a doctor or therapist. Whoever has the file can read it.",
 		lastDays: "Last %{days} days",
@@ -123,6 +126,7 @@ export const report = bilingual(
 	},
 	{
 		open: "Relatório",
+		openBriefly: "PDF",
 		title: "Relatório de humor",
 		hint: "Uma página sobre o seu humor, em PDF, para levar ao médico ou à terapia. Quem tiver o arquivo pode ler.",
 		lastDays: "Últimos %{days} dias",

@@ -12,7 +12,7 @@ import UnknownWords from "./components/UnknownWords";
 import type { Answers, MoodFile } from "./types";
 import { planImport, type ImportPlan, type Settled } from "./utils/planImport";
 
-function Figures({ plan: { fresh, knownCount } }: { plan: ImportPlan }) {
+function Figures({ plan: { fresh, knownCount, leftOut } }: { plan: ImportPlan }) {
 	const dates = showDates({ first: fresh[0]?.date ?? null, last: fresh.at(-1)?.date ?? null });
 
 	return (
@@ -24,6 +24,11 @@ function Figures({ plan: { fresh, knownCount } }: { plan: ImportPlan }) {
 			{knownCount > 0 && (
 				<AppText kind="secondary" tone="muted">
 					{t("moodImport.known", { count: knownCount })}
+				</AppText>
+			)}
+			{leftOut.length > 0 && (
+				<AppText kind="secondary" tone="muted">
+					{t("moodImport.leftOutCount", { count: leftOut.length })}
 				</AppText>
 			)}
 		</Stack>

@@ -1,11 +1,11 @@
 import { useLayoutEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ActionButton, HeaderButton, Segmented, Stack } from "@/components";
 import { usePickedDay, useQuery, useRouter } from "@/hooks";
 import { t } from "@/i18n";
 import { HAS_MOODS, type MoodFilter } from "@/screens/modules/Mood";
 import { pickMoodFile } from "@/screens/moodImport/actions";
-import { SPACE } from "@/theme";
+import { SPACE, useTextScale } from "@/theme";
 import CalendarView from "./CalendarView";
 import NotesView from "./NotesView";
 import PatternsView from "./PatternsView";
@@ -19,18 +19,16 @@ export default function MoodJournal() {
 	const router = useRouter();
 	const hasMoods = useQuery(HAS_MOODS);
 
+	const isCramped = useWindowDimensions().width / useTextScale() < 350;
+	const label = t(isCramped ? "report.openBriefly" : "report.open");
+
 	useLayoutEffect(() => {
 		router.setOptions({
 			headerRight: ({ tintColor }) => (
-				<HeaderButton
-					label={t("report.open")}
-					color={tintColor}
-					onPress={() => router.navigate("Report")}
-					testID="open-report"
-				/>
+				<HeaderButton label={label} color={tintColor} onPress={() => router.navigate("Report")} testID="open-report" />
 			),
 		});
-	}, [router]);
+	}, [router, label]);
 
 	return (
 		<Stack fill gap="none">

@@ -5,7 +5,6 @@ import { scaleOf } from "@/screens/daily/scales";
 import { describeMood, MOOD_SCORES, moodWord } from "@/screens/modules/Mood";
 import { PATTERN_DAYS } from "@/screens/moodJournal/utils/patterns";
 import { figuresOf, headlineOf, showDays } from "@/screens/moodJournal/wording";
-import { isTracked } from "@/settings";
 import { groupedBy } from "@/utils/copies";
 import { moodChart, weekStrips, type Strip } from "./charts";
 import type { ReportFigures, Week } from "./figures";
@@ -20,9 +19,10 @@ const section = (title: string, contents: Html): Html => markup`<section><h2>${t
 
 type WeekColumn = { name: "mood" | "sleep" | "activity"; title: string; show: (value: number) => string };
 
-function weekColumns({ settings }: ReportFigures): WeekColumn[] {
+/** What is not tracked has no figures, and so no column. */
+function weekColumns({ weeks, settings }: ReportFigures): WeekColumn[] {
 	return (["mood", "sleep", "activity"] as const)
-		.filter((name) => isTracked(settings, name))
+		.filter((name) => weeks.some((week) => week[name] !== undefined))
 		.map((name) => ({ name, title: t(`report.weekly.${name}`), show: scaleOf(name, settings.units).show }));
 }
 
@@ -42,11 +42,11 @@ function byWeek(figures: ReportFigures): Html {
 	const columns = weekColumns(figures);
 	if (weeks.length <= MOST_ROWS) return weekTable(weeks, columns);
 
-	const strips = columns.flatMap(({ name, title, show }): Strip[] => {
+	const strips = columns.map(({ name, title, show }): Strip => {
 		const values = weeks.map((week) => week[name]);
 		const most = Math.max(0, ...values.map((value) => value ?? 0));
 		const [lowest, highest] = name === "mood" ? [10, 50] : [0, Math.ceil(most / 60) * 60];
-		return most > 0 ? [{ title, values, lowest, highest, show }] : [];
+		return { title, values, lowest, highest, show };
 	});
 	return weekStrips(
 		strips,

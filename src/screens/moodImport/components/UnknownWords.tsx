@@ -17,7 +17,7 @@ export default function UnknownWords({ words, faces, onPick }: Props) {
 			{words.slice(0, faces.size + FIRST_WORDS).map(({ key, word, count }) => (
 				<Stack key={key} gap="hair" testID="import-word">
 					<Stack row wrap style={sheet.line}>
-						<Stack fill gap="none">
+						<Stack gap="none" style={sheet.word}>
 							<AppText kind="buttonLabel">{`“${word}”`}</AppText>
 							<AppText kind="metaLine" tone="muted">
 								{t("mood.entries", { count })}
@@ -39,5 +39,6 @@ export default function UnknownWords({ words, faces, onPick }: Props) {
 }
 
 const sheet = StyleSheet.create({
+	word: { flexGrow: 1, flexShrink: 1 },
 	line: { paddingTop: SPACE.hair, paddingLeft: SPACE.hair },
 });

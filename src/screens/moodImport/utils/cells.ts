@@ -1,11 +1,11 @@
 import type { Day, Time } from "@/types/time";
-import { isDay } from "@/utils/days";
+import { isDay, shiftDay } from "@/utils/days";
 import { isTime, twoDigits } from "@/utils/timestamps";
 
 /** In lower case, without accents, and with single spaces. */
 export const plainText = (text: string): string =>
 	text
-		.normalize("NFD")
+		.normalize("NFKD")
 		.replace(/[\u0300-\u036f]/g, "")
 		.toLowerCase()
 		.replace(/[\s_]+/g, " ")
@@ -39,6 +39,9 @@ function dayFrom(year: string, month: string | number, day: string): Day | null 
 
 export function readDate(cell: string): DateReadings {
 	const either = (day: Day | null): DateReadings => ({ dayFirst: day, monthFirst: day });
+	// A spreadsheet's date that has lost its format is a count of days.
+	if (/^[2-6]\d{4}$/.test(cell)) return either(shiftDay("1899-12-30", Number(cell)));
+
 	const text = /[^\d/.-]/.test(cell) ? plainText(cell) : cell;
 	const numbers = (/^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ?? text.match(/\d+/g) ?? []) as string[];
 	const [first = "", second = "", third = ""] = numbers;

@@ -57,7 +57,7 @@ export type MoodTable = {
 const DELIMITERS = [",", ";", "\t", "|"];
 const HEAD_LENGTH = 20_000;
 
-const nameOf = (heading: string): string => plainText(heading.replace(/[([].*|[:*]\s*$/, ""));
+const nameOf = (heading: string): string => plainText(heading).replace(/\s*([([].*|[:*]$)/, "");
 
 function columnsIn(cells: string[]): MoodTable["columns"] | null {
 	const names = cells.map(nameOf);
@@ -71,7 +71,7 @@ function columnsIn(cells: string[]): MoodTable["columns"] | null {
 
 function textOf(bytes: Uint8Array): string {
 	// UTF-16 without its mark is valid UTF-8, full of NULs.
-	if (bytes.subarray(0, HEAD_LENGTH).includes(0)) throw new Trouble("notUtf8");
+	if (bytes.subarray(0, 4).includes(0)) throw new Trouble("notUtf8");
 	try {
 		return new TextDecoder("utf-8", { fatal: true }).decode(bytes).replace(/\r\n?/g, "\n");
 	} catch {
