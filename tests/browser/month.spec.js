@@ -96,8 +96,8 @@ test("a month after release 1.0.0, and then a new phone that shows the same", as
 	await user.tap("open-settings");
 	await chooseFile(page, backup);
 	await user.answer("confirm");
-	await user.sees("backup-outcome", "Settings came from the backup");
-	// This phone has saved no backup of its own.
-	await tapAll(user, "back", "backup-prompt-later");
+	await user.sees("backup-outcome", "Updated 1 setting.");
+	await user.tap("back");
+	await user.misses("backup-prompt-later");
 	await visitScreens(user, (name) => expect.poll(textOnScreen).toBe(shown[name]));
 });

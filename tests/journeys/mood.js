@@ -84,14 +84,14 @@ export const mood = [
 		await user.holds("field-note", "Kept");
 	}),
 
-	journey("a missed day opens at noon and lists its entries by time", {}, async (user) => {
+	journey("a missed day opens at noon, and shows only a time that was chosen", {}, async (user) => {
 		await tapAll(user, "tab-health", "day-previous", "card-mood");
 		await user.holds("field-date", "2027-01-05");
 		await user.holds("field-at", "12:00");
 		await tapAll(user, "field-score-5", "save", "card-mood", "field-score-1");
 		await saveWith(user, { at: "08:15" });
 		await user.sees("mood-average", "3.0");
-		await user.seesAll("mood-row", ["Awful · 8:15 AM", "Great · 12:00 PM"]);
+		await user.seesAll("mood-row", ["Awful · 8:15 AM", /Great$/]);
 		await user.tap("day-next");
 		await user.sees("card-mood", "Not logged");
 	}),
