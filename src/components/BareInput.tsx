@@ -4,15 +4,15 @@ import { FONT, SPACE, TARGET, TEXT_KINDS, textStyle, themedSheet, useLook } from
 
 export type BareInputProps = Omit<TextInputProps, "style"> & { ref?: Ref<TextInputInstance> };
 
-/** One line of text to type, which fills what is left of its row. */
-export default function BareInput(props: BareInputProps) {
+/** One line of text to type, which fills what is left of its row. `kind` says how far it grows. */
+export default function BareInput({ kind, ...props }: BareInputProps & { kind: "body" | "barTitle" }) {
 	const { colors } = useLook();
 	return (
 		<TextInput
 			placeholderTextColor={colors.muted}
 			selectionColor={colors.strong}
-			maxFontSizeMultiplier={TEXT_KINDS.barTitle.growth}
-			style={useSheet().input}
+			maxFontSizeMultiplier={TEXT_KINDS[kind].growth}
+			style={[textStyle(kind), useSheet().input]}
 			{...props}
 		/>
 	);
@@ -20,7 +20,6 @@ export default function BareInput(props: BareInputProps) {
 
 const useSheet = themedSheet((colors) => ({
 	input: {
-		...textStyle("barTitle"),
 		fontFamily: FONT.regular,
 		flex: 1,
 		minWidth: 0,

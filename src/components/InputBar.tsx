@@ -20,6 +20,7 @@ export default function InputBar({ icon, children, ...input }: Props) {
 		<View style={[sheet.bar, isFocused && sheet.focused]}>
 			<Icon name={icon} />
 			<BareInput
+				kind="barTitle"
 				onFocus={() => setIsFocused(true)}
 				onBlur={() => setIsFocused(false)}
 

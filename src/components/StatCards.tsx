@@ -22,7 +22,7 @@ export default function StatCards({ stats }: Props) {
 		<Stack style={!isStacked && sheet.columns}>
 			{stats.map(({ value, label, testID }) => (
 				<Card key={testID} accessible style={isStacked ? sheet.line : sheet.column} testID={testID}>
-					<AppText kind={kind} tone="accent" centered style={sheet.value}>
+					<AppText kind={kind} centered style={sheet.value}>
 						{value}
 					</AppText>
 					<AppText kind="statCaption" tone="muted" centered={!isStacked} style={sheet.label}>

@@ -107,6 +107,25 @@ describe("an import", () => {
 		expect(stored().moodEntries).toHaveLength(2500);
 	});
 
+	test("is undone from its toast, which asks only if that would lose an edit", async () => {
+		const user = await inSettings();
+		const importOne = async () => {
+			await pickMoods(user, `date,time,mood\n${TODAY},09:00,2`);
+			await user.tap("import-confirm");
+		};
+		await importOne();
+		await user.tap("undo");
+		expect(stored().moodEntries).toEqual([]);
+
+		await importOne();
+		await tapAll(user, "back", "tab-health", "mood-row");
+		await saveWith(user, { note: "Edited" });
+		await user.tap("undo");
+		await user.isAsked("You have edited 1 of them since");
+		await user.answer("cancel");
+		expect(stored().moodEntries).toMatchObject([{ note: "Edited" }]);
+	});
+
 	test("is taken back with the tags that only it used, after saying what was edited since", async () => {
 		const user = await inSettings({
 			records: { moodTags: [{ id: "old", name: "Old" }], moodEntries: [mood(TODAY, 5, "Mine", "08:00")] },

@@ -91,6 +91,25 @@ describe.each([8, undefined])("with a backup of format %s, a routine that was ty
 		await user.seesAll("event-row", ["Yoga"]);
 	});
 
+	test("is two at another time, and has been due since the first was set", async () => {
+		const typedToday = { setAt: stamp(TODAY, "07:00"), changedAt: Date.parse(stamp(TODAY, "07:00")) };
+		const user = await inSettings({
+			records: { reminders: [reminder("Iron", "08:00", typedToday), reminder("Pill", "09:00", typedToday)] },
+		});
+		await restoreFrom(
+			user,
+			fileWith({ reminders: [reminder("Iron", "08:00"), reminder("Pill", "20:00")] }, undefined, format),
+		);
+		expect(
+			stored()
+				.reminders.map(({ title, time }) => `${title} ${time}`)
+				.sort(),
+		).toEqual(["Iron 08:00", "Pill 09:00", "Pill 20:00"]);
+		await tapAll(user, "back", "tab-reminders", "reminder-row");
+		await user.holds("field-title", "Iron");
+		await user.hears("blank-day", "Thursday 24, Not ticked");
+	});
+
 	test("stays one when it is edited and the file is restored again", async () => {
 		const user = await inSettings({
 			records: { reminders: [reminder("pílula", "08:00", { changedAt: Date.parse(stamp(TODAY, "07:00")) })] },

@@ -21,7 +21,7 @@ export default function FastFields({ field, fast, times, protocols }: Props) {
 			<MomentField {...field("start")} value={times.start} label={t("form.start")} />
 			{times.end && <MomentField {...field("end")} value={times.end} label={t("form.end")} />}
 			{minutes !== undefined && (
-				<AppText kind="cardHeading" tone="accent" testID="fast-length">
+				<AppText kind="cardHeading" testID="fast-length">
 					{t("fasting.length", { time: showDuration(minutes) })}
 				</AppText>
 			)}

@@ -33,7 +33,7 @@ export default function FastResult({ fast }: { fast: Fast }) {
 					<AppText kind="cardHeading" centered>
 						{title}
 					</AppText>
-					<AppText kind="screenTitle" tone="accent" centered>
+					<AppText kind="screenTitle" centered>
 						{length}
 					</AppText>
 					<AppText kind="secondary" centered>

@@ -19,7 +19,7 @@ export default function TimerRing({ elapsed, percent, targetHours, minutesLeft }
 					<AppText kind="timer" centered testID="fast-elapsed">
 						{timerText(elapsed)}
 					</AppText>
-					<AppText kind="gridLabel" tone="accent" centered testID="fast-percent">{`${percent}%`}</AppText>
+					<AppText kind="gridLabel" centered testID="fast-percent">{`${percent}%`}</AppText>
 					{!!minutesLeft && (
 						<AppText kind="gridLabel" centered testID="fast-left">
 							{showTimeLeft(minutesLeft)}

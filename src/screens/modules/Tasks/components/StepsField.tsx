@@ -20,6 +20,8 @@ const StepLine = memo(function StepLine({ step, onEdit }: { step: Step; onEdit: 
 		<Stack row gap="none" testID="step-row">
 			<StepBox step={step} onToggle={() => onEdit(id, { done: !done })} />
 			<BareInput
+				kind="body"
+
 				aria-label={t("tasks.step")}
 				value={text}
 				onChangeText={(typed) => onEdit(id, { text: typed })}
