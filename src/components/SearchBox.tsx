@@ -1,6 +1,7 @@
-import { IconButton, InputBar } from "@/components";
 import { t } from "@/i18n";
 import { TITLE_LIMIT } from "@/utils/readText";
+import IconButton from "./IconButton";
+import InputBar from "./InputBar";
 
 type Props = { label: string; autoFocus?: boolean; testID: string; value: string; onChange: (text: string) => void };
 

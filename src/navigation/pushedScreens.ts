@@ -12,7 +12,7 @@ import { WaterEditor } from "@/screens/modules/Water";
 import { WeightEditor } from "@/screens/modules/Weight";
 import ImportScreen from "@/screens/moodImport/ImportScreen";
 import MoodJournal from "@/screens/moodJournal/MoodJournal";
-import SearchScreen from "@/screens/plan/SearchScreen";
+import PlanSearch from "@/screens/plan/PlanSearch";
 import ReportScreen from "@/screens/report/ReportScreen";
 import DeleteAllScreen from "@/screens/settings/DeleteAllScreen";
 import SettingsScreen from "@/screens/settings/SettingsScreen";
@@ -43,7 +43,7 @@ export const PUSHED_SCREENS: Pushed = {
 	Trends: { title: "trends.title", area: "health", screen: () => TrendsScreen },
 	Summary: { title: "summary.title", area: "plan", screen: () => SummaryScreen },
 	Week: { title: "week.title", area: "plan", screen: () => WeekScreen },
-	Search: { title: "plan.search", area: "plan", screen: () => SearchScreen },
+	Search: { title: "plan.search", area: "plan", screen: () => PlanSearch },
 	TaskEditor: { title: "tasks.one", area: "plan", screen: () => TaskEditor },
 	GoalEditor: { title: "goals.one", area: "plan", screen: () => GoalEditor },
 	EventEditor: { title: "events.one", area: "plan", screen: () => EventEditor },

@@ -16,7 +16,7 @@ import expected from "../fixtures/import/expected.json";
 import { setLocale } from "../support/device";
 import { openNewFile, restore, withPhone } from "../support/headlessPhone";
 import { fc } from "../support/property";
-import { dayFrom, stamp, TODAY } from "../support/rows";
+import { dayFrom, mood, stamp, TODAY } from "../support/rows";
 
 const sample = (name) => fs.readFileSync(path.join(__dirname, "../fixtures/import", name));
 const bytesOf = (text) => new Uint8Array(Buffer.from(text));
@@ -223,6 +223,15 @@ describe("importing again", () => {
 	test("takes a different row in the same minute for another entry", () =>
 		onPhone(async () => {
 			for (const row of ["3,Okay,A", "4,Good,B"]) await bringIn(`Date,Time,Mood,Feeling,Note\n2026-03-06,21:15,${row}`);
+			expect(await journal()).toHaveLength(2);
+		}));
+
+	test("takes another app's row for no entry that was logged here in its minute", () =>
+		onPhone(async () => {
+			await commit(
+				moodTable.put({ ...mood("2026-03-06", 5, "Mine", "21:15"), id: "mine", tagIds: [], isTimeKnown: true }),
+			);
+			await bringIn("date,time,mood\n2026-03-06,21:15,2");
 			expect(await journal()).toHaveLength(2);
 		}));
 

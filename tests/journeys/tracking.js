@@ -76,10 +76,13 @@ export const tracking = [
 
 	journey("a goal that was typed wrongly does not stop its switch from being saved", {}, async (user) => {
 		await user.tap("open-settings");
-		await user.type("field-targetKg", "x");
-		await user.toggle("field-tracked-weight");
+		const goals = { weight: "targetKg", sleep: "sleepGoalH", water: "waterGoalMl", activity: "activityGoalMin" };
+		for (const [name, goal] of Object.entries(goals)) {
+			await user.type(`field-${goal}`, "x");
+			await user.toggle(`field-tracked-${name}`);
+		}
 		await user.tap("save");
-		await user.sees("quick-sleep");
+		await user.sees("quick-fast");
 		await user.misses("quick-weight");
 	}),
 

@@ -28,7 +28,7 @@ export async function loadKnownMoods(): Promise<KnownMoods> {
 	};
 }
 
-export type NewMoods = { entries: MoodEntry[]; tags: MoodTag[] };
+type NewMoods = { entries: MoodEntry[]; tags: MoodTag[] };
 
 /** Writes what `choose` finds to be new, in one transaction. Gives the import, or null if nothing was. */
 export function addImport(

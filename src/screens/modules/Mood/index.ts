@@ -18,7 +18,6 @@ export {
 	takeBackImport,
 	type KnownMood,
 	type KnownMoods,
-	type NewMoods,
 } from "./imports";
 export { onNewMood } from "./newMoods";
 export { default as MoodEditor } from "./screens/MoodEditor";

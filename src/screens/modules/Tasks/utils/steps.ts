@@ -2,7 +2,7 @@ import { Problem } from "@/utils/problems";
 import { isSameText, readOptionalText, TITLE_LIMIT } from "@/utils/readText";
 import type { Step } from "../types";
 
-export const STEP_LIMIT = 100;
+const STEP_LIMIT = 100;
 
 export const unticked = (steps: readonly Step[]): Step[] => steps.map((step) => ({ ...step, done: false }));
 
@@ -14,7 +14,7 @@ export function withTicksOf(own: readonly Step[], steps: readonly Step[]): Step[
 	}));
 }
 
-export function withStep(steps: readonly Step[], text: string): Step[] {
+function withStep(steps: readonly Step[], text: string): Step[] {
 	return [...steps, { id: Math.max(0, ...steps.map(({ id }) => id)) + 1, text, done: false }];
 }
 

@@ -27,7 +27,7 @@ function Found({
 	);
 }
 
-export default function SearchScreen() {
+export default function PlanSearch() {
 	const [typed, setTyped] = useState("");
 	const [tasks, events] = [useTaskSearch(typed), useEventSearch(typed)];
 	const hasFoundNothing = [tasks, events].every(
