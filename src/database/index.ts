@@ -9,4 +9,4 @@ export { follow, pin, reloadChanged, reloadFailed, useHasFailedRead, useQueryRes
 export { defineQuery, type Query } from "./query";
 export { CHANGED_ON, entryRecords, type ModuleRecords, type TableRecords } from "./records";
 export { searchable, type Searchable, type SearchableRow } from "./searchable";
-export { defineTable, selectRows, type Table } from "./table";
+export { defineTable, readList, selectList, selectRows, type Table } from "./table";

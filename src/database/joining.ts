@@ -33,7 +33,12 @@ type Identified = { id: string };
  */
 export type Joining = {
 	now: Timestamp;
-	select: <Row>(sql: (scope: Pick<Scope, "own" | "other">) => string) => Promise<Sides<Row>>;
+	/** `readList` on either side. */
+	list: <Item>(
+		item: string,
+		from: (scope: Pick<Scope, "own" | "other">) => string,
+		...params: SqlValue[]
+	) => Promise<Sides<Item>>;
 	/** The rows that `where` picks on either side, with their copies on the other. All of them without it. */
 	read: <Item>(table: Table<Item>, where?: (scope: Scope) => string, ...params: SqlValue[]) => Promise<Copies<Item>>;
 	/** Says what is to stand on the phone in place of the rows that were read. */

@@ -1,7 +1,7 @@
 import { changedFields, hasAny } from "@/utils/changedFields";
 import type { Change } from "./changes";
 import { withReader } from "./connection";
-import type { SqlValue } from "./handle";
+import type { Handle, SqlValue } from "./handle";
 import { defineQuery, type Query } from "./query";
 
 /** How a field is stored: as it is, as 0 or 1, or as JSON text. */
@@ -44,6 +44,21 @@ export type Table<Item> = {
 
 export function selectRows<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]> {
 	return withReader(({ rows }) => rows<Row>(sql, params));
+}
+
+/** The SQL value `item` of each row `from` a table or a query. One value crosses from SQLite far more quickly than thousands of rows. */
+export async function readList<Item>(
+	{ rows }: Handle,
+	item: string,
+	from: string,
+	params: SqlValue[],
+): Promise<Item[]> {
+	const [row] = await rows<{ list: string }>(`SELECT json_group_array(${item}) AS list FROM ${from}`, params);
+	return JSON.parse(row?.list ?? "[]") as Item[];
+}
+
+export function selectList<Item>(item: string, from: string, ...params: SqlValue[]): Promise<Item[]> {
+	return withReader((handle) => readList<Item>(handle, item, from, params));
 }
 
 function toColumn(value: unknown, storage: string): SqlValue {

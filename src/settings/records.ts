@@ -27,15 +27,7 @@ function stampsOf(field: Field, stamps: Sides<Stamp>, ours: Settings): Record<ke
 	};
 }
 
-async function daysWithEntries({ select }: Joining, table: string): Promise<Sides<Day>> {
-	const found = await select<{ days: string }>(
-		({ own }) => `SELECT json_group_array(DISTINCT date) AS days FROM ${own}.${table}`,
-	);
-	return onBothSides(found, ([row]) => JSON.parse(row?.days ?? "[]") as Day[]);
-}
-
-async function join(joining: Joining, others: TableRecords[]): Promise<void> {
-	const { now, read, settle, count } = joining;
+async function join({ now, list, read, settle, count }: Joining, others: TableRecords[]): Promise<void> {
 	const [settings, stamps, past] = [
 		await read(settingsTable),
 		await read(settingChangeTable),
@@ -60,7 +52,7 @@ async function join(joining: Joining, others: TableRecords[]): Promise<void> {
 	const scored: ScoredDays[] = [];
 	for (const { table, goal } of others) {
 		if (!goal) continue;
-		const days = await daysWithEntries(joining, table.name);
+		const days = await list<Day>("DISTINCT date", ({ own }) => `${own}.${table.name}`);
 		const own = { goal: goal as keyof DailyGoals, days: days.ours, history: { ...ours, pastGoals: goals.ours } };
 		const other = { ...own, days: days.theirs, history: { ...theirs, pastGoals: goals.theirs } };
 		scored.push(...(taken.some(({ field }) => field === goal) ? [own, other] : [other, own]));

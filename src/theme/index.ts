@@ -4,7 +4,7 @@ import { styledSize, useTextScale } from "./textScale";
 
 export { AreaTheme, LOOKS, SystemTheme, themedSheet, useLook } from "./context";
 export { FONT, FONT_FILES, TEXT_KINDS, type TextKind } from "./fonts";
-export { METRIC_EMOJI, type PlainMetric } from "./metrics";
+export { FAST_EMOJI, GOAL_EMOJI, METRIC_EMOJI, type PlainMetric } from "./metrics";
 export { tintOf, type Area, type Scheme } from "./palette";
 export { FAINT_SHADOW, LEADING_WIDTH, RADIUS, SPACE, TAB_BAR, TARGET } from "./scale";
 

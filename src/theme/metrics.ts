@@ -2,3 +2,6 @@
 export const METRIC_EMOJI = { sleep: "😴", activity: "🏃", weight: "⚖️", water: "💧", tasks: "✅" } as const;
 
 export type PlainMetric = Exclude<keyof typeof METRIC_EMOJI, "tasks">;
+
+export const FAST_EMOJI = "⏳";
+export const GOAL_EMOJI = "🎯";

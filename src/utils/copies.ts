@@ -1,4 +1,5 @@
 import type { Instant } from "@/types/time";
+import { groupedBy } from "./groupedBy";
 import { NOTE_LIMIT, typedLength } from "./readText";
 
 /** `changedAt` is when the user last changed it, or 0 if only the app has written it. */
@@ -25,17 +26,6 @@ export const later = <Item extends Row>(ours: Item, theirs: Item): Item => ({
 	...latestFirst(ours, theirs)[0],
 	id: ours.id,
 });
-
-export function groupedBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
-	const groups = new Map<Key, Item[]>();
-	for (const item of items) {
-		const key = keyOf(item);
-		const group = groups.get(key);
-		if (group) group.push(item);
-		else groups.set(key, [item]);
-	}
-	return groups;
-}
 
 /** Each key's rows on both sides. Rows without a key are left out. */
 export function sidesBy<Item>(sides: Sides<Item>, keyOf: (item: Item) => string | null): (key: string) => Sides<Item> {

@@ -1,4 +1,5 @@
-import { groupedBy, type Renames, type Sides } from "./copies";
+import type { Renames, Sides } from "./copies";
+import { groupedBy } from "./groupedBy";
 import { foldText } from "./readText";
 
 export type TwinRule<Item> = {

@@ -93,7 +93,7 @@ export const events = [
 			await user.returnAt("2027-01-06T10:45:00-03:00");
 			await user.seesAll("event-row", ["At 11", "At 12", "At 13", "Shift10:00 PM – Tomorrow, 6:00 AM"]);
 			await user.seesAll("event-cue", ["In 15 min"]);
-			await user.tap("more-events");
+			await user.tap("more-schedule");
 			await user.seesAll("event-row", ["At 11", "Shift", "At 10", "At 12", "At 13", "Shift"]);
 		},
 	),

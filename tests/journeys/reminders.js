@@ -153,7 +153,7 @@ export const reminders = [
 			await saveWith(user, { title: "Morning", time: "08:00" });
 			await user.sees("toast", "Saved: Reminders · Personal");
 			await user.seesAll("due-reminder", ["Soon", "8:00 PM", "9:00 PM"]);
-			await user.tap("more-reminders");
+			await user.tap("more-schedule");
 			await user.seesAll("due-reminder", ["Soon", "8:00 PM", "9:00 PM", "10:00 PM"]);
 		},
 	),

@@ -4,8 +4,8 @@ import { ALL_RECORDS } from "@/screens/records";
 import { currentSettings, isTracked } from "@/settings";
 import type { Day } from "@/types/time";
 import { hasAny } from "@/utils/changedFields";
-import { groupedBy } from "@/utils/copies";
 import { isDay } from "@/utils/days";
+import { groupedBy } from "@/utils/groupedBy";
 import { sum } from "@/utils/sum";
 import type { Counts, DateRange, Report, Unreadable } from "./types";
 

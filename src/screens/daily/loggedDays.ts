@@ -1,4 +1,4 @@
-import { defineQuery, selectRows, type Query } from "@/database";
+import { defineQuery, selectList, selectRows, type Query } from "@/database";
 import { ALL_RECORDS } from "@/screens/records";
 import type { Day } from "@/types/time";
 
@@ -24,9 +24,5 @@ export const lastReachableDay = edgeQuery("max", "lastDay");
 /** Every day up to `last` that may have facts, oldest first. */
 export async function loggedDays(last: Day): Promise<Day[]> {
 	const all = ["SELECT NULL AS day", ...ALL_RECORDS.flatMap(({ days }) => days ?? [])].join(" UNION ");
-	const [row] = await selectRows<{ days: string }>(
-		`SELECT json_group_array(day) AS days FROM (${all}) WHERE day <= ?`,
-		last,
-	);
-	return (JSON.parse(row?.days ?? "[]") as Day[]).sort();
+	return (await selectList<Day>("day", `(${all}) WHERE day <= ?`, last)).sort();
 }

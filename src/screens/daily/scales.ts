@@ -3,8 +3,6 @@ import type { Area } from "@/theme";
 import { fromSteps, MASS, VOLUME, type Unit, type Units } from "@/utils/units";
 import type { Metric } from "./metrics";
 
-export const FAST_EMOJI = "⏳";
-
 /** How a metric's amounts read. They are counted in the smallest step that is shown: a minute, a ml or a tenth. */
 export type Scale = { area: Area; show: (steps: number) => string; axisUnit: string; stepsPerUnit: number };
 

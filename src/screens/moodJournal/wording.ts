@@ -1,7 +1,6 @@
 import { t } from "@/i18n";
-import { FAST_EMOJI } from "@/screens/daily/scales";
 import { moodWord, nearestScore, showMean } from "@/screens/modules/Mood";
-import { METRIC_EMOJI } from "@/theme";
+import { FAST_EMOJI, METRIC_EMOJI } from "@/theme";
 import { exceeds, type Fraction } from "@/utils/fraction";
 import type { Habit } from "./utils/habits";
 import { DAYS_A_SIDE } from "./utils/link";

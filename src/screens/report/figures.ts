@@ -16,8 +16,8 @@ import { journalDays } from "@/screens/moodJournal/utils/journalDays";
 import { PATTERN_DAYS, type Comparison } from "@/screens/moodJournal/utils/patterns";
 import { SETTINGS, type Settings } from "@/settings";
 import type { Day } from "@/types/time";
-import { groupedBy } from "@/utils/copies";
 import { shiftDay, weekMonday } from "@/utils/days";
+import { groupedBy } from "@/utils/groupedBy";
 import type { Range } from "./utils/range";
 
 const MOST_TAGS = 8;

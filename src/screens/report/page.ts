@@ -5,7 +5,7 @@ import { scaleOf } from "@/screens/daily/scales";
 import { describeMood, MOOD_SCORES, moodWord } from "@/screens/modules/Mood";
 import { PATTERN_DAYS } from "@/screens/moodJournal/utils/patterns";
 import { figuresOf, headlineOf, showDays } from "@/screens/moodJournal/wording";
-import { groupedBy } from "@/utils/copies";
+import { groupedBy } from "@/utils/groupedBy";
 import { moodChart, weekStrips, type Strip } from "./charts";
 import type { ReportFigures, Week } from "./figures";
 import { stylesFor } from "./styles";

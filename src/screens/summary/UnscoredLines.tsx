@@ -2,11 +2,10 @@ import { Emoji, ListRow, Section } from "@/components";
 import { useQuery, useToday } from "@/hooks";
 import { showAmount, showDuration, showMoment, t } from "@/i18n";
 import ReachedLine from "@/screens/daily/components/ReachedLine";
-import { FAST_EMOJI } from "@/screens/daily/scales";
 import type { DayFacts } from "@/screens/daily/utils/facts";
 import { activeFast } from "@/screens/modules/Fasting";
 import { useSettings } from "@/settings";
-import { METRIC_EMOJI } from "@/theme";
+import { FAST_EMOJI, METRIC_EMOJI } from "@/theme";
 import { MASS } from "@/utils/units";
 
 /** The day's weight and fasts, which never count towards its score. */

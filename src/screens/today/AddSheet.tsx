@@ -14,7 +14,7 @@ import { t } from "@/i18n";
 import { EDITORS, trackedMetrics } from "@/screens/daily/metrics";
 import { FACES } from "@/screens/modules/Mood";
 import { useSettings } from "@/settings";
-import { METRIC_EMOJI, RADIUS, SPACE, themedSheet } from "@/theme";
+import { GOAL_EMOJI, METRIC_EMOJI, RADIUS, SPACE, themedSheet } from "@/theme";
 
 // The library's backdrop, handle and background carry English labels. VoiceOver has the Close button in their place.
 function Backdrop(props: BottomSheetBackdropProps) {
@@ -52,7 +52,12 @@ export default function AddSheet({ onClose }: { onClose: () => void }) {
 			run: leaveTo(() => router.navigate("TaskEditor", { dueDate: date })),
 		},
 		{ id: "event", emoji: "🗓️", title: t("events.one"), run: leaveTo(() => router.navigate("EventEditor", { date })) },
-		{ id: "goal", emoji: "🎯", title: t("goals.one"), run: leaveTo(() => router.navigate("GoalEditor", { date })) },
+		{
+			id: "goal",
+			emoji: GOAL_EMOJI,
+			title: t("goals.one"),
+			run: leaveTo(() => router.navigate("GoalEditor", { date })),
+		},
 		{
 			id: "reminder",
 			emoji: "🔔",

@@ -24,7 +24,7 @@ export default function DayAgenda({ today, children }: { today: Day; children: R
 							<ShowMore
 								count={foldedCount}
 								onPress={() => agendas.forEach(({ unfold }) => unfold())}
-								testID={agendas[0]?.foldedCount ? "more-reminders" : "more-events"}
+								testID="more-schedule"
 							/>
 						)}
 					</RowGroup>

@@ -1,9 +1,9 @@
 import { Emoji, Stack } from "@/components";
 import { showDuration, t } from "@/i18n";
-import { FAST_EMOJI, scaleOf } from "@/screens/daily/scales";
+import { scaleOf } from "@/screens/daily/scales";
 import { faceOf, MoodFace, nearestScore } from "@/screens/modules/Mood";
 import { isTracked, useSettings } from "@/settings";
-import { METRIC_EMOJI } from "@/theme";
+import { FAST_EMOJI, GOAL_EMOJI, METRIC_EMOJI } from "@/theme";
 import { fraction } from "@/utils/fraction";
 import { compare, describeBasis, describeBefore, describeTotal } from "./statWording";
 import { isComplete, type Tally, type WeekReview } from "./utils/review";
@@ -13,7 +13,7 @@ const MEASURED = ["mood", "sleep", "activity", "water", "weight"] as const;
 
 const COUNTED = [
 	{ kind: "tasks", emoji: METRIC_EMOJI.tasks },
-	{ kind: "goals", emoji: "🎯" },
+	{ kind: "goals", emoji: GOAL_EMOJI },
 	{ kind: "fasts", emoji: FAST_EMOJI },
 ] as const;
 

@@ -1,6 +1,6 @@
-import type { Joining, Scope, Table } from "@/database";
+import { readList, type Joining, type Scope, type Table } from "@/database";
 import type { Handle, SqlValue } from "@/database/handle";
-import { onBothSides, type Copies, type Sides, type Stamped } from "@/utils/copies";
+import { onBothSides, type Copies, type Stamped } from "@/utils/copies";
 
 type Fields = { name: string; fields: string[] };
 
@@ -31,26 +31,11 @@ function scopeOf(table: Fields, { own, other }: Pick<Scope, "own" | "other">): S
 }
 
 /** Reads from the phone, in `main`, and from the backup that is attached to it. */
-export function readersOf({ rows }: Handle): Pick<Joining, "select" | "read"> {
-	async function select<Row>(
-		sql: (scope: Pick<Scope, "own" | "other">) => string,
-		...params: SqlValue[]
-	): Promise<Sides<Row>> {
-		return { ours: await rows<Row>(sql(SCHEMAS.ours), params), theirs: await rows<Row>(sql(SCHEMAS.theirs), params) };
-	}
-
-	// One value crosses from SQLite far more quickly than thousands of rows.
-	async function list<Item>(
-		item: string,
-		from: (scope: Pick<Scope, "own" | "other">) => string,
-		...params: SqlValue[]
-	): Promise<Sides<Item>> {
-		const found = await select<{ list: string }>(
-			(scope) => `SELECT json_group_array(${item}) AS list FROM ${from(scope)}`,
-			...params,
-		);
-		return onBothSides(found, ([row]) => JSON.parse(row?.list ?? "[]") as Item[]);
-	}
+export function readersOf(handle: Handle): Pick<Joining, "list" | "read"> {
+	const list: Joining["list"] = async (item, from, ...params) => ({
+		ours: await readList(handle, item, from(SCHEMAS.ours), params),
+		theirs: await readList(handle, item, from(SCHEMAS.theirs), params),
+	});
 
 	async function read<Item>(
 		table: Table<Item>,
@@ -71,5 +56,5 @@ export function readersOf({ rows }: Handle): Pick<Joining, "select" | "read"> {
 		return onBothSides(found, (side) => side.map((row) => table.toItem(row) as Stamped<Item>));
 	}
 
-	return { select, read };
+	return { list, read };
 }

@@ -2,7 +2,8 @@ import type { Joining, Outcome } from "@/database";
 import type { Handle, SqlValue } from "@/database/handle";
 import { JOINED_RECORDS } from "@/screens/records";
 import type { Instant, Timestamp } from "@/types/time";
-import { groupedBy, joinById } from "@/utils/copies";
+import { joinById } from "@/utils/copies";
+import { groupedBy } from "@/utils/groupedBy";
 import { pairTwins } from "@/utils/twins";
 import type { Report, Switches } from "../types";
 import { differences } from "../utils/differences";
@@ -43,7 +44,7 @@ async function countUsualRows({ rows }: Handle, { settled }: Plan, count: Joinin
 /** Has each module join its records, and changes nothing on the phone. */
 export async function planRestore(handle: Handle, { now, switches }: Choices): Promise<Plan> {
 	const plan: Plan = { counts: { added: {}, updated: {}, joined: {}, leftOut: {} }, starts: [], settled: new Map() };
-	const { select, read } = readersOf(handle);
+	const { list, read } = readersOf(handle);
 	const knownUntil = await sharedUntil(handle);
 	const storedTwins = await read(twinTable);
 	const twins = joinById(storedTwins);
@@ -101,7 +102,7 @@ export async function planRestore(handle: Handle, { now, switches }: Choices): P
 		return isOn;
 	};
 
-	for (const { join } of JOINED_RECORDS) await join?.({ now, select, read, settle, repoint, pair, mayStart, count });
+	for (const { join } of JOINED_RECORDS) await join?.({ now, list, read, settle, repoint, pair, mayStart, count });
 	await settle(twinTable, storedTwins, twins);
 	await countUsualRows(handle, plan, count);
 	return plan;

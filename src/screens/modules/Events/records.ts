@@ -1,7 +1,8 @@
 import { CHANGED_ON, type Joining, type ModuleRecords } from "@/database";
 import { DAY, DAY_LIST, TIME, TIMESTAMP } from "@/database/shapes";
 import { showNearDay, showRepeat, showTime, t } from "@/i18n";
-import { groupedBy, onBothSides, type Stamped } from "@/utils/copies";
+import { onBothSides, type Stamped } from "@/utils/copies";
+import { groupedBy } from "@/utils/groupedBy";
 import { dayOf } from "@/utils/timestamps";
 import { eventTable } from "./database";
 import type { CalendarEvent } from "./types";

@@ -1,7 +1,8 @@
 import { showDayRange } from "@/i18n";
 import type { Day, WeekStart } from "@/types/time";
 import { shiftDay, weekFirstDay } from "@/utils/days";
-import { percentReached, type Count } from "./utils/progress";
+import { percentReached } from "@/utils/percent";
+import type { Count } from "./utils/progress";
 
 export function showWeek(monday: Day, weekStart: WeekStart, today: Day): string {
 	const first = weekFirstDay(monday, weekStart);

@@ -1,4 +1,4 @@
-import { commit, defineQuery, newId, selectRows } from "@/database";
+import { commit, defineQuery, newId, selectList, selectRows } from "@/database";
 import type { Time } from "@/types/time";
 import { stampNow } from "@/utils/timestamps";
 import { importTable, moodTable, tagTable } from "./database";
@@ -14,15 +14,18 @@ export type KnownMood = Pick<MoodEntry, "id" | "date" | "score" | "note"> & { ti
 export type KnownMoods = { entries: KnownMood[]; importedIds: string[]; tags: MoodTag[] };
 
 export async function loadKnownMoods(): Promise<KnownMoods> {
-	const [[row], imports, tags] = await Promise.all([
-		selectRows<{ entries: string }>(`SELECT json_group_array(json_object(
+	const [entries, imports, tags] = await Promise.all([
+		selectList<KnownMood>(
+			`json_object(
 			'id', id, 'date', date, 'time', iif(isTimeKnown, substr(at, 12, 5), NULL), 'score', score, 'note', note, 'isEdited', changedAt > 0
-		)) AS entries FROM moodEntries`),
+		)`,
+			"moodEntries",
+		),
 		importTable.select(""),
 		loadMoodTags(),
 	]);
 	return {
-		entries: JSON.parse(row?.entries ?? "[]") as KnownMood[],
+		entries,
 		importedIds: imports.flatMap(({ entryIds }) => entryIds),
 		tags,
 	};

@@ -14,12 +14,13 @@ const DRAFT = json((draft) => {
 		AND ${isList("tagIds")} AND ${isList("touched")}`;
 });
 
-async function heldStarters({ select }: Joining): Promise<Sides<string>> {
-	const tags = await select<{ id: string }>(
-		({ own, other }) => `SELECT DISTINCT tag.value AS id FROM ${own}.moodEntries AS mood, json_each(tagIds) AS tag
+async function heldStarters({ list }: Joining): Promise<Sides<string>> {
+	const tags = await list<string>(
+		"DISTINCT tag.value",
+		({ own, other }) => `${own}.moodEntries AS mood, json_each(tagIds) AS tag
 			WHERE tagIds <> '[]' AND mood.id NOT IN (SELECT id FROM ${other}.moodEntries)`,
 	);
-	return onBothSides(tags, (rows) => rows.map(({ id }) => id).filter(isStarter));
+	return onBothSides(tags, (ids) => ids.filter(isStarter));
 }
 
 async function join(joining: Joining): Promise<void> {

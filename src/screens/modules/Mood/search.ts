@@ -1,4 +1,4 @@
-import { defineQuery, selectRows, type Query } from "@/database";
+import { defineQuery, selectList, type Query } from "@/database";
 import { searchFor } from "@/utils/textSearch";
 import { moodTable } from "./database";
 import type { MoodEntry, MoodScore } from "./types";
@@ -9,8 +9,7 @@ export type MoodFilter = { text: string; scores: MoodScore[]; tagId: string | nu
 const FILTERED = "(?1 = '' OR instr(?1, score)) AND (?2 = '' OR instr(tagIds, ?2))";
 const NEWEST_FIRST = "ORDER BY date DESC, julianday(at) DESC";
 
-// One value crosses from SQLite far more quickly than thousands of rows.
-const NOTES = `SELECT json_group_array(json_array(rowid, note)) AS notes FROM (
+const NOTES = `(
 	SELECT rowid, note FROM moodEntries INDEXED BY moodNotes WHERE note IS NOT NULL AND ${FILTERED} ${NEWEST_FIRST}
 )`;
 
@@ -21,9 +20,9 @@ const page = defineQuery(
 		if (text === "")
 			return moodTable.select(`WHERE ${FILTERED} ${order} LIMIT ?3 OFFSET ?4`, scores, tag, limit, offset);
 
-		const [row] = await selectRows<{ notes: string }>(NOTES, scores, tag);
+		const notes = await selectList<[number, string]>("json_array(rowid, note)", NOTES, scores, tag);
 		const { isIn } = searchFor(text);
-		const matches = (JSON.parse(row?.notes ?? "[]") as [number, string][]).filter(([, note]) => isIn(note));
+		const matches = notes.filter(([, note]) => isIn(note));
 		const rowIds = matches.slice(offset, offset + limit).map(([rowId]) => rowId);
 		return moodTable.select(`WHERE rowid IN (SELECT value FROM json_each(?)) ${order}`, JSON.stringify(rowIds));
 	},

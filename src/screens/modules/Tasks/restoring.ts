@@ -1,7 +1,8 @@
 import { newId, type Joining, type Start } from "@/database";
 import { showNearDay, showRepeat, showTime, t } from "@/i18n";
 import type { Day } from "@/types/time";
-import { groupedBy, onBothSides, sidesBy, type Renames, type Sides, type Stamped } from "@/utils/copies";
+import { onBothSides, sidesBy, type Renames, type Sides, type Stamped } from "@/utils/copies";
+import { groupedBy } from "@/utils/groupedBy";
 import { dayOf, instantOf } from "@/utils/timestamps";
 import { hasAlertAhead } from "./alerts";
 import { moveTable, skipTable, taskTable } from "./database";
@@ -49,16 +50,14 @@ function startOf(task: Row, today: Day, isRepeat: boolean): Start {
 }
 
 /** Asks about each repeat that the phone does not run. One that may not start brings only its closed rows. */
-async function allowedRows({ now, select, mayStart }: Joining, { ours, theirs }: Sides<Row>): Promise<Row[]> {
-	const known = await select<{ id: string }>(
-		({ own }) => `SELECT DISTINCT seriesId AS id FROM ${own}.tasks WHERE seriesId NOTNULL`,
-	);
+async function allowedRows({ now, list, mayStart }: Joining, { ours, theirs }: Sides<Row>): Promise<Row[]> {
+	const known = await list<string | null>("DISTINCT seriesId", ({ own }) => `${own}.tasks WHERE seriesId NOTNULL`);
 	const running = new Set(ours.filter(isOpen).map(({ seriesId }) => seriesId));
 	const stopped = new Set<string | null>();
 
 	for (const [id, rows] of groupedBy(occurrencesAmong(theirs), ({ seriesId }) => seriesId)) {
 		const template = !running.has(id) && templateAmong(rows);
-		const wasEnded = known.ours.some((series) => series.id === id);
+		const wasEnded = known.ours.includes(id);
 		if (template && !mayStart({ ...startOf(template, dayOf(now), true), wasEnded })) stopped.add(id);
 	}
 	return theirs.filter((task) => !isOpen(task) || !stopped.has(task.seriesId));

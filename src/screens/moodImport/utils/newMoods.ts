@@ -1,6 +1,6 @@
 import type { MoodEntry, MoodTag } from "@/screens/modules/Mood";
 import type { Timestamp } from "@/types/time";
-import { groupedBy } from "@/utils/copies";
+import { groupedBy } from "@/utils/groupedBy";
 import { foldText } from "@/utils/readText";
 import { offsetTextOf, openingStamp, stampOn } from "@/utils/timestamps";
 import type { NewRow } from "./planImport";

@@ -1,6 +1,6 @@
 import type { KnownMood, KnownMoods, MoodScore } from "@/screens/modules/Mood";
 import type { Day, Time, Timestamp } from "@/types/time";
-import { groupedBy } from "@/utils/copies";
+import { groupedBy } from "@/utils/groupedBy";
 import { foldText } from "@/utils/readText";
 import { dayOf, timeOf } from "@/utils/timestamps";
 import type { Answers, FileRow, LeftOut, LeftOutCause, MoodFile, Scale } from "../types";

@@ -2,7 +2,7 @@ import type { DayFacts } from "@/screens/daily/utils/facts";
 import { activeMinutes, periodStats, type Measure, type PeriodStats } from "@/screens/daily/utils/periodStats";
 import { scoreDay } from "@/screens/daily/utils/score";
 import type { Day } from "@/types/time";
-import { percentOf } from "@/utils/percent";
+import { percentReached } from "@/utils/percent";
 import { sum } from "@/utils/sum";
 import type { Units } from "@/utils/units";
 
@@ -34,7 +34,7 @@ export const WEEK_DAYS = 7;
 
 function totalsOf(days: DayFacts[], goals: Goal[]): Totals {
 	const fasts = days.flatMap((facts) => facts.fasts);
-	const percents = goals.map(({ progress, target }) => Math.min(percentOf(progress, target), 100));
+	const percents = goals.map(percentReached);
 	return {
 		activeMin: activeMinutes(days),
 		tasks: { done: sum(days.map(({ tasks }) => tasks.done)), of: sum(days.map(({ tasks }) => tasks.due)) },

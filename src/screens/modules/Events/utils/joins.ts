@@ -1,7 +1,6 @@
 import type { Day } from "@/types/time";
 import {
 	bothNotes,
-	groupedBy,
 	joinById,
 	joinByPlace,
 	later,
@@ -14,6 +13,7 @@ import {
 	type Stamped,
 } from "@/utils/copies";
 import { shiftDay } from "@/utils/days";
+import { groupedBy } from "@/utils/groupedBy";
 import { datesKey } from "@/utils/repeats";
 import { instantOf } from "@/utils/timestamps";
 import { likeness, type TwinRule } from "@/utils/twins";

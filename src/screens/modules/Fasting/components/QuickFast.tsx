@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText, ProgressRow } from "@/components";
 import { attempt, useQuery, useRouter } from "@/hooks";
 import { t } from "@/i18n";
-import { SPACE } from "@/theme";
+import { FAST_EMOJI, SPACE } from "@/theme";
 import { activeFast } from "../database";
 import type { Fast } from "../types";
 import { useProtocols } from "../useProtocols";
@@ -11,15 +11,13 @@ import { timerText } from "../utils/timer";
 import { showTimeLeft } from "../wording";
 import { startFast } from "../writes";
 
-const EMOJI = "⏳";
-
 function RunningRow({ fast }: { fast: Fast }) {
 	const router = useRouter();
 	const { elapsed, percent, minutesLeft } = useRunningFast(fast);
 
 	return (
 		<ProgressRow
-			emoji={EMOJI}
+			emoji={FAST_EMOJI}
 			label={t("fasting.one")}
 			percent={percent}
 			accessibilityHint={t("fasting.openHint")}
@@ -49,7 +47,7 @@ export default function QuickFast() {
 
 	return (
 		<ProgressRow
-			emoji={EMOJI}
+			emoji={FAST_EMOJI}
 			label={t("fasting.one")}
 			aria-label={t("fasting.startProtocol", { protocol: chosen.name })}
 			onPress={() => attempt(() => startFast(chosen))}

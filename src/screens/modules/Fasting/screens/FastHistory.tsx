@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { ActionButton, EmptyNotice, PagedList, Stack } from "@/components";
 import { useLoaded, usePages, useRouter, useToday } from "@/hooks";
 import { showMoment, t } from "@/i18n";
-import { SPACE } from "@/theme";
+import { FAST_EMOJI, SPACE } from "@/theme";
 import { shiftDay } from "@/utils/days";
 import FastRow from "../components/FastRow";
 import RecentStats from "../components/RecentStats";
@@ -32,7 +32,7 @@ export default function FastHistory() {
 			{...pages}
 			header={header}
 			draw={(fast) => <FastRow fast={fast} title={showMoment(fast.start, today)} testID="fast-row" />}
-			empty={<EmptyNotice emoji="⏳" title={t("fasting.historyEmpty")} hint={t("fasting.historyEmptyHint")} />}
+			empty={<EmptyNotice emoji={FAST_EMOJI} title={t("fasting.historyEmpty")} hint={t("fasting.historyEmptyHint")} />}
 		/>
 	);
 }

@@ -2,7 +2,8 @@ import { StyleSheet } from "react-native";
 import { AppText, Icon, ProgressBar, Stack } from "@/components";
 import { t } from "@/i18n";
 import { AreaTheme } from "@/theme";
-import { isReached, percentReached, type Count } from "../utils/progress";
+import { percentReached } from "@/utils/percent";
+import { isReached, type Count } from "../utils/progress";
 import { showProgress } from "../wording";
 
 export default function GoalProgress(count: Count) {

@@ -3,8 +3,10 @@ import { StyleSheet } from "react-native";
 import { ActionButton, AppText, ProgressRow } from "@/components";
 import { attempt, feelReached, feelTap, offerUndo, useRouter } from "@/hooks";
 import { t } from "@/i18n";
+import { GOAL_EMOJI } from "@/theme";
+import { percentReached } from "@/utils/percent";
 import type { WeeklyGoal } from "../types";
-import { isReached, percentReached } from "../utils/progress";
+import { isReached } from "../utils/progress";
 import { showCount, showProgress } from "../wording";
 import { countGoal } from "../writes";
 
@@ -35,7 +37,7 @@ function GoalRow({ goal }: { goal: WeeklyGoal }) {
 
 	return (
 		<ProgressRow
-			emoji="🎯"
+			emoji={GOAL_EMOJI}
 			label={t("goals.progress")}
 			percent={percentReached(goal)}
 			buttons={plus}

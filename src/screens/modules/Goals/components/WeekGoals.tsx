@@ -2,6 +2,7 @@ import { ActionButton, EmptyNotice, Page, Stack } from "@/components";
 import { useLoaded, useRouter, useToday } from "@/hooks";
 import { t } from "@/i18n";
 import { useSettings } from "@/settings";
+import { GOAL_EMOJI } from "@/theme";
 import type { Day } from "@/types/time";
 import { shiftDay, weekMonday } from "@/utils/days";
 import { goalsOfWeek } from "../database";
@@ -20,7 +21,11 @@ export default function WeekGoals({ day, onChange }: Props) {
 		<Page>
 			<WeekStepper monday={monday} onStep={(days) => onChange(shiftDay(day, days))} />
 			{goals?.length === 0 && (
-				<EmptyNotice emoji="🎯" title={t("goals.empty")} hint={t(isAhead ? "goals.laterHint" : "goals.emptyHint")} />
+				<EmptyNotice
+					emoji={GOAL_EMOJI}
+					title={t("goals.empty")}
+					hint={t(isAhead ? "goals.laterHint" : "goals.emptyHint")}
+				/>
 			)}
 			<Stack gap="rows">
 				{goals?.map((goal) => (

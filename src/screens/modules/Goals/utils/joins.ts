@@ -1,7 +1,6 @@
 import type { Instant } from "@/types/time";
 import { changedFields, hasAny } from "@/utils/changedFields";
 import {
-	groupedBy,
 	joinById,
 	joinByPlace,
 	later,
@@ -12,6 +11,7 @@ import {
 	type Sides,
 	type Stamped,
 } from "@/utils/copies";
+import { groupedBy } from "@/utils/groupedBy";
 import { likeness, type TwinRule } from "@/utils/twins";
 import type { WeeklyGoal } from "../types";
 import { goesOn, isSameGoal } from "./weeks";
