@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { backUp, fileWith, inSettings, pick, restoreFrom } from "../support/backupFiles";
+import { stepsOf } from "../support/busyMorning";
 import { dump } from "../support/databaseFile";
 import { device } from "../support/device";
 import { changed } from "../support/generatedLives";
@@ -122,6 +123,27 @@ describe.each([8, undefined])("with a backup of format %s, a routine that was ty
 		await restoreFrom(user, backup);
 		await user.sees("backup-outcome", "already had all");
 		expect(ringing().sort()).toEqual(["Medicine: Iron", "Medicine: Pílula"]);
+	});
+});
+
+describe.each([
+	["task", (more) => task("Shopping", TODAY, more)],
+	["repeat", (more) => repeating("Shopping", TODAY, "weekly", more)],
+])("a %s with steps that was typed again", (_, shopping) => {
+	const items = (name, count) => Array.from({ length: count }, (_, index) => `${name} ${index}`);
+	const typedAt = (time, texts) => {
+		const at = stamp(TODAY, time);
+		const row = shopping({ steps: stepsOf(...texts), updatedAt: at, changedAt: Date.parse(at) });
+		return { tasks: [{ ...row, id: time, seriesId: row.seriesId ? `${time}000-series` : null }] };
+	};
+
+	test.each([
+		["has both lists", 70, [...items("File", 70), ...items("Phone", 30)]],
+		["keeps the phone's whole if both do not fit", 71, items("Phone", 30)],
+	])("%s", async (_, count, expected) => {
+		const user = await inSettings({ records: typedAt("07:00", items("Phone", 30)) });
+		await restoreFrom(user, fileWith(typedAt("08:00", items("File", count))));
+		expect(stored().tasks.map(({ steps }) => JSON.parse(steps).map(({ text }) => text))).toEqual([expected]);
 	});
 });
 

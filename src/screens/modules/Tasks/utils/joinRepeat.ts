@@ -40,7 +40,7 @@ function underLaterEdit(
 	const winner = editedLater(ours, theirs);
 	const winners = winner === ours ? sides.ours : sides.theirs;
 	const notes = isTwin ? bothNotes(ours.notes, theirs.notes) : winner.notes;
-	const steps = isTwin ? bothLists(winner.steps, (winner === ours ? theirs : ours).steps) : winner.steps;
+	const steps = isTwin ? bothLists(winner.steps, (winner === ours ? theirs : ours).steps, ours.steps) : winner.steps;
 	const { title, dueTime, priority, alert, updatedAt, repeat, anchor } = winner;
 	const isRescheduled = datesKey(ours.repeat, ours.anchor) !== datesKey(theirs.repeat, theirs.anchor);
 
@@ -54,7 +54,7 @@ function underLaterEdit(
 					? {
 							...row,
 							notes: row.notes === winner.notes ? notes : row.notes,
-							steps: bothLists(row.steps, unticked(steps)),
+							steps: bothLists(row.steps, unticked(steps), winner === ours ? row.steps : unticked(steps)),
 						}
 					: row,
 			];

@@ -36,7 +36,7 @@ function joinTask(ours: Row, theirs: Row): Row {
 	const { title, priority, lastTickAt, changedAt } = winner;
 	const wasTypedTwice = ours.id !== theirs.id && !isOccurrence(winner);
 	const notes = wasTypedTwice ? bothNotes(ours.notes, theirs.notes) : winner.notes;
-	const steps = wasTypedTwice ? bothLists(winner.steps, loser.steps) : winner.steps;
+	const steps = wasTypedTwice ? bothLists(winner.steps, loser.steps, ours.steps) : winner.steps;
 	const keepsTick =
 		!winner.done && loser.doneAt !== null && (lastTickAt === null || instantOf(lastTickAt) < instantOf(loser.doneAt));
 	return { ...(keepsTick ? loser : winner), id: ours.id, title, notes, steps, priority, changedAt };

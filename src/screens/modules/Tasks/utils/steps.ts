@@ -14,15 +14,21 @@ export function withTicksOf(own: readonly Step[], steps: readonly Step[]): Step[
 	}));
 }
 
-function withStep(steps: readonly Step[], text: string): Step[] {
-	return [...steps, { id: Math.max(0, ...steps.map(({ id }) => id)) + 1, text, done: false }];
-}
+const lastIdOf = (steps: readonly Step[]): number => Math.max(0, ...steps.map(({ id }) => id));
 
-/** The steps of a task that was typed twice: the first list, and then what only the second has. */
-export function bothLists(first: readonly Step[], second: readonly Step[]): Step[] {
+const withStep = (steps: readonly Step[], text: string): Step[] => [
+	...steps,
+	{ id: lastIdOf(steps) + 1, text, done: false },
+];
+
+/**
+ * The steps of a task that was typed twice: the first list, and then what only the second has. If both do not fit,
+ * `ours` stay, since the file keeps the others.
+ */
+export function bothLists(first: readonly Step[], second: readonly Step[], ours: Step[]): Step[] {
 	const missing = second.filter(({ text }) => !first.some((step) => isSameText(step.text, text)));
-	const lastId = Math.max(0, ...first.map(({ id }) => id));
-	return [...first, ...missing.map((step, index) => ({ ...step, id: lastId + index + 1 }))].slice(0, STEP_LIMIT);
+	const both = [...first, ...missing.map((step, index) => ({ ...step, id: lastIdOf(first) + index + 1 }))];
+	return both.length > STEP_LIMIT ? ours : both;
 }
 
 /** The form's list, with the step that is still being typed. One that was emptied is taken out. */
