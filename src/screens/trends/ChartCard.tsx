@@ -93,11 +93,7 @@ export default function ChartCard({ metric, period: { days, first, last }, selec
 				{isMood && selected.mood ? (
 					<AverageLine average={selected.mood} testID="trend-value" />
 				) : (
-					<AppText
-						kind="cardHeading"
-						tone={amountOn(metric, selected, units) ? "accent" : "muted"}
-						testID="trend-value"
-					>
+					<AppText kind="cardHeading" tone={amountOn(metric, selected, units) ? "text" : "muted"} testID="trend-value">
 						{describe(selected)}
 					</AppText>
 				)}

@@ -29,9 +29,7 @@ export default function FastRow({ fast, title, testID }: Props) {
 					<AppText kind="metaLine" tone="muted" style={sheet.outcome}>
 						{`${fast.protocolName} · ${t(isCompleted ? "fasting.completed" : "fasting.endedEarly")}`}
 					</AppText>
-					<AppText kind="buttonLabel" tone={isCompleted ? "accent" : "text"}>
-						{showDuration(minutesOf(fast))}
-					</AppText>
+					<AppText kind="buttonLabel">{showDuration(minutesOf(fast))}</AppText>
 				</Stack>
 			</ListRow>
 		</AreaTheme>
